@@ -1,0 +1,3 @@
+import type { ArtworkCatalog } from '../../types';
+
+export const GUIDANCE_ARTWORK: ArtworkCatalog = {};

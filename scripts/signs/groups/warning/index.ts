@@ -1,0 +1,3 @@
+import type { ArtworkCatalog } from '../../types';
+
+export const WARNING_ARTWORK: ArtworkCatalog = {};
