@@ -60,3 +60,8 @@ export function transformMarkup(content: Markup | Markup[], placement: Placement
   const transform = `translate(${x} ${y}) rotate(${rotationDeg}) scale(${isMirrored ? -scale : scale} ${scaleY})`;
   return `<g transform="${transform}">${[content].flat().join('')}</g>`;
 }
+
+/** Strokes `pathData` with round caps and joins. */
+export function drawRoundStroke(pathData: string, strokeWidth: number, color: string): Markup {
+  return drawPath(pathData, { stroke: color, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' });
+}

@@ -10,3 +10,9 @@ export interface Artwork {
 
 /** Keyed by sign id, or by `<id>_<variant>` for a sign that carries another value than its handbook image. */
 export type ArtworkCatalog = Record<string, () => Artwork>;
+
+export interface PictogramColors {
+  color: string;
+  /** Fills windows and other openings. When omitted, the layers beneath show through them. */
+  backgroundColor?: string;
+}

@@ -1,0 +1,28 @@
+import { drawCircle, drawPath, drawRoundStroke } from '../svg';
+import type { Markup, PictogramColors } from '../types';
+import { drawBody, drawWheels } from './vehicleParts';
+
+function drawRider(color: string): Markup {
+  const helmet = `M103 12 C101 5 106 1 112 1 C122 1 126 11 123 18 L114 25 L108 19 L109 15 Q107 12 103 12 Z`;
+  const torso = `M126 21 C138 31 145 44 145 58 Q145 66 150 67 V76 H107 V70 L129 63 L119 47 L113 52 L94 45
+    Q89 44 85 49 L81 42 Q89 37 98 40 L109 44 C116 43 116 35 117 28 Z`;
+  return drawPath(`${helmet} ${torso}`, { fill: color });
+}
+
+/** Box: 195 × 145, facing left, with its rider. */
+export function drawMotorbike(colors: PictogramColors): Markup {
+  const { color } = colors;
+  const body = `M72 57 H86 L107 69 L150 67 Q154 66 156 63 Q159 64 160 72 V77 C140 78 124 93 124 113 H152 V118
+    H88 L84 108 H80 C76 94 68 85 55 79 Z`;
+  const engineGap = 'M78 78 H96 L98 84 H86 L87 96 L86 100 Z';
+  const forkAndStrut = 'M34 113 L81 45 Q84 41 91 41 M161 113 L139 83';
+  const mudguards = 'M20 76 Q37 68 56 78 M158 74 Q169 73 177 79';
+  return [
+    drawWheels({ centerXs: [32, 163], centerY: 113, radius: 32, tyreWidth: 9 }, color),
+    drawCircle([33, 113], 8, { fill: color }),
+    drawCircle([162, 113], 11, { fill: color }),
+    drawBody(body, [engineGap], colors),
+    drawRoundStroke(`${forkAndStrut} ${mudguards}`, 4.5, color),
+    drawRider(color),
+  ].join('');
+}
