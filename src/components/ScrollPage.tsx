@@ -1,0 +1,40 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+import { PageFrame } from './PageFrame';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { useIsScrolled } from './useIsScrolled';
+
+const SCROLL_EVENT_INTERVAL_MS = 32;
+
+interface ScrollPageProps extends Omit<PageHeaderProps, 'isScrolled'> {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose content scrolls inside the page margins. */
+export function ScrollPage({ footer, children, ...headerProps }: ScrollPageProps) {
+  const { isScrolled, onScroll } = useIsScrolled();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  return (
+    <PageFrame footer={footer}>
+      <PageHeader {...headerProps} isScrolled={isScrolled} />
+      <ScrollView
+        ref={scrollViewRef}
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: spacing.section },
+});

@@ -1,0 +1,56 @@
+import type { TFunction } from 'i18next';
+
+import type { FineRule } from '../content/types';
+import type { Language } from './languages';
+
+// Separators are fixed here because the output of Intl.NumberFormat depends on the OS.
+const DECIMAL_SEPARATORS: Record<Language, string> = { vi: ',', en: '.' };
+const METRES_PER_KM = 1000;
+const SECONDS_PER_MINUTE = 60;
+
+function groupThousands(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
+}
+
+/** `4.000.000 ₫`, or `4.000.000–6.000.000 ₫` when `maxVnd` differs. */
+export function formatVnd(minVnd: number, maxVnd = minVnd): string {
+  const amounts = minVnd === maxVnd ? [minVnd] : [minVnd, maxVnd];
+  return `${amounts.map(groupThousands).join('–')} ₫`;
+}
+
+export function formatDecimal(value: number, language: Language): string {
+  return String(value).replace('.', DECIMAL_SEPARATORS[language]);
+}
+
+/** `850 m` or `8,4 km`. Rounds down, so that a record is never overstated. */
+export function formatDistance(distanceM: number, language: Language): string {
+  if (distanceM < METRES_PER_KM) return `${Math.floor(distanceM)} m`;
+  return `${formatDecimal(Math.floor((distanceM * 10) / METRES_PER_KM) / 10, language)} km`;
+}
+
+/** `2:05`. Rounds down. */
+export function formatDuration(durationSec: number): string {
+  const minutes = Math.floor(durationSec / SECONDS_PER_MINUTE);
+  const seconds = Math.floor(durationSec % SECONDS_PER_MINUTE);
+  return `${minutes}:${String(seconds).padStart(2, '0')}`;
+}
+
+export function formatPercent(ratio: number): string {
+  return `${Math.round(ratio * 100)}%`;
+}
+
+export function formatFineAmount(fineRule: FineRule, t: TFunction): string {
+  return fineRule.fineMaxVnd === 0
+    ? t('fine.reminderOnly')
+    : formatVnd(fineRule.fineMinVnd, fineRule.fineMaxVnd);
+}
+
+/** What the offence does to the licence: a suspension, a deduction or nothing. */
+export function formatLicenceSanction(fineRule: FineRule, t: TFunction): string {
+  if (fineRule.licenceSuspensionMonths) {
+    const [minMonths, maxMonths] = fineRule.licenceSuspensionMonths;
+    return t('fine.licenceSuspended', { minMonths, maxMonths });
+  }
+  if (fineRule.pointsDeducted === 0) return t('fine.noPointsDeducted');
+  return t('fine.pointsDeducted', { count: fineRule.pointsDeducted });
+}

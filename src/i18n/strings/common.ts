@@ -1,0 +1,40 @@
+import { defineStrings } from '../defineStrings';
+
+export const common = defineStrings({
+  vi: {
+    back: 'Quay lại',
+    close: 'Đóng',
+    cancel: 'Huỷ',
+    start: 'Bắt đầu',
+    today: 'Hôm nay',
+    yesterday: 'Hôm qua',
+    levelNumber: 'Màn {{levelId}}',
+    starCount: '{{count}} sao',
+    pointCount: '{{count}} điểm',
+    signCount: '{{count}} biển',
+    minuteCount: '{{count}} phút',
+    disclaimer:
+      'Ứng dụng không phải sản phẩm của cơ quan nhà nước và không thay thế tài liệu thi chính thức.',
+    mode: { level: 'Màn chơi', practice: 'Luyện tập', endless: 'Đường vô tận' },
+    tab: { play: 'Lái xe', handbook: 'Sổ tay', mistakes: 'Lỗi sai', progress: 'Tiến độ' },
+  },
+  en: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    start: 'Start',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    levelNumber: 'Level {{levelId}}',
+    starCount: '{{count}} stars',
+    starCount_one: '{{count}} star',
+    pointCount: '{{count}} points',
+    pointCount_one: '{{count}} point',
+    signCount: '{{count}} signs',
+    signCount_one: '{{count}} sign',
+    minuteCount: '{{count}} min',
+    disclaimer: 'This app is not a government product and does not replace official exam material.',
+    mode: { level: 'Levels', practice: 'Practice', endless: 'Endless' },
+    tab: { play: 'Play', handbook: 'Handbook', mistakes: 'Mistakes', progress: 'Progress' },
+  },
+});

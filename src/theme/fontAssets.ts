@@ -1,0 +1,15 @@
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { fontFamilies } from './typography';
+
+export const FONT_ASSETS = {
+  [fontFamilies.regular]: PlusJakartaSans_400Regular,
+  [fontFamilies.medium]: PlusJakartaSans_500Medium,
+  [fontFamilies.semiBold]: PlusJakartaSans_600SemiBold,
+  [fontFamilies.bold]: PlusJakartaSans_700Bold,
+  ...Ionicons.font,
+};
