@@ -23,7 +23,12 @@ interface QuizOptionsRequest {
 }
 
 /** Returns the shuffled ids of four signs of one group, with distinct names and `signId` among them. */
-export function createQuizOptions({ signId, history, excludedSignIds, random }: QuizOptionsRequest): string[] {
+export function createQuizOptions({
+  signId,
+  history,
+  excludedSignIds,
+  random,
+}: QuizOptionsRequest): string[] {
   const sign = getSign(signId);
   const signHistory = history[signId];
   const preferredIds = signHistory?.hasCorrectAnswer
