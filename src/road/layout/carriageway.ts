@@ -1,0 +1,74 @@
+import { type Arc, getArcPose, getPathPose, ORIGIN, type Pose, toRadians } from '../geometry';
+import type { Landmark } from '../landmarks';
+import type { CrossSection, Marking, Section, SectionExit, Strip } from '../sectionTypes';
+import { appendSection, getSectionAt, getTravelDistance, type Layout } from './layout';
+
+const MIN_TAPER_M = 36;
+const TAPER_SEC = 2.5;
+const MIN_APPROACH_M = 54;
+const APPROACH_SEC = 4;
+// A sharper bend hides oncoming traffic, so its centre line is solid.
+const MAX_OPEN_CURVATURE = 1 / 400;
+
+interface RoadOptions {
+  lengthM: number;
+  /** Positive bends right. */
+  turnDeg?: number;
+  landmark?: Landmark;
+  closedLanes?: number[];
+  hasSolidCenterLine?: boolean;
+  hasSolidLaneLines?: boolean;
+}
+
+export function createStrip(arc: Arc, crossSection: CrossSection, overrides?: Partial<Strip>): Strip {
+  return {
+    ...arc,
+    from: crossSection,
+    to: crossSection,
+    hasSolidCenterLine: true,
+    hasSolidLaneLines: false,
+    ...overrides,
+  };
+}
+
+export function createThroughExit(arc: Arc, clearM: number): SectionExit {
+  return { direction: 'straight', path: [arc], pathLateralM: 0, end: getArcPose(arc, arc.lengthM), clearM };
+}
+
+export function addRoad(layout: Layout, options: RoadOptions): Section {
+  const { lengthM, turnDeg = 0, landmark = null, closedLanes = [], hasSolidLaneLines = false } = options;
+  const arc = { start: ORIGIN, lengthM, curvature: toRadians(turnDeg) / lengthM };
+  const hasSolidCenterLine =
+    options.hasSolidCenterLine ??
+    (layout.profile.lanes > 1 || landmark !== null || Math.abs(arc.curvature) > MAX_OPEN_CURVATURE);
+  return appendSection(layout, {
+    lengthM,
+    landmark,
+    closedLanes,
+    strips: [createStrip(arc, layout.profile, { hasSolidCenterLine, hasSolidLaneLines })],
+    exits: [createThroughExit(arc, layout.endM)],
+  });
+}
+
+/** Adds the straight on which a driver reads the sign that is posted next. */
+export function addApproach(layout: Layout): Section {
+  return addRoad(layout, { lengthM: Math.max(MIN_APPROACH_M, getTravelDistance(layout, APPROACH_SEC)) });
+}
+
+export function addTaper(layout: Layout, changes: Partial<CrossSection>): Section {
+  const lengthM = Math.max(MIN_TAPER_M, getTravelDistance(layout, TAPER_SEC));
+  const section = addRoad(layout, { lengthM, hasSolidCenterLine: true });
+  layout.profile = { ...layout.profile, ...changes };
+  section.endCrossSection = layout.profile;
+  section.strips[0].to = layout.profile;
+  return section;
+}
+
+export function getExitPose(section: Section, exit: SectionExit, atM: number, lateralM: number): Pose {
+  return getPathPose(exit.path, atM - section.startM, lateralM - exit.pathLateralM);
+}
+
+export function paintMarking(layout: Layout, kind: Marking['kind'], atM: number): void {
+  const section = getSectionAt(layout, atM);
+  section.markings.push({ kind, pose: getExitPose(section, section.exits[0], atM, 0) });
+}

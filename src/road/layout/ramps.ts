@@ -1,0 +1,88 @@
+import { createCrossSection, getLaneCenter, LANE_WIDTH_M } from '../crossSection';
+import {
+  createPath,
+  createStraight,
+  getPathLength,
+  getPathPose,
+  offsetPose,
+  ORIGIN,
+  toRadians,
+} from '../geometry';
+import type { CrossSection, Junction } from '../sectionTypes';
+import { addRoad, addTaper, createStrip, createThroughExit } from './carriageway';
+import { type JunctionSection, repeatSpeedLimit } from './junction';
+import { appendSection, type Layout } from './layout';
+
+const RAMP: CrossSection = { lanes: 1, oncomingLanes: 0, medianM: 0, shoulderM: 0 };
+const RAMP_BEND = { lengthM: 70, curvature: toRadians(24) / 70 };
+const RAMP_STRAIGHT = createStraight(90);
+const RAMP_TAPER = createStraight(90);
+const FORK_APPROACH = createStraight(90);
+const FORK_RUN_OUT = createStraight(70);
+// Long enough for its far end to stay out of view from the ramp.
+const MAIN_CARRIAGEWAY_M = 260;
+
+/** Adds a ramp that joins an expressway of `lanes` lanes, and leaves its acceleration lane open. */
+export function addEntryRamp(layout: Layout, { lanes, lengthM }: { lanes: number; lengthM: number }): void {
+  addTaper(layout, RAMP);
+  layout.profile = { ...layout.profile, setting: 'expressway' };
+  const path = createPath(ORIGIN, [RAMP_STRAIGHT, RAMP_BEND]);
+  const rampLengthM = getPathLength(path);
+  const end = getPathPose(path, rampLengthM, -lanes * LANE_WIDTH_M);
+  const main = createCrossSection('expressway', lanes);
+  const mainArc = { ...createStraight(MAIN_CARRIAGEWAY_M), start: offsetPose(end, 0, -MAIN_CARRIAGEWAY_M) };
+  appendSection(layout, {
+    lengthM: rampLengthM,
+    strips: [...path.map((arc) => createStrip(arc, RAMP)), createStrip(mainArc, main)],
+    exits: [{ direction: 'straight', path, pathLateralM: 0, end, clearM: layout.endM }],
+  });
+  layout.profile = { ...layout.profile, ...main, lanes: lanes + 1 };
+  addRoad(layout, { lengthM }).laneShift = lanes;
+}
+
+/** Adds an exit ramp from the right lane. It widens again, so the same road follows either exit. */
+export function addFork(layout: Layout): JunctionSection {
+  const { profile, endM: startM } = layout;
+  const rampOffsetM = (profile.lanes - 1) * LANE_WIDTH_M;
+  const pathLateralM = getLaneCenter(profile.lanes - 1);
+  const shapes = [FORK_APPROACH, RAMP_BEND, RAMP_STRAIGHT, RAMP_TAPER, FORK_RUN_OUT];
+  const lengthM = getPathLength(shapes);
+  const path = createPath(offsetPose(ORIGIN, rampOffsetM), shapes);
+  const [, bend, straight, taper, runOut] = path;
+  const mainArc = { ...createStraight(lengthM), start: ORIGIN };
+  const junction: Junction = {
+    kind: 'fork',
+    lineM: startM + FORK_APPROACH.lengthM,
+    center: offsetPose(ORIGIN, pathLateralM, FORK_APPROACH.lengthM),
+    arms: [],
+    hasTrafficLight: false,
+    laneArrows: null,
+  };
+  const section = appendSection(layout, {
+    lengthM,
+    junction,
+    strips: [
+      createStrip(mainArc, profile),
+      createStrip(bend, RAMP),
+      createStrip(straight, RAMP),
+      createStrip(taper, profile, {
+        start: offsetPose(taper.start, -rampOffsetM),
+        startOffsetM: rampOffsetM,
+        from: RAMP,
+      }),
+      createStrip(runOut, profile, { start: offsetPose(runOut.start, -rampOffsetM) }),
+    ],
+    exits: [
+      createThroughExit(mainArc, junction.lineM),
+      {
+        direction: 'right',
+        path,
+        pathLateralM: rampOffsetM,
+        end: getPathPose(path, lengthM, -rampOffsetM),
+        clearM: startM + lengthM - FORK_RUN_OUT.lengthM,
+      },
+    ],
+  }) as JunctionSection;
+  repeatSpeedLimit(section);
+  return section;
+}

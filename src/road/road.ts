@@ -1,0 +1,58 @@
+import type { ScenarioRequest } from '../content/levelTypes';
+import { createCrossSection } from './crossSection';
+import { createRequest } from './scenarios/scenario';
+import type { RoadProfile } from './sectionTypes';
+import { buildSituation } from './situation';
+import { createSpeedFace, getDefaultLimit } from './speedLimits';
+import type { Road, RoadConditions, Situation } from './types';
+
+// The camera trails the car, which starts at route distance 0.
+const BEHIND_START_M = 54;
+
+function createProfile({ setting, lanes, speedMax, speedMin }: RoadConditions): RoadProfile {
+  const crossSection = createCrossSection(setting, lanes);
+  const defaultLimit = getDefaultLimit(setting, crossSection);
+  const isDefault = setting !== 'expressway' && speedMax === defaultLimit.maxKmh;
+  const sign = isDefault ? defaultLimit.sign : createSpeedFace('p127', speedMax);
+  return { ...crossSection, setting, limit: { maxKmh: speedMax, minKmh: speedMin, sign } };
+}
+
+export function createRoad(
+  conditions: RoadConditions,
+  { isNight = false, asksEverySign = false } = {},
+): Road {
+  const start = buildSituation({
+    request: createRequest('openRoad', { value: BEHIND_START_M, variant: 'clear' }),
+    startM: -BEHIND_START_M,
+    profile: createProfile(conditions),
+    seed: 0,
+    isNight,
+    asksEverySign,
+  });
+  return { isNight, asksEverySign, situations: [start], finishM: null, extend: null };
+}
+
+export function getLastSituation(road: Road): Situation {
+  return road.situations[road.situations.length - 1];
+}
+
+export function appendScenario(road: Road, request: ScenarioRequest, seed: number): Situation {
+  const { endM, endProfile, sections } = getLastSituation(road);
+  const { isNight, asksEverySign } = road;
+  const situation = buildSituation({
+    request,
+    startM: endM,
+    profile: endProfile,
+    seed,
+    isNight,
+    asksEverySign,
+  });
+  sections[sections.length - 1].next = situation.sections[0];
+  road.situations.push(situation);
+  return situation;
+}
+
+export function finishRoad(road: Road): void {
+  road.finishM = appendScenario(road, createRequest('finish'), 0).anchorM;
+  road.extend = null;
+}

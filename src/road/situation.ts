@@ -1,0 +1,76 @@
+import uniq from 'lodash/uniq';
+
+import type { ScenarioRequest } from '../content/levelTypes';
+import { createRandom } from '../content/random';
+import { addRoad } from './layout/carriageway';
+import { getTravelDistance, type Layout } from './layout/layout';
+import { getScenario } from './scenarios';
+import type { RoadProfile } from './sectionTypes';
+import type { Road, Situation } from './types';
+
+// A question and its explanation last up to 3.6 s of game time; later ones are usually answered sooner.
+const FIRST_QUESTION_SEC = 4;
+const FURTHER_QUESTION_SEC = 1.5;
+// The camera trails the car, so a sign leaves the screen only after the car has passed it.
+const SIGN_OUT_OF_VIEW_M = 8;
+
+interface SituationOptions extends Pick<Road, 'isNight' | 'asksEverySign'> {
+  request: ScenarioRequest;
+  startM: number;
+  profile: RoadProfile;
+  seed: number;
+}
+
+/** A sign and its plates are one question: about the requested one among them, or else the top one. */
+function getAskedSignIds(layout: Layout, { request, asksEverySign }: SituationOptions): string[] {
+  if (!asksEverySign) return request.quiz && request.signId ? [request.signId] : [];
+  const mounts = layout.sections.flatMap((section) => section.signs);
+  return uniq(
+    mounts.flatMap(({ faces }) => {
+      const stack = faces.filter((face) => face.lane === undefined);
+      const stackFace = stack.find((face) => face.signId === request.signId) ?? stack[0];
+      return faces.filter((face) => face === stackFace || face.lane !== undefined).map((face) => face.signId);
+    }),
+  );
+}
+
+export function buildSituation(options: SituationOptions): Situation {
+  const { request, startM, profile, seed, isNight } = options;
+  const layout: Layout = {
+    startM,
+    endM: startM,
+    profile,
+    isNight,
+    random: createRandom(seed),
+    sections: [],
+    checks: [],
+    crossings: [],
+    vehicles: [],
+    directions: [],
+    hasTraffic: true,
+  };
+  const anchorM = getScenario(request.scenario).build(layout, request);
+  const askedSignIds = getAskedSignIds(layout, options);
+  const questionM = layout.endM + (askedSignIds.length > 0 ? SIGN_OUT_OF_VIEW_M : 0);
+  if (askedSignIds.length > 0) {
+    const durationSec = FIRST_QUESTION_SEC + FURTHER_QUESTION_SEC * (askedSignIds.length - 1);
+    addRoad(layout, { lengthM: SIGN_OUT_OF_VIEW_M + getTravelDistance(layout, durationSec) });
+  }
+  const { setting, lanes, limit } = profile;
+  const { endM, sections, checks, crossings, vehicles, directions, hasTraffic } = layout;
+  return {
+    spec: { request, setting, lanes, speedMax: limit.maxKmh, speedMin: limit.minKmh, isNight, seed },
+    startM,
+    anchorM,
+    questionM,
+    endM,
+    sections,
+    checks,
+    crossings,
+    vehicles,
+    directions,
+    askedSignIds,
+    hasTraffic,
+    endProfile: layout.profile,
+  };
+}

@@ -1,0 +1,187 @@
+import type { ControlHint } from '../content/levelTypes';
+import type { Random } from '../content/random';
+import type { QuizHistory } from '../learning/quizOptions';
+import type { Pose } from '../road/geometry';
+import type { Placement, RoutePosition } from '../road/placement';
+import type { ExitDirection, SignFace } from '../road/sectionTypes';
+import type {
+  Crossing,
+  Direction,
+  LightPlan,
+  Road,
+  RoadUserKind,
+  ScriptedVehicle,
+  Situation,
+  SituationSpec,
+  VehicleKind,
+} from '../road/types';
+
+export type Side = 'left' | 'right';
+export type RunOutcome = 'finished' | 'timeout' | 'pointsLost';
+
+/** Buttons write it and the simulation reads it. A step consumes the presses. */
+export interface DriverInput {
+  isAccelerating: boolean;
+  isDecelerating: boolean;
+  isBraking: boolean;
+  presses: (Side | 'park')[];
+}
+
+/** Anything that moves in the scene. Poses are in world coordinates, at the middle of the body. */
+export interface RoadUser {
+  /** Unique within a run, so it can also select an appearance. */
+  id: number;
+  kind: RoadUserKind;
+  pose: Pose;
+  /** The pose one step earlier, for interpolation. */
+  previousPose: Pose;
+  speedKmh: number;
+  isBraking: boolean;
+  indicator: Side | null;
+}
+
+/** A road user that follows the route. */
+export interface Vehicle extends RoadUser, RoutePosition {
+  kind: VehicleKind;
+  /** Route distance of the middle of the body. */
+  distanceM: number;
+  halfLengthM: number;
+  /** The lane that it is in or is moving into. Oncoming lanes count down from -1. */
+  lane: number;
+  lateralM: number;
+  lateralSpeedMps: number;
+  /** The nearest vehicle ahead in its lane. */
+  leader: Vehicle | null;
+}
+
+export interface TrafficVehicle extends Vehicle {
+  isOncoming: boolean;
+  /** Its preferred share of the speed limit. */
+  cruiseRatio: number;
+  targetSpeedKmh: number;
+  /** Where its front must stop; infinite while the road is open. */
+  stopM: number;
+  script: ScriptedVehicle | null;
+  /** The last STOP line at which it has stopped. */
+  servedLineM: number | null;
+}
+
+export interface Car extends Vehicle {
+  /** The turn selected for the next junction. */
+  selectedTurn: ExitDirection | null;
+  /** Route distance of the front bumper one step earlier. */
+  previousFrontM: number;
+  hasMoved: boolean;
+  /** Consecutive steps at 0 km/h. */
+  stoppedStepCount: number;
+}
+
+export interface TrafficLight {
+  lineM: number;
+  plan: LightPlan;
+  color: 'green' | 'yellow' | 'red';
+  /** Null until the car is near enough to read the countdown. */
+  remainingSec: number | null;
+}
+
+export interface ActiveCrossing {
+  crossing: Crossing;
+  placement: Placement;
+  /** `crossing` lasts until the column has left the carriageway. A railway's signal is on for that long. */
+  phase: 'waiting' | 'crossing' | 'cleared';
+  /** Distance of the column's head along its path. */
+  headDistanceM: number;
+  speedKmh: number;
+  /** The members that have not yet joined ordinary traffic, in order. */
+  members: RoadUser[];
+}
+
+export interface Violation {
+  /** The event that it belongs to. A more severe offence at the same event updates the violation. */
+  eventKey: string;
+  fineRuleId: string;
+  sign: SignFace | null;
+  speedKmh: number;
+  /** The limit that was broken; null for an offence that is not about speed. */
+  limitKmh: number | null;
+  situation: SituationSpec;
+}
+
+export interface QuizAnswer {
+  signId: string;
+  /** Null after a timeout. */
+  chosenSignId: string | null;
+  isCorrect: boolean;
+}
+
+export interface Quiz {
+  signId: string;
+  optionSignIds: string[];
+  /** Real-time steps left to answer or, once `answer` is set, to read the feedback. */
+  remainingStepCount: number;
+  answer: QuizAnswer | null;
+}
+
+export type SimulationEvent =
+  | { type: 'violationRecorded'; violation: Violation }
+  | { type: 'violationUpdated'; violation: Violation }
+  | { type: 'signPassed'; signId: string }
+  | { type: 'quizOpened'; quiz: Quiz }
+  | { type: 'quizAnswered'; answer: QuizAnswer }
+  | { type: 'quizClosed' }
+  | { type: 'directionIssued'; direction: Direction }
+  | { type: 'directionCompleted'; direction: Direction }
+  | { type: 'directionMissed'; direction: Direction; penaltySec: number }
+  | { type: 'hintIssued'; hint: ControlHint | 'slow' }
+  | { type: 'laneChangeRefused'; side: Side }
+  | { type: 'runEnded'; outcome: RunOutcome };
+
+/** What the rules remember between steps. */
+export interface RuleMemory {
+  /** Consecutive steps for which a timed condition has held, by timer name. */
+  stepCounts: Record<string, number>;
+  speedingEpisodeIndex: number;
+  speedMaxKmh: number;
+  servedLineM: number | null;
+  /** The lane that the middle of the car was in one step earlier. */
+  occupiedLane: number;
+}
+
+export interface Simulation {
+  road: Road;
+  seed: number;
+  random: Random;
+  quizHistory: QuizHistory;
+  timeLimitSec: number | null;
+
+  stepCount: number;
+  /** Real time that has not been stepped yet. */
+  pendingMs: number;
+  /** Game time, penalties included. */
+  elapsedSec: number;
+  /** Events since the last `advanceSimulation`. */
+  events: SimulationEvent[];
+
+  input: DriverInput;
+  car: Car;
+  /** The situation that the car is in. */
+  situation: Situation;
+  /** Situations that start before this distance have their lights, crossings and vehicles. */
+  activatedUntilM: number;
+  vehicles: TrafficVehicle[];
+  crossings: ActiveCrossing[];
+  lights: TrafficLight[];
+  nextRoadUserId: number;
+  direction: Direction | null;
+
+  quiz: Quiz | null;
+  pendingQuizSignIds: string[];
+  /** The last few signs passed, which are never offered as wrong options. */
+  recentSignIds: string[];
+  answers: QuizAnswer[];
+
+  ruleMemory: RuleMemory;
+  violations: Violation[];
+  points: number;
+  outcome: RunOutcome | null;
+}
