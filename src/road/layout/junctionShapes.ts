@@ -1,5 +1,5 @@
 import { getAxisOffset, getHalfWidth, getLaneCenter, LANE_WIDTH_M } from '../crossSection';
-import { type ArcShape, createStraight, createTurn } from '../geometry';
+import { type ArcShape, createStraight, createTurn, getPathLength } from '../geometry';
 import type { CrossSection, ExitDirection } from '../sectionTypes';
 
 export const KERB_RADIUS_M = 4.4;
