@@ -55,3 +55,7 @@ export function drawArrow(points: readonly Point[], style: ArrowStyle): Markup {
     drawArrowhead(tip, (directionRad * 180) / Math.PI, style)
   );
 }
+
+export function drawStraightArrow(tail: Point, tip: Point, style: ArrowStyle): Markup {
+  return drawArrow([tail, tip], style);
+}

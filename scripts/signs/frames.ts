@@ -6,7 +6,7 @@ const DISC_RADIUS = 192;
 const DISC_DIAMETER = 2 * DISC_RADIUS;
 const DISC_CENTER: Point = [DISC_RADIUS, DISC_RADIUS];
 
-interface RingOptions {
+export interface RingOptions {
   color?: string;
   backgroundColor?: string;
   ringWidth?: number;
@@ -34,7 +34,18 @@ export function drawDisc(color: string): Markup {
 /** Defaults to the red ring and white face of a prohibitory sign. */
 export function drawRing(options: RingOptions = {}): Markup {
   const { color = COLORS.red, backgroundColor = COLORS.white, ringWidth = 55 } = options;
-  return drawDisc(color) + drawCircle(DISC_CENTER, DISC_RADIUS - ringWidth, { fill: backgroundColor });
+  const style = { fill: backgroundColor, stroke: color, strokeWidth: ringWidth };
+  return drawCircle(DISC_CENTER, DISC_RADIUS - ringWidth / 2, style);
+}
+
+/** Rotates `content`, drawn around the origin, clockwise and moves it to the centre of a round sign. */
+export function centerOnDisc(content: Markup | Markup[], rotationDeg: number): Markup {
+  return transformMarkup(content, { x: DISC_RADIUS, y: DISC_RADIUS, rotationDeg });
+}
+
+/** Mirrors `content` about the vertical axis of a round sign. */
+export function mirrorOnDisc(content: Markup): Markup {
+  return transformMarkup(content, { x: DISC_DIAMETER, isMirrored: true });
 }
 
 /** Draws a whole round sign at a reduced size, as part of a larger panel. */

@@ -1,6 +1,9 @@
-import memoize from 'lodash/memoize';
-import { loadSync } from 'opentype.js';
+import { readFileSync } from 'node:fs';
 
+import memoize from 'lodash/memoize';
+import { parse } from 'opentype.js';
+
+import { COLORS } from './palette';
 import { drawPath, transformMarkup } from './svg';
 import type { Markup } from './types';
 
@@ -26,7 +29,9 @@ export interface TextOptions {
   letterSpacingEm?: number;
 }
 
-const loadFont = memoize((modulePath: string) => loadSync(require.resolve(modulePath)));
+const loadFont = memoize((modulePath: string) =>
+  parse(new Uint8Array(readFileSync(require.resolve(modulePath))).buffer),
+);
 
 /** Draws `text` as outlines, so that rendering needs no system font. */
 export function drawText(text: string, options: TextOptions): Markup {
@@ -52,4 +57,12 @@ export function drawText(text: string, options: TextOptions): Markup {
 /** Returns the text of every `drawText` call in `markup`, concatenated. */
 export function extractText(markup: Markup): string {
   return [...markup.matchAll(/aria-label="([^"]*)"/g)].map((match) => match[1]).join('');
+}
+
+/** Draws `text` in the narrow, widely spaced lettering of values and units, black by default. */
+export function drawCondensedText(
+  text: string,
+  options: Omit<TextOptions, 'color'> & { color?: string },
+): Markup {
+  return drawText(text, { color: COLORS.black, family: 'condensed', letterSpacingEm: 0.04, ...options });
 }

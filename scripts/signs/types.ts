@@ -16,3 +16,6 @@ export interface PictogramColors {
   /** Fills windows and other openings. When omitted, the layers beneath show through them. */
   backgroundColor?: string;
 }
+
+/** Draws a symbol in its own box, with the origin at the top left. */
+export type Pictogram = (colors: PictogramColors) => Markup;

@@ -25,3 +25,34 @@ export function drawCarSide(colors: PictogramColors): Markup {
   const wheels = drawWheels({ centerXs: [33, 187], centerY: 81, radius: 21 }, colors.color);
   return drawBody(body, windows, colors) + wheels;
 }
+
+/** Box: 96 × 82. */
+export function drawCarRear(colors: PictogramColors): Markup {
+  const body = `M26 0 H70 Q77 0 80 6 L89 24 Q96 29 96 38 L94 79 Q94 82 91 82 H83 Q80 82 80 79 V69 H16 V79
+    Q16 82 13 82 H5 Q2 82 2 79 L0 38 Q0 29 7 24 L16 6 Q19 0 26 0 Z`;
+  const rearWindow = 'M27 6 H69 Q73 6 75 10 L84 27 H12 L21 10 Q23 6 27 6 Z';
+  return drawBody(body, [rearWindow], colors);
+}
+
+/** Box: 174 × 129. */
+export function drawTaxiFront(colors: PictogramColors): Markup {
+  const body = `M60 0 H114 Q130 1 141 7 L161 45 C170 56 175 66 173 80 L165 112 V129 H153 V111 H21 V129 H9 V112
+    L1 80 C-1 66 4 56 13 45 L33 7 Q44 1 60 0 Z`;
+  const windscreen = 'M41 17 H133 Q137 17 138 21 L145 43 H29 L36 21 Q37 17 41 17 Z';
+  const grille = 'M36 70 H65 V89 H28 Z M69 70 H105 V89 H69 Z M109 70 H138 L146 89 H109 Z';
+  const headlights = [createCirclePath([19, 69], 10.5), createCirclePath([155, 69], 10.5)];
+  return drawBody(body, [windscreen, grille, ...headlights], colors);
+}
+
+/** Box: 280 × 76. The tail of one car and the bonnet of the next; the sign's ring hides the cut ends. */
+export function drawFollowingCars(colors: PictogramColors): Markup {
+  const leadingCar = 'M0 0 H48 Q58 0 63 7 L81 27 Q85 31 85 37 V48 L65 56 L58 66 H0 Z';
+  const leadingWindows = ['M0 5 H34 V23 H0 Z', 'M38 5 H49 Q54 5 57 10 L64 21 L61 23 H38 Z'];
+  const followingCar = 'M280 2 Q268 2 260 8 L236 23 L178 32 Q171 33 168 40 Q160 52 165 62 L216 67 H280 Z';
+  const followingWindow = 'M280 7 Q270 7 263 12 L242 26 H280 Z';
+  return [
+    drawBody(leadingCar, leadingWindows, colors),
+    drawBody(followingCar, [followingWindow], colors),
+    drawWheels({ centerXs: [45, 201], centerY: 58, radius: 18 }, colors.color),
+  ].join('');
+}

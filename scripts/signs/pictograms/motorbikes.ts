@@ -26,3 +26,21 @@ export function drawMotorbike(colors: PictogramColors): Markup {
     drawRider(color),
   ].join('');
 }
+
+/** Box: 220 × 127, facing left. */
+export function drawMoped({ color }: PictogramColors): Markup {
+  const tankAndEngine = `M56 20 L75 23 L98 58 C104 69 116 72 124 66 L127 78 H132 L140 58 L163 58 L172 82 H180
+    Q190 89 180 96 H167 V102 H153 L139 98 L102 100 L97 94 V78 L63 50 H54 Z`;
+  const rearMudguard = 'M134 76 A44 44 0 0 1 218 100 L207 96 A32 32 0 0 0 145 80 Z';
+  const saddle = 'M131 17 H153 C163 17 163 29 152 29 H149 V36 H141 V29 C126 29 125 17 131 17 Z';
+  const headlight = 'M47 26 L58 31 L55 38 L42 39 Z';
+  const forkAndSeatTubes = 'M40 86 L59 38 V11 L76 3 Q82 1 83 5 M123 70 L143 36 H148 L156 50';
+  const staysAndPedal = 'M39 88 L17 67 M184 89 H206 M104 99 V107 M98 107 H108';
+  return [
+    drawWheels({ centerXs: [39, 176], centerY: 88, radius: 39, tyreWidth: 11 }, color),
+    ...[tankAndEngine, rearMudguard, saddle, headlight].map((part) => drawPath(part, { fill: color })),
+    drawRoundStroke(forkAndSeatTubes, 7, color),
+    drawRoundStroke(staysAndPedal, 3.5, color),
+    drawCircle([39, 88], 5.5, { fill: color }),
+  ].join('');
+}
