@@ -1,7 +1,7 @@
 import { drawPath, transformMarkup } from '../svg';
 import type { Markup, PictogramColors } from '../types';
 
-/** Top view with the nose up. Box: 148 x 194. */
+/** Top view with the nose up. Box: 148 × 194. */
 export function drawAeroplane({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const fuselage = drawPath('M0 0C6 9 9 18 9 30L10.5 164L0 183L-10.5 164L-9 30C-9 18 -6 9 0 0Z', style);

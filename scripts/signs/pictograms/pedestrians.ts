@@ -1,7 +1,7 @@
 import { drawCircle, drawPath, transformMarkup } from '../svg';
 import type { Markup, PictogramColors } from '../types';
 
-/** The broad figure of P.112 and R.305, walking left. Box: 186 x 278. */
+/** The broad figure of P.112 and R.305, walking left. Box: 186 × 278. */
 export function drawWalkingPerson({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const head = drawCircle([73, 20.5], 20.5, style);
@@ -27,7 +27,7 @@ export function drawWalkingPerson({ color }: PictogramColors): Markup {
   return [head, torso, frontArm, rearArm, legs].join('');
 }
 
-/** The slim figure of the crossing signs, walking left. Box: 89 x 141. */
+/** The slim figure of the crossing signs, walking left. Box: 89 × 141. */
 export function drawPedestrian({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const head = drawCircle([37.3, 9.7], 9.7, style);
@@ -52,7 +52,7 @@ export function drawPedestrian({ color }: PictogramColors): Markup {
   return [head, torso, frontArm, rearArm, legs].join('');
 }
 
-/** A pedestrian between two broken lines. Box: 185 x 149. */
+/** A pedestrian between two broken lines. Box: 185 × 149. */
 export function drawPedestrianCrossing(colors: PictogramColors): Markup {
   const lineStyle = { stroke: colors.color, strokeWidth: 4.6 };
   const farLine = drawPath('M21 116.7H164', { ...lineStyle, strokeDasharray: '10 3.3' });

@@ -2,10 +2,11 @@ import range from 'lodash/range';
 
 import { drawCircle, drawPath, drawRectangle } from '../svg';
 import type { Markup, PictogramColors } from '../types';
+import { drawBody, drawWheels } from './vehicleParts';
 
 const TRAM_DOOR_INDEXES = [1, 6];
 
-/** Side view with the trolley pole leaning right. Box: 200 x 101. */
+/** Side view with the trolley pole leaning right. Box: 200 × 101. */
 export function drawTram({ color, backgroundColor }: PictogramColors): Markup {
   const body = drawPath('M0 89V46C0 34 8 25 20 25H85V19H115V25H180C192 25 200 34 200 46V89Z', {
     fill: color,
@@ -18,11 +19,11 @@ export function drawTram({ color, backgroundColor }: PictogramColors): Markup {
       { fill: backgroundColor },
     ),
   );
-  const wheels = [32, 46, 151, 165].map((x) => drawCircle([x, 93.5], 7.5, { fill: color }));
-  return [body, trolleyPole, trolleyWheel, ...openings, ...wheels].join('');
+  const wheels = drawWheels({ centerXs: [32, 46, 151, 165], centerY: 93.5, radius: 7.5 }, color);
+  return [body, trolleyPole, trolleyWheel, ...openings, wheels].join('');
 }
 
-/** The solid steam locomotive of W.211, heading left. Box: 166 x 139. */
+/** The solid steam locomotive of W.211, heading left. Box: 166 × 139. */
 export function drawLocomotive({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const boiler = drawPath('M10 125V73L23 62.5H134V125Z', style);
@@ -38,11 +39,11 @@ export function drawLocomotive({ color }: PictogramColors): Markup {
     stroke: color,
     strokeWidth: 3.6,
   });
-  const wheels = [31.5, 61, 90.5, 120].map((x) => drawCircle([x, 125], 13.8, style));
-  return [boiler, domes, chimneyAndSmoke, cab, footplate, buffers, ...wheels].join('');
+  const wheels = drawWheels({ centerXs: [31.5, 61, 90.5, 120], centerY: 125, radius: 13.8 }, color);
+  return [boiler, domes, chimneyAndSmoke, cab, footplate, buffers, wheels].join('');
 }
 
-/** The locomotive of S.510b on its rail, heading left. Box: 73 x 75. */
+/** The locomotive of S.510b on its rail, heading left. Box: 73 × 75. */
 export function drawLocomotiveOnRail({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const smoke = drawPath(
@@ -55,6 +56,21 @@ export function drawLocomotiveOnRail({ color }: PictogramColors): Markup {
   );
   const cabAndChassis = drawPath('M48 28.5H72V31.5H59.5V39Q72 41 73 52V58H2A2 2 0 0 1 2 54H48Z', style);
   const rail = drawPath('M1 73.3H72.5', { stroke: color, strokeWidth: 2.6 });
-  const wheels = [9, 27, 46, 64.5].map((x) => drawCircle([x, 65.5], 6.5, style));
-  return [smoke, boiler, cabAndChassis, rail, ...wheels].join('');
+  const wheels = drawWheels({ centerXs: [9, 27, 46, 64.5], centerY: 65.5, radius: 6.5 }, color);
+  return [smoke, boiler, cabAndChassis, rail, wheels].join('');
+}
+
+/** The tram of S.H,6 on its rail. Box: 254 × 95. */
+export function drawPantographTram(colors: PictogramColors): Markup {
+  const { color } = colors;
+  const body = 'M21 85V58L31 28H44V26.5H108V28H216L228.5 60V85Z';
+  const cabWindows = 'M35.5 32H50V55H27ZM198 32H212.5L221 55H198Z';
+  const windows = [79, 103, 126.5].map((x) => `M${x} 32h19.5v23h-19.5Z`);
+  const doors = [54, 149.5, 174].map((x) => `M${x} 32h20v47.5h-20Z`);
+  const pantographAndRail = drawPath('M75.5 1L105 14L75.5 26.5L45 14ZM0 94H254', {
+    stroke: color,
+    strokeWidth: 1.8,
+  });
+  const wheels = drawWheels({ centerXs: [63, 88.5, 159.5, 185], centerY: 87, radius: 7.2 }, color);
+  return drawBody(body, [cabWindows, ...windows, ...doors], colors) + pantographAndRail + wheels;
 }

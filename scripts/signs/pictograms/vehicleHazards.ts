@@ -1,7 +1,9 @@
-import { drawCircle, drawPath, transformMarkup } from '../svg';
+import { drawCircle, drawPath, drawRectangle, transformMarkup } from '../svg';
 import type { Markup, PictogramColors } from '../types';
+import { drawCarSide } from './cars';
+import { drawBody } from './vehicleParts';
 
-/** The lampless end view of a car that the warning signs share. Box: 105 x 89. */
+/** The lampless end view of a car that the warning signs share. Box: 105 × 89. */
 export function drawCarSilhouette({ color, backgroundColor }: PictogramColors): Markup {
   const body = drawPath(
     `M22 3Q52.5 -3 83 3Q87 4 89 8L100 29Q105 36 105 46L102 75V89H87.5V75.5H17.5V89H3V75L0 46Q0 36 5 29L16 8
@@ -14,7 +16,7 @@ export function drawCarSilhouette({ color, backgroundColor }: PictogramColors): 
   return body + windscreen;
 }
 
-/** A tilted car above two crossing tyre marks. Box: 111 x 146. */
+/** A tilted car above two crossing tyre marks. Box: 111 × 146. */
 export function drawSkiddingCar(colors: PictogramColors): Markup {
   const style = { fill: colors.color };
   const car = transformMarkup(drawCarSilhouette(colors), { x: 33, y: -5, scale: 0.82, rotationDeg: 13 });
@@ -31,7 +33,7 @@ export function drawSkiddingCar(colors: PictogramColors): Markup {
   return [car, leftTyreMark, rightTyreMark].join('');
 }
 
-function drawTruckRear({ color }: PictogramColors): Markup {
+function drawLorryTail({ color }: PictogramColors): Markup {
   const cargo = drawPath('M32.5 0H57V22.5H20.5ZM63 0H100V22.5H63Z', { fill: color });
   const body = drawPath('M17.5 28.5H100V58H70.5A23 23 0 0 0 27.5 58H0Z', { fill: color });
   const wheel = drawCircle([49, 64.5], 13, { stroke: color, strokeWidth: 13 });
@@ -69,7 +71,64 @@ function drawImpact({ color, backgroundColor }: PictogramColors): Markup {
   return [cloud, debris, bonnet].join('');
 }
 
-/** A car that has run into the rear of a truck, without the exclamation mark. Box: 206 x 84. */
+/** A car that has run into the rear of a lorry, without the exclamation mark. Box: 206 × 84. */
 export function drawCrash(colors: PictogramColors): Markup {
-  return [drawTruckRear(colors), drawCrashedCar(colors), drawImpact(colors)].join('');
+  return [drawLorryTail(colors), drawCrashedCar(colors), drawImpact(colors)].join('');
+}
+
+/** Three cars one behind another. `backgroundColor` hides each car behind the next. Box: 166 × 119. */
+export function drawCarQueue(colors: Required<PictogramColors>): Markup {
+  const car = drawCarSilhouette(colors);
+  return [0, 1, 2].map((index) => transformMarkup(car, { x: index * 30.5, y: index * 15 })).join('');
+}
+
+/** The rear of a lorry tipping to the right. Box: 125 × 115. */
+export function drawTippingLorry({ color }: PictogramColors): Markup {
+  const style = { fill: color };
+  const cargoBox = drawRectangle({ x: 0, y: 0, width: 63, height: 78 }, style);
+  const tyres = [0, 8, 46, 54].map((x) =>
+    drawRectangle({ x, y: 80, width: 9, height: 13.5, radius: 4 }, style),
+  );
+  const road = drawRectangle({ x: 0, y: 109.5, width: 125, height: 5.5 }, style);
+  return transformMarkup([cargoBox, ...tyres], { x: 49, rotationDeg: 24 }) + road;
+}
+
+/** A car on a ferry, facing left. Box: 235 × 111. */
+export function drawRiverFerry(colors: PictogramColors): Markup {
+  const style = { fill: colors.color };
+  const car = transformMarkup(drawCarSide(colors), { x: 56, scale: 0.59 });
+  const hull = drawPath(
+    `M10 51.5H43L46 59.5H220L202 91C183 95 168 79 145 88.5L126 91.5C117 80 99 80 86 84
+     C71 85 62 97 45 95.5C30 94 17 80 0 81Q4 72 17.5 76Z`,
+    style,
+  );
+  const waves = drawPath(
+    `M83 83Q99 84 105 93Q93 87 77 89ZM11 93C26 94 35 104 49 103C69 101 83 85 94 108
+     C78 93 69 110 47 110Q28 109 11 93ZM145 88C169 85 180 99 197 96Q219 88 235 90.5
+     C216 93 207 103 192 102C176 100 165 90 145 88ZM130 105C154 91 166 108 195 109C168 116 155 100 130 105Z`,
+    style,
+  );
+  return car + hull + waves;
+}
+
+/** A wheel throwing gravel to the left. The car is cut along a 60° edge on the right. Box: 250 × 195. */
+export function drawLooseGravel(colors: PictogramColors): Markup {
+  const style = { fill: colors.color };
+  const car = `M159.5 0L172.5 22Q159 27 157 35L152 58Q151 68 161 68.5H199L250 156Q207 160 165 155V184
+    C165 199 132 199 132 184V151Q125 149 125 142V90Q126 81 138 79L148 17Q150 6 159.5 0Z`;
+  const grille = [
+    'M174.5 101.5H218L223.3 110.5H174.5Z',
+    'M174.5 117.5H227.4L232.6 126.5H174.5Z',
+    'M174.5 133.5H236.7L242 142.5H174.5Z',
+  ];
+  const trails = drawPath(
+    'M77.5 107L89.5 99.5L128 181ZM58 147.5L63.5 138L116 178.5ZM29 178.5L31 169.5L116 187Z',
+    style,
+  );
+  const stones = drawPath(
+    `M77.5 73.5H86.5V81.5H77.5ZM60 80L68.5 85L62.5 93.5L54 87ZM64 102L70 104L66 115.5L57.5 109.5Z
+     M5.5 159H17.5V169.5H5.5ZM3 180.5L10 179.5L11.5 185L6 187.5L0.5 185Z`,
+    style,
+  );
+  return drawBody(car, grille, colors) + trails + stones;
 }
