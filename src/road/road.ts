@@ -36,17 +36,16 @@ export function getLastSituation(road: Road): Situation {
   return road.situations[road.situations.length - 1];
 }
 
-export function appendScenario(road: Road, request: ScenarioRequest, seed: number): Situation {
-  const { endM, endProfile, sections } = getLastSituation(road);
+/** Builds the situation that would follow `road`, without appending it. */
+export function previewScenario(road: Road, request: ScenarioRequest, seed: number): Situation {
+  const { endM, endProfile } = getLastSituation(road);
   const { isNight, asksEverySign } = road;
-  const situation = buildSituation({
-    request,
-    startM: endM,
-    profile: endProfile,
-    seed,
-    isNight,
-    asksEverySign,
-  });
+  return buildSituation({ request, startM: endM, profile: endProfile, seed, isNight, asksEverySign });
+}
+
+export function appendScenario(road: Road, request: ScenarioRequest, seed: number): Situation {
+  const { sections } = getLastSituation(road);
+  const situation = previewScenario(road, request, seed);
   sections[sections.length - 1].next = situation.sections[0];
   road.situations.push(situation);
   return situation;
