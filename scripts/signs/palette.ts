@@ -4,6 +4,10 @@ export const COLORS = {
   yellow: '#FFFF00',
   green: '#009A49',
   orange: '#F99820',
+  darkBlue: '#04569F',
+  navy: '#030197',
+  brown: '#895D3A',
+  asphalt: '#4D4A43',
   black: '#000000',
   white: '#FFFFFF',
 } as const;

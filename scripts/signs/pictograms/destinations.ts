@@ -73,3 +73,11 @@ export function drawExpresswaySymbol({ color }: PictogramColors): Markup {
   const nearCarriageways = drawPath('M88 91h24l-7 127H56ZM123 91h24l32 127H130Z', { fill: color });
   return farCarriageways + bridge + nearCarriageways;
 }
+
+/** The swept-wing aeroplane of the airport signs, with the nose up. */
+export function drawAirliner({ color }: PictogramColors): Markup {
+  const fuselage = drawPath('M108 212V42C108 21 133 21 133 42V212Z', { fill: color });
+  const wings = drawPath('M120.5 98 224 158v21L120.5 148 17 179V158Z', { fill: color });
+  const tailplane = drawPath('M120.5 191 153 215v18l-32.5-10L88 233V215Z', { fill: color });
+  return fuselage + wings + tailplane;
+}

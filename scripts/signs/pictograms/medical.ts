@@ -1,5 +1,13 @@
-import { drawCircle, drawPath } from '../svg';
+import { COLORS } from '../palette';
+import { drawCircle, drawPath, type Point } from '../svg';
 import type { Markup, PictogramColors } from '../types';
+
+export function drawRedCross([x, y]: Point, { size, armWidth }: { size: number; armWidth: number }): Markup {
+  return drawPath(`M${x - size / 2} ${y}h${size}M${x} ${y - size / 2}v${size}`, {
+    stroke: COLORS.red,
+    strokeWidth: armWidth,
+  });
+}
 
 /** Box: 240 x 136. */
 export function drawHospitalBed({ color, backgroundColor }: PictogramColors): Markup {
