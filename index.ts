@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/createDeviceServices';
 
 const services = createDeviceServices();
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, createElement(App, { services })),
+);

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { App } from '../src/App';
+import { createPreviewServices } from './createPreviewServices';
+import { previewOptions } from './previewOptions';
+
+const services = createPreviewServices();
+
+export function Preview() {
+  const { width, height } = useWindowDimensions();
+
+  return (
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={previewOptions.insets}>
+        <App services={services} />
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}

@@ -1,0 +1,22 @@
+export type ManualFrames = ReturnType<typeof createManualFrames>;
+
+/** Display frames that arrive only on request, so that a drive is reproducible and runs faster than real time. */
+export function createManualFrames() {
+  const listeners = new Set<(timestampMs: number) => void>();
+  let timestampMs = 0;
+
+  return {
+    subscribeToFrames(onFrame: (timestampMs: number) => void) {
+      listeners.add(onFrame);
+      onFrame(timestampMs);
+      return () => void listeners.delete(onFrame);
+    },
+
+    advanceFrames(frameCount: number, deltaMs: number): void {
+      for (let index = 0; index < frameCount; index += 1) {
+        timestampMs += deltaMs;
+        for (const onFrame of listeners) onFrame(timestampMs);
+      }
+    },
+  };
+}
