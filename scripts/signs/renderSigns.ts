@@ -31,6 +31,8 @@ async function writeImage(key: string, { width, height, layers }: Artwork): Prom
   const scale = LONG_SIDE_PX / Math.max(width, height);
   const size = `width="${Math.round(width * scale)}" height="${Math.round(height * scale)}"`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${width} ${height}">${layers.join('')}</svg>`;
+  // The rasteriser silently drops the rest of a path after an invalid number.
+  if (svg.includes('NaN')) throw new RangeError(`Artwork ${key} contains a NaN coordinate`);
   await sharp(Buffer.from(svg)).png({ palette: true, dither: 0 }).toFile(`${OUTPUT_DIRECTORY}/${key}.png`);
 }
 

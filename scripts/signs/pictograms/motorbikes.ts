@@ -3,9 +3,9 @@ import type { Markup, PictogramColors } from '../types';
 import { drawBody, drawWheels } from './vehicleParts';
 
 function drawRider(color: string): Markup {
-  const helmet = `M103 12 C101 5 106 1 112 1 C122 1 126 11 123 18 L114 25 L108 19 L109 15 Q107 12 103 12 Z`;
-  const torso = `M126 21 C138 31 145 44 145 58 Q145 66 150 67 V76 H107 V70 L129 63 L119 47 L113 52 L94 45
-    Q89 44 85 49 L81 42 Q89 37 98 40 L109 44 C116 43 116 35 117 28 Z`;
+  const helmet = `M103 12 C101 5 106 1 112 1 C122 1 126 11 123 18 L115 24 Q108 24 108 15 Q107 12 103 12 Z`;
+  const torso = `M126 21 C138 31 145 44 145 58 Q145 66 150 67 V76 H107 V70 L126 64 Q129 63 127 60 L120 48 Q116 53 110 52 L94 46
+    Q89 45 86 48 H80 L81 42 Q89 37 98 40 L109 44 C116 43 116 35 117 28 Z`;
   return drawPath(`${helmet} ${torso}`, { fill: color });
 }
 
@@ -31,7 +31,7 @@ export function drawMotorbike(colors: PictogramColors): Markup {
 export function drawMoped({ color }: PictogramColors): Markup {
   const tankAndEngine = `M56 20 L75 23 L98 58 C104 69 116 72 124 66 L127 78 H132 L140 58 L163 58 L172 82 H180
     Q190 89 180 96 H167 V102 H153 L139 98 L102 100 L97 94 V78 L63 50 H54 Z`;
-  const rearMudguard = 'M134 76 A44 44 0 0 1 218 100 L207 96 A32 32 0 0 0 145 80 Z';
+  const rearMudguard = 'M133 88 A43 43 0 1 1 217 100 L207 96 A32 32 0 1 0 144 88 Z';
   const saddle = 'M131 17 H153 C163 17 163 29 152 29 H149 V36 H141 V29 C126 29 125 17 131 17 Z';
   const headlight = 'M47 26 L58 31 L55 38 L42 39 Z';
   const forkAndSeatTubes = 'M40 86 L59 38 V11 L76 3 Q82 1 83 5 M123 70 L143 36 H148 L156 50';

@@ -11,9 +11,11 @@ interface WheelOptions {
 
 /** Fills `outline` except for `openings`, which must lie inside it and not overlap each other. */
 export function drawBody(outline: string, openings: string[], colors: PictogramColors): Markup {
+  const { color, backgroundColor = 'none' } = colors;
+  // The stroke extends the background under the body, so that no lower layer shows along their shared edge.
   return (
-    drawPath(openings.join(' '), { fill: colors.backgroundColor ?? 'none' }) +
-    drawPath([outline, ...openings].join(' '), { fill: colors.color, fillRule: 'evenodd' })
+    drawPath(openings.join(' '), { fill: backgroundColor, stroke: backgroundColor, strokeWidth: 2 }) +
+    drawPath([outline, ...openings].join(' '), { fill: color, fillRule: 'evenodd' })
   );
 }
 

@@ -47,7 +47,7 @@ function drawRightBranch(): Markup {
       [192, 135],
       [326, 135],
     ],
-    { ...ARROW, cornerRadius: 21 },
+    ARROW,
   );
 }
 
@@ -77,15 +77,14 @@ function createLeftFlyover(): Artwork {
 }
 
 function createRightFlyover(): Artwork {
-  const ramp = drawPath('M192 269 A96 96 0 0 1 288 173', {
-    stroke: COLORS.white,
-    strokeWidth: ARROW.shaftWidth,
+  const ramp = drawPath('M210 213 Q220 200 233 191 H288 V192.5 A77 77 0 0 0 211.5 269 H210 Z', {
+    fill: COLORS.white,
   });
   return createBlueDisc(drawStraightArrow([39, 173], [366, 173], ARROW), drawFlyover(173), ramp);
 }
 
 function createDangerousGoodsRoute(arrow: Markup): Artwork {
-  return createPanelArtwork(WHITE_PANEL, [
+  return createPanelArtwork({ ...WHITE_PANEL, borderWidth: 0.7 }, [
     transformMarkup(drawDangerousGoodsLorry({ color: COLORS.black }), { x: 68, y: 27 }),
     embedRoundArtwork(createBlueDisc(arrow), [128, 294], 64),
   ]);

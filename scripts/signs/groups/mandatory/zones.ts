@@ -27,7 +27,13 @@ function drawParkingBan(centerY: number): Markup {
 }
 
 function drawHours(baselineY: number): Markup {
-  return drawCondensedText('6:00 – 18:00', { x: CENTER_X, baselineY, capHeight: 36, width: 201 });
+  return drawCondensedText('6:00 – 18:00', {
+    x: CENTER_X,
+    baselineY,
+    capHeight: 36,
+    width: 202,
+    letterSpacingEm: 0.06,
+  });
 }
 
 function drawParkingSquare(): Markup {

@@ -43,7 +43,7 @@ export const SIZE_LIMIT_ARTWORK: ArtworkCatalog = {
   p118: () =>
     createRingSign([
       drawClearanceWedges(0),
-      drawCondensedText('3', { x: 128, baselineY: 241, capHeight: 109, width: 47 }),
+      drawCondensedText('3', { x: 132, baselineY: 241, capHeight: 109, width: 47 }),
       drawCondensedText(',', { x: 166, baselineY: 241, capHeight: 76 }),
       drawCondensedText('2', { x: 207, baselineY: 241, capHeight: 76, width: 35 }),
       drawCondensedText('m', { x: 251, baselineY: 241, capHeight: 50, width: 38 }),
