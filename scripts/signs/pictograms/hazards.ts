@@ -74,7 +74,7 @@ export function drawRockfall({ color }: PictogramColors): Markup {
 /** Box: 120 × 120. */
 export function drawSnowflake({ color }: PictogramColors): Markup {
   const arm = drawPath(
-    'M-60.5 -103V-140L-71 -144L-74 -151L-67 -153L-60.5 -150V-157L-55 -163L-49.5 -157V-150L-43 -153L-36 -151L-39 -144L-49.5 -140V-103Z',
+    'M-5.5 0V-37L-16 -41L-19 -48L-12 -50L-5.5 -47V-54L0 -60L5.5 -54V-47L12 -50L19 -48L16 -41L5.5 -37V0Z',
     { fill: color },
   );
   const arms = range(0, 360, 60).map((rotationDeg) => transformMarkup(arm, { x: 60, y: 60, rotationDeg }));

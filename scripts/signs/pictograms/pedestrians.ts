@@ -6,33 +6,34 @@ export function drawWalkingPerson({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const head = drawCircle([73, 20.5], 20.5, style);
   const torso = drawPath(
-    `M70 37V48C54 56 44 70 43 87L65 107L78 143L132 155C131 147 134 143 134 135
-     C133 119 126 104 121 90L122 48C112 44 101 44 90 44L86 32Z`,
+    `M70 37V45Q70 48 67 49.5C53 58 44 70 43 87L65 107L76 137Q78 143 77 149L132 153C131 147 134 143 134 135
+     C133 119 126 104 121 87L115 51L100 44H94Q90 44 89 41L86 32Z`,
     style,
   );
   const frontArm = drawPath(
-    'M43 87C44 101 33 108 20 110H10C-1 111 -4 131 10 131.5L30 128.5C44 125 57 117 65 107L70 71Z',
+    'M43 87C42 101 33 108 20 110H10C-1 111 -4 131 10 131.5L30 128.5C44 125 57 117 65 107L70 71Z',
     style,
   );
   const rearArm = drawPath(
-    `M122 48C139 64 155 82 166 101V134H160C163 145 159 154 149 154H143Q138 154 138 148L139 104
-     L122 84L105 61Z`,
+    `M98 44Q116 44 125 51C139 64 154 81 164 98Q166 101 166 106V131Q166 134 161 135C163 145 159 154 149 154H143
+     Q138 154 138 148L139 107Q139 104 137 102L124 86Q121 84 121 88Z`,
     style,
   );
   const legs = drawPath(
-    `M78 143L68 186L45 233L47 239L18 237Q12 239 17 243L43 261L60 268.5L107 188L152 253L137 269
-     Q134 277 141 277.5L186 260L184 246C168 216 146 184 132 157L125 131Z`,
+    `M77.5 146Q74 172 66 190L47 230Q45 234 46 239L18 237Q12 239 17 243Q36 259 57 267.5Q61 269 62 265
+     L105 191Q107 188 109 191L150 250Q152 253 150 255L137 269Q134 277 141 277.5Q163 271 183 261.5Q186 260 186 256
+     Q185 247 182 242C168 216 146 186 135 164Q132 158 132 152L125 131Z`,
     style,
   );
   return [head, torso, frontArm, rearArm, legs].join('');
 }
 
 /** The slim figure of the crossing signs, walking left. Box: 89 × 141. */
-export function drawPedestrian({ color }: PictogramColors): Markup {
+function drawPedestrian({ color }: PictogramColors): Markup {
   const style = { fill: color };
   const head = drawCircle([37.3, 9.7], 9.7, style);
   const torso = drawPath(
-    'M33 16Q37 21 31 25L33 45C35 52 36 61 35 69H61C60 59 60 50 60.5 41L54 21L46 19Q43 18 44 14Z',
+    'M33 16Q37 21 31 25L33 45C35 52 36 61 35 69H61C60 59 60 50 60.5 41L52 24L46 19.2Q43 18 44 14Z',
     style,
   );
   const frontArm = drawPath(

@@ -18,8 +18,8 @@ function drawFence(): Markup {
 
 function drawCrossbuck(): Markup {
   return drawPath(
-    'M192 95L343 8L375 16.5L366.5 49.5L240 122.5L366.5 195.5L375 228.5L343 237L192 150L41 237L9 228.5L17.5 195.5' +
-      'L144 122.5L17.5 49.5L9 16.5L41 8Z',
+    `M192 95L343 8L375 16.5L366.5 49.5L240 122.5L366.5 195.5L375 228.5L343 237L192 150L41 237L9 228.5L17.5 195.5
+     L144 122.5L17.5 49.5L9 16.5L41 8Z`,
     CROSSBUCK_STYLE,
   );
 }
@@ -38,7 +38,7 @@ function createCountdownMarker(stripeCount: number): Artwork {
     drawPath(`M0 ${firstStripeY + index * STRIPE_SPACING}l217 -125.3v66.5l-217 125.3Z`, { fill: COLORS.red }),
   );
   const face = drawRectangle(plate, { fill: COLORS.white });
-  const edge = drawRectangle(plate, { stroke: COLORS.black, strokeWidth: 2.5 });
+  const edge = drawRectangle(plate, { stroke: COLORS.black, strokeWidth: 2 });
   return { ...COUNTDOWN_MARKER_SIZE, layers: [face, ...stripes, edge] };
 }
 

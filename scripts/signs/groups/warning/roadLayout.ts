@@ -1,6 +1,7 @@
 import { drawArrow, drawArrowhead } from '../../arrows';
 import { drawBlackLine, drawBlackShape } from '../../blackShapes';
 import { COLORS } from '../../palette';
+import { drawExpresswaySymbol } from '../../pictograms/destinations';
 import { drawTippingLorry } from '../../pictograms/vehicleHazards';
 import { transformMarkup } from '../../svg';
 import type { ArtworkCatalog, Markup } from '../../types';
@@ -99,14 +100,6 @@ function drawTwoWayCrossTraffic(): Markup {
   return leftward + transformMarkup(mirrorSymbol(leftward), { y: 62 });
 }
 
-function drawExpresswayAhead(): Markup {
-  const carriageway = drawBlackShape('M173.5 142.5H184L181 180H165ZM162 193H179.5L171.5 287.5H140.5Z');
-  const overpass = drawBlackShape(
-    'M132 184H252V188L244 190.5V194.5H240V190Q192 186.5 144 190V194.5H140V190.5L132 188Z',
-  );
-  return drawMirroredPair(carriageway) + overpass;
-}
-
 export const ROAD_LAYOUT_ARTWORK: ArtworkCatalog = {
   w201a: () => createWarning(drawLeftBend()),
   w201b: () => createWarning(mirrorSymbol(drawLeftBend())),
@@ -121,7 +114,8 @@ export const ROAD_LAYOUT_ARTWORK: ArtworkCatalog = {
   w234: () => createWarning(drawTwoWayCrossTraffic()),
   w235: () => createWarning(drawDualCarriagewayStart()),
   w236: () => createWarning(drawDualCarriagewayEnd()),
-  w238: () => createWarning(drawExpresswayAhead()),
+  w238: () =>
+    createWarning(placePictogram(drawExpresswaySymbol, { x: 94.5, y: 124.5, scale: 0.83, scaleY: 0.75 })),
   w246a: () => createWarning(drawObstacle(), drawMirroredPair(drawLeftBypass())),
   w246b: () => createWarning(drawObstacle(), drawLeftBypass()),
   w246c: () => createWarning(drawObstacle(), mirrorSymbol(drawLeftBypass())),

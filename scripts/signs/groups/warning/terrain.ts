@@ -18,7 +18,7 @@ function drawDescent(): Markup {
       ['10', 0, 48],
       ['%', 52, 98],
     ],
-    { ...GRADIENT_TEXT, capHeight: 58, weight: 500 },
+    { ...GRADIENT_TEXT, capHeight: 58 },
   );
   return (
     drawBlackShape('M114 173.7L348 309H36Z') +
