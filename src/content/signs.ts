@@ -21,3 +21,9 @@ export function getSign(signId: string): Sign {
 export function getSignsInGroup(group: SignGroup): Sign[] {
   return signsByGroup[group];
 }
+
+/** Returns the first sentence of `meaningVi`, with its full stop. */
+export function getOneLineMeaning(sign: Sign): string {
+  const endIndex = sign.meaningVi.indexOf('. ');
+  return endIndex === -1 ? sign.meaningVi : sign.meaningVi.slice(0, endIndex + 1);
+}
