@@ -19,6 +19,8 @@ type ExtendedLandmark =
 type CrossingLandmark =
   | 'gatedRailway'
   | 'openRailway'
+  | 'doubleRailway'
+  | 'obliqueRailway'
   | 'tollStation'
   | 'overpass'
   | 'footbridge'

@@ -20,7 +20,7 @@ export interface SignFace {
   signId: string;
   /** Selects the image for a posted value, such as `60` on P.127. */
   variant?: string;
-  /** On a gantry, the lane that this face hangs above. Faces without one stack above the road's middle. */
+  /** On a gantry, the lane that this face hangs above, or else the road's middle. Faces that share one stack. */
   lane?: number;
 }
 
