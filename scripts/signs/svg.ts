@@ -2,7 +2,7 @@ import kebabCase from 'lodash/kebabCase';
 
 import type { Markup } from './types';
 
-export interface Style {
+interface Style {
   fill?: string;
   fillRule?: 'evenodd' | 'nonzero';
   stroke?: string;

@@ -8,7 +8,7 @@ export const WHITE_PANEL: PanelOptions = {
   height: 384,
   color: COLORS.white,
   borderColor: COLORS.black,
-  borderWidth: 1.5,
+  borderWidth: 1.2,
 };
 
 export function drawInWhite(drawPictogram: Pictogram, placement: Placement): Markup {

@@ -75,7 +75,12 @@ function createEndOfTimedParkingBan(): Artwork {
 
 export const ZONE_ARTWORK: ArtworkCatalog = {
   re9a: () => createZone(drawParkingBan(212)),
-  re9b: () => createZone(drawParkingBan(212), drawHours(357)),
+  re9b: () =>
+    createPanelArtwork({ ...WHITE_PANEL, borderWidth: 1.5 }, [
+      drawHeading(),
+      drawParkingBan(212),
+      drawHours(357),
+    ]),
   re9c: () => createZone(drawParkingSquare()),
   re9d: () => createSpeedZone(50),
   ...createSpeedVariants('re9d', ZONE_SPEEDS_KMH, createSpeedZone),
