@@ -4,7 +4,7 @@ export const COLORS = {
   yellow: '#FFFF00',
   green: '#009A49',
   orange: '#F99820',
-  darkBlue: '#04569F',
+  darkBlue: '#0A5CA8',
   navy: '#030197',
   brown: '#895D3A',
   asphalt: '#4D4A43',

@@ -1,5 +1,5 @@
 // Every pictogram in this file fits a 240 x 240 box.
-import { drawCircle, drawPath } from '../svg';
+import { drawCircle, drawPath, drawRoundStroke } from '../svg';
 import type { Markup, PictogramColors } from '../types';
 
 export function drawRailwayEmblem({ color }: PictogramColors): Markup {
@@ -17,7 +17,7 @@ export function drawAnchor({ color }: PictogramColors): Markup {
   return ring + shankAndArms + flukes;
 }
 
-export function drawPagoda({ color, backgroundColor }: PictogramColors): Markup {
+export function drawPagoda({ color, backgroundColor }: Required<PictogramColors>): Markup {
   const roofs = drawPath(
     'M121 23Q131 44 143 56H190Q176 74 154 82H88Q66 74 52 56H99Q111 44 121 23Z' +
       'M49 82Q70 93 90 92h62Q172 93 193 82Q182 102 160 110H82Q60 102 49 82Z' +
@@ -32,7 +32,7 @@ export function drawPagoda({ color, backgroundColor }: PictogramColors): Markup 
   return roofs + tower + openings + bell;
 }
 
-export function drawCarFerry({ color, backgroundColor }: PictogramColors): Markup {
+export function drawCarFerry({ color, backgroundColor }: Required<PictogramColors>): Markup {
   const carBody = drawPath('M68 123V106q0-5 6-6l34-4 13-20q2-3 7-3h32q6 0 10 4l21 22q9 1 9 7v17Z', {
     fill: color,
   });
@@ -46,18 +46,15 @@ export function drawCarFerry({ color, backgroundColor }: PictogramColors): Marku
     'M41 128H66l3 6H204l-14 25C172 168 160 150 146 157C128 168 120 148 102 153C80 164 58 168 33 151l14-3Z',
     { fill: color },
   );
-  const waves = drawPath(
+  const waves = drawRoundStroke(
     'M44 164C62 180 78 170 90 165q8-1 14 6M138 170C152 162 164 178 181 176M150 161C172 174 186 166 210 162',
-    {
-      stroke: color,
-      strokeWidth: 4,
-      strokeLinecap: 'round',
-    },
+    4,
+    color,
   );
   return [carBody, windows, ...wheels, hull, waves].join('');
 }
 
-export function drawMetro({ color, backgroundColor }: PictogramColors): Markup {
+export function drawMetro({ color, backgroundColor }: Required<PictogramColors>): Markup {
   const tunnel = drawPath('M42 177V65C80 10 158 10 197 65V177L175 154V75C150 39 92 39 68 75v77Z', {
     fill: color,
   });

@@ -10,7 +10,7 @@ export function drawTent({ color }: PictogramColors): Markup {
   return canvas + ground;
 }
 
-export function drawCaravan({ color, backgroundColor }: PictogramColors): Markup {
+export function drawCaravan({ color, backgroundColor }: Required<PictogramColors>): Markup {
   const body = drawPath(
     'M52 156Q32 156 32 128C32 90 46 65 74 63Q129 59 184 63C212 65 226 90 226 128Q226 156 206 156Z',
     { fill: color },

@@ -1,5 +1,5 @@
 import { COLORS } from '../palette';
-import { drawCircle, drawPath, type Point } from '../svg';
+import { drawCircle, drawPath, drawRoundStroke, type Point } from '../svg';
 import type { Markup, PictogramColors } from '../types';
 
 export function drawRedCross([x, y]: Point, { size, armWidth }: { size: number; armWidth: number }): Markup {
@@ -10,7 +10,7 @@ export function drawRedCross([x, y]: Point, { size, armWidth }: { size: number; 
 }
 
 /** Box: 240 x 136. */
-export function drawHospitalBed({ color, backgroundColor }: PictogramColors): Markup {
+export function drawHospitalBed({ color, backgroundColor }: Required<PictogramColors>): Markup {
   const headboard = drawPath('M1 133V66Q1 55 9 49L61 10Q69 5 69 16V45L19 94v39q0 3-3 3H4q-3 0-3-3Z', {
     fill: color,
   });
@@ -27,11 +27,10 @@ export function drawHospitalBed({ color, backgroundColor }: PictogramColors): Ma
 }
 
 /** Box: 240 x 240, with the hand in its lower half. */
-export function drawBandagedHand({ color, backgroundColor }: PictogramColors): Markup {
-  const fingerStyle = { stroke: color, strokeWidth: 15, strokeLinecap: 'round' } as const;
-  const thumb = drawPath('M77 113Q116 105 148 118L134 132', { ...fingerStyle, strokeLinejoin: 'round' });
-  const fingers = drawPath('M45 134H130M35 157H100M44 178H100', fingerStyle);
-  const littleFinger = drawPath('M53 195 104 198', { ...fingerStyle, strokeWidth: 10 });
+export function drawBandagedHand({ color, backgroundColor }: Required<PictogramColors>): Markup {
+  const thumb = drawRoundStroke('M77 113Q116 105 148 118L134 132', 15, color);
+  const fingers = drawRoundStroke('M45 134H130M35 157H100M44 178H100', 16, color);
+  const littleFinger = drawRoundStroke('M53 195 104 198', 11, color);
   const wrist = drawPath('M190 125h23v59H190Z', { fill: color });
   const bandage = drawPath(
     'M159 116Q176 123 191 126.5v56H170C146 194 126 204 104 203C88 198 92 160 96 146Q99 139 134 134Z',

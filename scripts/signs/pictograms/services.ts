@@ -1,5 +1,5 @@
 // Every pictogram in this file fits a 240 x 240 box.
-import { drawCircle, drawPath, drawRectangle, transformMarkup } from '../svg';
+import { drawCircle, drawPath, drawRectangle, drawRoundStroke, transformMarkup } from '../svg';
 import type { Markup, PictogramColors } from '../types';
 
 export function drawWrench({ color }: PictogramColors): Markup {
@@ -11,7 +11,7 @@ export function drawWrench({ color }: PictogramColors): Markup {
   return jaws + handle;
 }
 
-export function drawFuelPump({ color, backgroundColor }: PictogramColors): Markup {
+export function drawFuelPump({ color, backgroundColor }: Required<PictogramColors>): Markup {
   const cap = drawRectangle({ x: 91, y: 19, width: 61, height: 30, radius: 8 }, { fill: color });
   const cabinet = drawRectangle({ x: 75, y: 37, width: 93, height: 170, radius: 9 }, { fill: color });
   const base = drawRectangle({ x: 32, y: 195, width: 179, height: 16 }, { fill: color });
@@ -39,11 +39,7 @@ export function drawCordedHandset({ color }: PictogramColors): Markup {
       'C134 146 162 178 161 198Q144 210 124 208L122 213C88 202 72 160 72 104C72 60 84 26 102 25Z',
     { fill: color },
   );
-  const cord = drawPath('M122 210C152 222 166 199 201 199', {
-    stroke: color,
-    strokeWidth: 5.5,
-    strokeLinecap: 'round',
-  });
+  const cord = drawRoundStroke('M122 210C152 222 166 199 201 199', 5.5, color);
   return handset + cord;
 }
 
@@ -61,16 +57,12 @@ function drawFork(color: string): Markup {
     'M-22-54h9a4.25 4.25 0 0 0 8.5 0h9A4.25 4.25 0 0 0 13-54H22V-38Q22-22 6-18H-6Q-22-22-22-38Z',
     { fill: color },
   );
-  const tines = drawPath('M-17.5-44V-97M0-40V-99M17.5-44V-97', {
-    stroke: color,
-    strokeWidth: 9,
-    strokeLinecap: 'round',
-  });
+  const tines = drawRoundStroke('M-17.5-44V-97M0-40V-99M17.5-44V-97', 9, color);
   return head + tines + drawUtensilHandle(color);
 }
 
 function drawUtensilHandle(color: string): Markup {
-  return drawPath('M-6-24H6L11.5 102a11.5 11.5 0 0 1-23 0Z', { fill: color });
+  return drawPath('M-5.5-34H5.5L11.5 102a11.5 11.5 0 0 1-23 0Z', { fill: color });
 }
 
 function drawCrossedWithFork(utensil: Markup, color: string): Markup {
@@ -98,6 +90,7 @@ export function drawInformationSymbol({ color }: PictogramColors): Markup {
   return dot + stem;
 }
 
+/** The letter is 145 x 205, at the top left of the box. */
 export function drawParkingSymbol({ color }: PictogramColors): Markup {
   return drawPath('M17 205V16.5H82a46.5 46.5 0 0 1 0 93H17', { stroke: color, strokeWidth: 33 });
 }

@@ -1,6 +1,7 @@
 import { COLORS } from '../../palette';
 import { drawCircle, drawPath, transformMarkup } from '../../svg';
 import type { Artwork, ArtworkCatalog, Markup } from '../../types';
+import { createSpeedVariants } from '../../variants';
 import { drawCondensedLines, drawLines, type TextLine } from '../guidance/lettering';
 import { createBoard, drawBarbedArrow } from './board';
 import { drawExpresswayEmblem, drawExpresswayNumber, drawProvincialRoadNumber } from './plates';
@@ -15,8 +16,8 @@ function drawApproachDiagram(): Markup {
       { text: 'TRUNG LƯƠNG', x: 278, baselineY: 161, capHeight: 19, width: 167 },
     ]),
     drawProvincialRoadNumber({ x: 23, y: 62, width: 70, height: 32 }),
-    drawExpresswayNumber({ x: 110, y: 119, width: 70, height: 32 }),
-    transformMarkup(drawExpresswayEmblem(), { x: 259, y: 30, scale: 0.96 }),
+    drawExpresswayNumber({ x: 109.3, y: 119, width: 70, height: 32 }),
+    transformMarkup(drawExpresswayEmblem(), { x: 258.5, y: 30, scale: 0.96 }),
     drawBarbedArrow({ tail: [38, 210], tip: [38, 111], shaftWidth: 11.5 }),
     drawBarbedArrow({ tail: [38, 187], tip: [96, 130], shaftWidth: 11.5 }),
   ].join('');
@@ -37,7 +38,7 @@ function createRouteBoard(color: string, content: Markup[]): Artwork {
 }
 
 function createExpresswayStart(maxSpeedKmh: number): Artwork {
-  const digitLayout = { baselineY: 200, capHeight: 29 };
+  const digitLayout = { baselineY: 199, capHeight: 27 };
   return createRouteBoard(COLORS.green, [
     drawCircle([128, 185], 32.5, { fill: COLORS.white, stroke: COLORS.red, strokeWidth: 8.5 }),
     drawCondensedLines([{ text: String(maxSpeedKmh), x: 128, ...digitLayout }], { color: COLORS.black }),
@@ -75,9 +76,7 @@ export const ENTRANCE_ARTWORK: ArtworkCatalog = {
       ]),
     ]),
   ie452: () => createExpresswayStart(100),
-  ie452_80: () => createExpresswayStart(80),
-  ie452_100: () => createExpresswayStart(100),
-  ie452_120: () => createExpresswayStart(120),
+  ...createSpeedVariants('ie452', [80, 100, 120], createExpresswayStart),
   ie453a: () =>
     createExpresswayEnd([
       { text: 'KẾT THÚC', x: 96, baselineY: 179, capHeight: 23, width: 139 },

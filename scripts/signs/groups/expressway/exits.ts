@@ -9,7 +9,7 @@ import { drawAirportTile, drawExitPlate, drawExpresswayNumber, drawProvincialRoa
 export const EXIT_ARTWORK: ArtworkCatalog = {
   ie454: () =>
     createBoard({ height: 248, dividerYs: [105] }, [
-      transformMarkup(drawExitPlate(), { x: 16, y: 18, scale: 0.88 }),
+      transformMarkup(drawExitPlate(), { x: 15.6, y: 18, scale: 0.88 }),
       drawLines([
         { text: 'BẾN LỨC', x: 206, baselineY: 66, capHeight: 24, width: 141 },
         { text: '2 km', x: 331, baselineY: 66, capHeight: 24, width: 66 },

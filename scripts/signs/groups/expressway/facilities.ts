@@ -18,7 +18,7 @@ function createTouristAreaApproach(footer: Markup): Artwork {
   ]);
 }
 
-function createPublicServiceApproach(footer: Markup): Artwork {
+function createPublicServiceApproach({ tileX, footer }: { tileX: number; footer: Markup }): Artwork {
   return createBoard({ height: 331, borderWidth: 4.5, dividerYs: [239] }, [
     drawLines([
       { text: 'SÂN BAY', x: 112, baselineY: 68, capHeight: 27, width: 144 },
@@ -26,8 +26,8 @@ function createPublicServiceApproach(footer: Markup): Artwork {
       { text: 'CLB GÔN', x: 111, baselineY: 165, capHeight: 27, width: 144 },
       { text: 'LONG BÌNH', x: 131, baselineY: 210, capHeight: 27, width: 183 },
     ]),
-    drawAirportTile([282, 46], 60),
-    drawPictogramTile(drawGolfer(BLACK_ON_WHITE), [282, 144], 60),
+    drawAirportTile([tileX, 45.5], 60.5),
+    drawPictogramTile(drawGolfer(BLACK_ON_WHITE), [tileX, 143.5], 60.5),
     footer,
   ]);
 }
@@ -57,11 +57,15 @@ export const FACILITY_ARTWORK: ArtworkCatalog = {
   ie459b: () =>
     createTouristAreaApproach(drawBarbedArrow({ tail: [166, 226], tip: [222, 170], shaftWidth: 17 })),
   ie461a: () =>
-    createPublicServiceApproach(
-      drawLines([{ text: '750 m', x: 188, baselineY: 300, capHeight: 32, width: 105 }]),
-    ),
+    createPublicServiceApproach({
+      tileX: 281.5,
+      footer: drawLines([{ text: '750 m', x: 188, baselineY: 300, capHeight: 32, width: 105 }]),
+    }),
   ie461b: () =>
-    createPublicServiceApproach(drawBarbedArrow({ tail: [175, 306], tip: [226, 255], shaftWidth: 16 })),
+    createPublicServiceApproach({
+      tileX: 282.5,
+      footer: drawBarbedArrow({ tail: [175, 306], tip: [226, 255], shaftWidth: 16 }),
+    }),
   ie461c: () =>
     createChevronPointer({ height: 138, color: COLORS.green, borderWidth: 3.5 }, [
       drawAirportTile([29, 52], 43),

@@ -51,7 +51,8 @@ export function drawExpresswayEmblem(): Markup {
     height: 60,
     color: COLORS.green,
     borderColor: COLORS.white,
-    borderWidth: 1.8,
+    borderInset: 0.6,
+    borderWidth: 1.3,
   });
   return plate + transformMarkup(drawExpresswaySymbol({ color: COLORS.white }), { x: -8, scale: 0.25 });
 }
@@ -62,7 +63,7 @@ export function drawExitPlate(): Markup {
     drawRectangle({ x: 0, y: 0, width: 107, height: 85 }, { fill: COLORS.yellow }) +
     drawRectangle(
       { x: 3.5, y: 3.5, width: 100, height: 78, radius: 7 },
-      { stroke: COLORS.black, strokeWidth: 3 },
+      { stroke: COLORS.black, strokeWidth: 3.1 },
     ) +
     drawLines(
       [

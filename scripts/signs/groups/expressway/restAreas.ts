@@ -12,7 +12,7 @@ import { BLACK_ON_WHITE } from '../guidance/panels';
 import { createBoard, drawBarbedArrow } from './board';
 import { drawPictogramTile, drawRestAreaPlate } from './plates';
 
-const SERVICE_TILE_SIZE = 61;
+const SERVICE_TILE_SIZE = 60;
 const PARKING_BOARD = { width: 280, borderWidth: 7, dividerYs: [188] };
 
 function drawRestAreaRows(): Markup {
@@ -23,9 +23,9 @@ function drawRestAreaRows(): Markup {
       { text: 'THÂN CỬU', x: 307, baselineY: 58, capHeight: 24, width: 106 },
       { text: 'NGHĨA', x: 288, baselineY: 94, capHeight: 24, width: 64 },
     ]),
-    drawPictogramTile(fuelPump, [23, 143], SERVICE_TILE_SIZE),
-    drawPictogramTile(drawSpoonAndFork(BLACK_ON_WHITE), [161, 143], SERVICE_TILE_SIZE),
-    drawPictogramTile(drawInformationSymbol(BLACK_ON_WHITE), [299, 143], SERVICE_TILE_SIZE),
+    drawPictogramTile(fuelPump, [23.5, 143], SERVICE_TILE_SIZE),
+    drawPictogramTile(drawSpoonAndFork(BLACK_ON_WHITE), [161.5, 143], SERVICE_TILE_SIZE),
+    drawPictogramTile(drawInformationSymbol(BLACK_ON_WHITE), [299.5, 143], SERVICE_TILE_SIZE),
   ].join('');
 }
 

@@ -68,7 +68,7 @@ export const DESTINATION_ARTWORK: ArtworkCatalog = {
         scaleY: 0.475,
       }),
       lines: [
-        { text: 'BÃI ĐỖ XE', x: 278, baselineY: 48, capHeight: 29, width: 171 },
+        { text: 'BÃI ĐỖ XE', x: 278, baselineY: 50, capHeight: 28, width: 171 },
         { text: 'Parking Lot', x: 277, baselineY: 91, capHeight: 24, width: 160 },
       ],
     }),

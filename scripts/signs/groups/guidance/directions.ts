@@ -77,7 +77,7 @@ export const DIRECTION_ARTWORK: ArtworkCatalog = {
       drawLines([
         { text: 'ĐỒNG MÔ', x: 168, baselineY: 51, capHeight: 26, width: 152 },
         { text: '32 km', x: 319, baselineY: 51, capHeight: 26, width: 93 },
-        { text: 'LẠNG SƠN', x: 178, baselineY: 97, capHeight: 26, width: 168 },
+        { text: 'LẠNG SƠN', x: 175, baselineY: 97, capHeight: 26, width: 164 },
         { text: '96 km', x: 318, baselineY: 97, capHeight: 26, width: 93 },
         { text: 'HẢI DƯƠNG', x: 175, baselineY: 164, capHeight: 26, width: 180 },
         { text: '51 km', x: 320, baselineY: 164, capHeight: 26, width: 86 },

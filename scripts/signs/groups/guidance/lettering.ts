@@ -8,14 +8,11 @@ export interface TextLine extends Pick<TextOptions, 'x' | 'baselineY' | 'capHeig
 
 type TextStyle = Partial<Pick<TextOptions, 'color' | 'family' | 'weight'>>;
 
-// Barlow is set tighter than road lettering.
-const LETTER_SPACING_EM = 0.02;
-
 /** Each line is centred on its `x`. The default colour is white. */
 export function drawLines(lines: TextLine[], style: TextStyle = {}): Markup {
   return lines
     .map(({ text, ...layout }) =>
-      drawText(text, { color: COLORS.white, letterSpacingEm: LETTER_SPACING_EM, ...layout, ...style }),
+      drawText(text, { color: COLORS.white, family: 'normal', ...layout, ...style }),
     )
     .join('');
 }

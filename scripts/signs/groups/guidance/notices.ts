@@ -1,15 +1,15 @@
 import { COLORS } from '../../palette';
 import { drawPath } from '../../svg';
 import type { Artwork, ArtworkCatalog } from '../../types';
-import { drawCondensedLines, drawLines } from './lettering';
+import { drawCondensedLines, drawLines, type TextLine } from './lettering';
 import { createBluePanel, createBlueSquare } from './panels';
 
-function createWorksAhead(distanceM: number): Artwork {
-  return createBluePanel({ width: 296, border: 'thin' }, [
+function createWorksAhead(distance: Pick<TextLine, 'text' | 'x' | 'width'>): Artwork {
+  return createBluePanel({ width: 296, border: 'hairline' }, [
     drawCondensedLines([
       { text: 'PHÍA TRƯỚC', x: 151, baselineY: 78, capHeight: 38, width: 198 },
       { text: 'AHEAD', x: 146, baselineY: 143, capHeight: 38, width: 110 },
-      { text: `${distanceM} m`, x: 150, baselineY: 205, capHeight: 38 },
+      { ...distance, baselineY: 205, capHeight: 38 },
       { text: 'CÔNG TRƯỜNG', x: 146, baselineY: 269, capHeight: 38, width: 240 },
       { text: 'WORKS', x: 139, baselineY: 345, capHeight: 38, width: 122 },
     ]),
@@ -26,9 +26,9 @@ export const NOTICE_ARTWORK: ArtworkCatalog = {
         { text: 'QL', x: 308, baselineY: 111, capHeight: 24, width: 25 },
       ]),
     ]),
-  i441a: () => createWorksAhead(500),
-  i441b: () => createWorksAhead(100),
-  i441c: () => createWorksAhead(50),
+  i441a: () => createWorksAhead({ text: '500 m', x: 152, width: 97 }),
+  i441b: () => createWorksAhead({ text: '100 m', x: 152, width: 96 }),
+  i441c: () => createWorksAhead({ text: '50 m', x: 144, width: 82 }),
   i442: () =>
     createBlueSquare([
       drawPath('M192 35 320 257H64Z', { fill: COLORS.yellow }),
