@@ -142,7 +142,10 @@ export interface RuleMemory {
   stepCounts: Record<string, number>;
   speedingEpisodeIndex: number;
   speedMaxKmh: number;
+  /** The last STOP line at which the car has stopped. */
   servedLineM: number | null;
+  /** The last required lane that the car has been in. */
+  metLaneCheckM: number | null;
   /** The lane that the middle of the car was in one step earlier. */
   occupiedLane: number;
 }

@@ -1,0 +1,33 @@
+import { createSpeedFace } from '../../road/speedLimits';
+import { findSectionAhead } from '../lookahead';
+import type { Simulation } from '../types';
+import { getDisplayedSpeed } from '../vehicle';
+import { recordOffence } from '../violations';
+import { getStandstillEventKey, isHindered } from './hindrance';
+import { updateTimer } from './timer';
+
+const VIOLATION_SEC = 3;
+const EXEMPTION_RANGE_M = 100;
+
+function isExempt(simulation: Simulation, minKmh: number): boolean {
+  const { car, input } = simulation;
+  const isAccelerating = input.isAccelerating && !input.isBraking && !input.isDecelerating;
+  return (
+    !car.hasMoved ||
+    isAccelerating ||
+    isHindered(simulation, EXEMPTION_RANGE_M) ||
+    findSectionAhead(car, EXEMPTION_RANGE_M, ({ profile }) => profile.limit.maxKmh <= minKmh) !== null
+  );
+}
+
+export function judgeMinimumSpeed(simulation: Simulation): void {
+  const { car } = simulation;
+  const minKmh = car.placement.section.profile.limit.minKmh ?? 0;
+  const isTooSlow = getDisplayedSpeed(car) < minKmh && !isExempt(simulation, minKmh);
+  if (updateTimer(simulation, 'minimumSpeed', isTooSlow) !== VIOLATION_SEC) return;
+  recordOffence(simulation, getStandstillEventKey(simulation), {
+    fineRuleId: 'belowMinimumSpeed',
+    sign: createSpeedFace('r306', minKmh),
+    limitKmh: minKmh,
+  });
+}

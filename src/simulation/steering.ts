@@ -1,0 +1,91 @@
+import { ONCOMING_LANE } from '../road/crossSection';
+import type { JunctionSection } from '../road/layout/junction';
+import { findExit } from '../road/placement';
+import type { ExitDirection } from '../road/sectionTypes';
+import { toMps } from '../road/units';
+import { findJunctionAhead, findLaneEnd, hasLane, isInJunction } from './lookahead';
+import { isLaneClear } from './proximity';
+import type { Car, Side, Simulation } from './types';
+import { getFront, getLaneChangeSide } from './vehicle';
+
+export const TURN_SELECTION_RANGE_M = 80;
+
+const PLAYER_GAP = { minGapM: 1.5, closingSec: 1 };
+const MIN_MERGE_RANGE_M = 20;
+const MERGE_SEC = 2.5;
+
+export type SteeringAction =
+  { type: 'changeLane' } | { type: 'selectTurn'; turn: ExitDirection } | { type: 'cancelTurn' };
+
+export function getTurnSide(turn: ExitDirection | null): Side | null {
+  if (turn === null || turn === 'straight') return null;
+  return turn === 'right' ? 'right' : 'left';
+}
+
+function findSelectableTurn(car: Car, section: JunctionSection, side: Side): ExitDirection | undefined {
+  const edgeLane = side === 'left' ? 0 : section.profile.lanes - 1;
+  if (car.lane !== edgeLane) return undefined;
+  const leftTurns: ExitDirection[] = car.selectedTurn ? ['uturn', 'left'] : ['left', 'uturn'];
+  const turns: ExitDirection[] = side === 'left' ? leftTurns : ['right'];
+  return turns.find((turn) => findExit(section, turn));
+}
+
+/** Returns what the button for `side` does now. */
+export function getSteeringAction(car: Car, side: Side): SteeringAction {
+  const section = findJunctionAhead(car, TURN_SELECTION_RANGE_M);
+  if (!section) return { type: 'changeLane' };
+  if (car.selectedTurn && getTurnSide(car.selectedTurn) !== side) return { type: 'cancelTurn' };
+  const turn = findSelectableTurn(car, section, side);
+  return turn ? { type: 'selectTurn', turn } : { type: 'changeLane' };
+}
+
+/** Returns the turn that the car is making or will make: the selected one, or that of a turn-only lane. */
+export function getIntendedTurn(car: Car): ExitDirection | null {
+  if (isInJunction(car)) return car.exit.direction === 'straight' ? null : car.exit.direction;
+  if (car.selectedTurn) return car.selectedTurn;
+  const arrows = findJunctionAhead(car, TURN_SELECTION_RANGE_M)?.junction.laneArrows?.[car.lane];
+  return arrows && !arrows.includes('straight') ? arrows[0] : null;
+}
+
+function getMergeRange(car: Car): number {
+  return Math.max(MIN_MERGE_RANGE_M, toMps(car.speedKmh) * MERGE_SEC);
+}
+
+function tryLaneChange(simulation: Simulation, side: Side): boolean {
+  const { car } = simulation;
+  const lane = car.lane + (side === 'left' ? -1 : 1);
+  const laneEnd = findLaneEnd(car, lane, getMergeRange(car));
+  // A lane that ends too is still a step towards the one that continues.
+  const isOpen = !laneEnd || (side === 'left' && lane >= 0 && !hasLane(laneEnd, lane));
+  if (!isOpen || isInJunction(car) || !isLaneClear(simulation, car, lane, PLAYER_GAP)) return false;
+  car.lane = lane;
+  return true;
+}
+
+export function pressSteeringButton(simulation: Simulation, side: Side): void {
+  const { car } = simulation;
+  const action = getSteeringAction(car, side);
+  if (action.type === 'selectTurn') car.selectedTurn = action.turn;
+  else if (action.type === 'cancelTurn') car.selectedTurn = null;
+  else if (!tryLaneChange(simulation, side)) simulation.events.push({ type: 'laneChangeRefused', side });
+}
+
+/** A closed lane is left to the player, because a sign says on which side to pass. */
+function mergeFromEndingLane(simulation: Simulation): void {
+  const { car } = simulation;
+  const laneEnd = findLaneEnd(car, car.lane, getMergeRange(car));
+  if (laneEnd && !hasLane(laneEnd, car.lane))
+    tryLaneChange(simulation, car.lane === ONCOMING_LANE ? 'right' : 'left');
+}
+
+export function updateSteering(simulation: Simulation): void {
+  const { car } = simulation;
+  const { section } = car.placement;
+  mergeFromEndingLane(simulation);
+  if (section.junction && getFront(car) > section.junction.lineM) car.selectedTurn = null;
+  const turn = getIntendedTurn(car);
+  if (section.junction && getFront(car) <= section.junction.lineM) {
+    car.exit = findExit(section, turn ?? 'straight') ?? section.exits[0];
+  }
+  car.indicator = getLaneChangeSide(car) ?? getTurnSide(turn);
+}
