@@ -1,8 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 import memoize from 'lodash/memoize';
-import union from 'lodash/union';
 
-import type { Sign } from './types';
+import type { Sign, SignGroup } from './types';
 
 /** A lower rank sorts first. Within a rank, the sign with the shortest matching name does. */
 const RANK = {
@@ -16,38 +15,53 @@ const RANK = {
 };
 /** Exceeds the length of any name, so that a rank and a length combine into one sort key. */
 const RANK_WEIGHT = 1000;
-const GENERIC_PREFIX = /^bien( bao)?( |$)/;
+/** "biển", "biển báo", "biển báo hiệu" and "biển số" before a code, normalized. */
+const GENERIC_PREFIX = /^bien( bao( hieu(?! l))?)?( so(?= \D{0,4}\d))?( |$)/;
+const NORMALIZED_GROUP_NAMES: Record<SignGroup, string> = {
+  prohibitory: 'cam',
+  mandatory: 'hieu lenh',
+  warning: 'ngui hiem canh bao',
+  guidance: 'chi dan',
+  auxiliary: 'phu',
+};
 
 interface IndexEntry {
+  sign: Sign;
   /** The id without its group letters: `102` for P.102. */
   codeNumber: string;
   /** Normalized, with a space at each end to mark word boundaries. */
   names: string[];
-  /** The code and all names, one a line. */
+  /** The names, the code and the group name, one a line. */
   text: string;
 }
 
 interface ParsedQuery {
-  code: string;
+  /** Null for a query without a digit, so that "p" or "s" searches names. */
+  code: string | null;
   completePhrase: RegExp;
   partialPhrase: RegExp;
   words: RegExp[];
 }
 
+/** Drops case and accents, merges the i/y spellings ("cự li", "cự ly") and makes each symbol a word. */
 function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]+/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replaceAll('đ', 'd')
     .replaceAll('y', 'i')
     .replace(/[^a-z0-9 \n]/g, (symbol) => ('.,-–'.includes(symbol) ? ' ' : ` ${symbol} `));
 }
 
 const getIndexEntry = memoize((sign: Sign): IndexEntry => {
-  const names = normalizeText(` ${[sign.nameVi, sign.shortNameVi, ...sign.aliasesVi].join(' \n ')} `);
-  const codeNumber = sign.id.replace(/^\D+/, '');
-  return { codeNumber, names: names.split('\n'), text: `${names}\n ${sign.id.replace(/\d/, ' $&')} ` };
+  const nameLines = normalizeText(` ${[sign.nameVi, sign.shortNameVi, ...sign.aliasesVi].join(' \n ')} `);
+  return {
+    sign,
+    codeNumber: sign.id.replace(/^\D+/, ''),
+    names: nameLines.split('\n'),
+    text: `${nameLines}\n ${sign.id.replace(/\d/, ' $&')} \n ${NORMALIZED_GROUP_NAMES[sign.group]} `,
+  };
 });
 
 /** Matches `text` from the start of a word, however either side is spaced: `oto` matches `o to`. */
@@ -59,61 +73,57 @@ function parseQuery(normalizedQuery: string): ParsedQuery {
   const words = normalizedQuery.split(' ');
   const joinedWords = words.join('');
   return {
-    code: joinedWords,
+    code: /\d/.test(joinedWords) ? joinedWords : null,
     completePhrase: createPattern(joinedWords, { isPartial: false }),
     partialPhrase: createPattern(joinedWords, { isPartial: true }),
     words: words.map((word, index) => createPattern(word, { isPartial: index === words.length - 1 })),
   };
 }
 
-function getSortKey(rank: number, matchingNames = ['']): number {
-  return rank * RANK_WEIGHT + Math.min(...matchingNames.map((name) => name.length));
+function matchesAll(text: string, patterns: RegExp[]): boolean {
+  return patterns.every((pattern) => pattern.test(text));
 }
 
-/** Returns the sort key, or null where `sign` does not match. */
-function matchSign(sign: Sign, query: ParsedQuery): number | null {
-  const { codeNumber, names, text } = getIndexEntry(sign);
-  const filterNames = (pattern: RegExp) => names.filter((name) => pattern.test(name));
-  const hasAllWords = (name: string) => query.words.every((word) => word.test(name));
+/** Returns the sort key of the shortest name that matches every pattern, or Infinity. */
+function matchNames(names: string[], patterns: RegExp[], rank: number): number {
+  const lengths = names.filter((name) => matchesAll(name, patterns)).map((name) => name.length);
+  return rank * RANK_WEIGHT + Math.min(...lengths);
+}
 
-  if (sign.id === query.code) return getSortKey(RANK.exactCode);
-  if (codeNumber === query.code) return getSortKey(RANK.exactCodeNumber);
-
-  const hasPhrase = query.partialPhrase.test(text);
-  const completeNames = hasPhrase ? filterNames(query.completePhrase) : [];
-  if (completeNames.length > 0) return getSortKey(RANK.completePhrase, completeNames);
-  if (/\d/.test(query.code) && (sign.id.startsWith(query.code) || codeNumber.startsWith(query.code))) {
-    return getSortKey(RANK.partialCode);
+/** Returns a sort key, or Infinity where the words do not match. */
+function matchText({ names, text }: IndexEntry, query: ParsedQuery): number {
+  if (query.partialPhrase.test(text)) {
+    const phraseKey = query.completePhrase.test(text)
+      ? matchNames(names, [query.completePhrase], RANK.completePhrase)
+      : matchNames(names, [query.partialPhrase], RANK.partialPhrase);
+    return Math.min(phraseKey, RANK.wordsAcrossNames * RANK_WEIGHT);
   }
-  const partialNames = hasPhrase ? filterNames(query.partialPhrase) : [];
-  if (partialNames.length > 0) return getSortKey(RANK.partialPhrase, partialNames);
-
-  if (!hasAllWords(text)) return null;
-  const unorderedNames = names.filter(hasAllWords);
-  return unorderedNames.length > 0
-    ? getSortKey(RANK.wordsInOneName, unorderedNames)
-    : getSortKey(RANK.wordsAcrossNames);
+  if (!matchesAll(text, query.words)) return Infinity;
+  return Math.min(matchNames(names, query.words, RANK.wordsInOneName), RANK.wordsAcrossNames * RANK_WEIGHT);
 }
 
-function rankSigns(signs: readonly Sign[], normalizedQuery: string): Sign[] {
-  const query = parseQuery(normalizedQuery);
-  return signs
-    .flatMap((sign) => {
-      const sortKey = matchSign(sign, query);
-      return sortKey === null ? [] : { sign, sortKey };
-    })
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ sign }) => sign);
+/** Returns a sort key, or Infinity where the code does not match. */
+function matchCode({ sign, codeNumber }: IndexEntry, { code }: ParsedQuery): number {
+  if (code === null) return Infinity;
+  if (sign.id === code) return RANK.exactCode * RANK_WEIGHT;
+  if (codeNumber === code) return RANK.exactCodeNumber * RANK_WEIGHT;
+  return sign.id.startsWith(code) || codeNumber.startsWith(code) ? RANK.partialCode * RANK_WEIGHT : Infinity;
 }
 
 /** Returns the signs whose code, name or everyday name matches `query`, best match first. */
 export function searchSigns(signs: readonly Sign[], query: string): Sign[] {
-  if (query.trim() === '') return [...signs];
-  const normalizedQuery = normalizeText(query).replace(/\s+/g, ' ').trim();
-  if (normalizedQuery === '') return [];
+  // Indexing precedes the empty-query return, so the first keystroke does not pay for it.
+  const entries = signs.map((sign) => getIndexEntry(sign));
+  const normalizedQuery = normalizeText(query).replace(/\s+/g, ' ').trim().replace(GENERIC_PREFIX, '');
+  if (normalizedQuery === '') return [...signs];
 
-  const matches = rankSigns(signs, normalizedQuery);
-  if (!GENERIC_PREFIX.test(normalizedQuery)) return matches;
-  // Without accents, the prefix "biển" also reads "biên" as in "biên giới", so literal matches stay first.
-  return union(matches, searchSigns(signs, normalizedQuery.replace(GENERIC_PREFIX, '')));
+  const parsedQuery = parseQuery(normalizedQuery);
+  return entries
+    .map((entry) => ({
+      sign: entry.sign,
+      sortKey: Math.min(matchCode(entry, parsedQuery), matchText(entry, parsedQuery)),
+    }))
+    .filter(({ sortKey }) => sortKey < Infinity)
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ sign }) => sign);
 }
