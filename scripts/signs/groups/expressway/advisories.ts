@@ -31,7 +31,8 @@ export const ADVISORY_ARTWORK: ArtworkCatalog = {
       ]),
       drawRectangle({ x: 65, y: 148, width: 147, height: 149, radius: 9 }, { fill: COLORS.white }),
       transformMarkup(drawHandset(BLACK_ON_WHITE), { x: 64, y: 148, scale: 0.617 }),
-      drawLines([{ text: 'S.O.S', x: 121, baselineY: 280, capHeight: 27, width: 76 }], {
+      drawLines([{ text: 'S.O.S', x: 118, baselineY: 281, capHeight: 27, width: 76 }], {
+        weight: 700,
         color: COLORS.black,
       }),
     ]),

@@ -36,7 +36,7 @@ function createDestinationPointer({ height, pictogram, lines }: DestinationOptio
     { x: height / 2, y: 3, width: 0.94 * height, height: height - 6 },
     { fill: COLORS.white },
   );
-  return { width: 384, height, layers: [panel, field, pictogram, drawLines(lines)] };
+  return { width: 384, height, layers: [panel, field, pictogram, drawLines(lines, { weight: 700 })] };
 }
 
 export const DESTINATION_ARTWORK: ArtworkCatalog = {

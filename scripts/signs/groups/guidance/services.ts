@@ -139,11 +139,14 @@ export const SERVICE_ARTWORK: ArtworkCatalog = {
   i436: () =>
     createServiceSign(
       drawLines([{ text: 'CSGT', x: 116, baselineY: 129, capHeight: 74, width: 200 }], {
+        weight: 700,
         color: COLORS.black,
       }),
       {
         layout: POLICE_LAYOUT,
-        caption: drawLines([{ text: 'POLICE', x: 130, baselineY: 348, capHeight: 40, width: 147 }]),
+        caption: drawLines([{ text: 'POLICE', x: 130, baselineY: 348, capHeight: 40, width: 147 }], {
+          weight: 700,
+        }),
       },
     ),
 };
