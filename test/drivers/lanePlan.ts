@@ -1,0 +1,100 @@
+import minBy from 'lodash/minBy';
+import range from 'lodash/range';
+
+import { ONCOMING_LANE } from '../../src/road/crossSection';
+import type { Maneuver } from '../../src/road/types';
+import { toMps } from '../../src/road/units';
+import type { Side } from '../../src/simulation/types';
+import { canStartOvertaking, canReturnFromOvertaking } from './overtaking';
+import {
+  findNextJunction,
+  getGap,
+  getLaneAt,
+  getSectionAt,
+  getSectionsAhead,
+  getVehiclesInLane,
+  type Perception,
+} from './perception';
+import { chooseExit } from './routePlan';
+
+const LANE_CHANGE_SEC = 1;
+const MIN_GAP_M = 4;
+const CLOSING_SEC = 2.5;
+
+/** Returns where `lane` ends, is closed or is banned to cars; infinite where no such point is in view. */
+export function getLaneEnd(perception: Perception, lane: number): number {
+  const blockedSection = getSectionsAhead(perception, Infinity).find(({ startM, to, closedLanes }) => {
+    const index = getLaneAt(perception, lane, startM);
+    return index >= to.lanes || closedLanes.includes(index);
+  });
+  const ban = perception.timeline.find(({ regulations }) => regulations.bannedLanes.includes(lane));
+  return Math.min(blockedSection?.startM ?? Infinity, ban?.fromM ?? Infinity);
+}
+
+function isLaneFor(maneuver: Maneuver | undefined, lane: number, laneCount: number): boolean {
+  if (maneuver === 'left' || maneuver === 'uturn') return lane === 0;
+  return maneuver === 'right' || maneuver === 'stop' || maneuver === 'park' ? lane === laneCount - 1 : true;
+}
+
+/** Each criterion, from the most important one, narrows the lanes unless it would leave none. */
+function chooseLane(perception: Perception): number {
+  const { car, world } = perception;
+  const { from, to } = getSectionAt(world, car.distanceM);
+  const lanes = range(Math.min(from.lanes, to.lanes));
+  const laneEndsM = lanes.map((lane) => getLaneEnd(perception, lane));
+  const junction = findNextJunction(perception);
+  const exit = junction ? chooseExit(perception, junction) : 'straight';
+  const criteria = [
+    (lane: number) => laneEndsM[lane] > (junction?.lineM ?? Infinity),
+    (lane: number) => isLaneFor(exit, lane, lanes.length),
+    (lane: number) => junction?.laneArrows?.[lane]?.includes(exit) ?? true,
+    (lane: number) => laneEndsM[lane] === Math.max(...laneEndsM),
+    (lane: number) => isLaneFor(world.direction?.maneuver, lane, lanes.length),
+  ];
+  const bestLanes = criteria.reduce(
+    (candidates, criterion) => (candidates.some(criterion) ? candidates.filter(criterion) : candidates),
+    lanes,
+  );
+  return minBy(bestLanes, (lane) => Math.abs(lane - car.lane)) ?? car.lane;
+}
+
+/** The game refuses a change in front of a vehicle that is too close, so only those ahead are checked. */
+function canChangeLane(perception: Perception, lane: number): boolean {
+  const { car } = perception;
+  const sections = getSectionsAhead(perception, toMps(car.speedKmh) * LANE_CHANGE_SEC);
+  return (
+    !car.isChangingLane &&
+    !sections.some((section) => section.hasSolidLaneLines) &&
+    getVehiclesInLane(perception, lane).every((vehicle) => {
+      const gapM = getGap(car, vehicle);
+      const closingM = toMps(car.speedKmh - vehicle.velocityKmh) * CLOSING_SEC;
+      return vehicle.distanceM < car.distanceM || closingM <= 0 || gapM < 0 || gapM > MIN_GAP_M + closingM;
+    })
+  );
+}
+
+function chooseTurnPress(perception: Perception): Side | null {
+  const { turn, buttons } = perception.car;
+  const junction = findNextJunction(perception);
+  const exit = junction ? chooseExit(perception, junction) : 'straight';
+  if (exit === (turn ?? 'straight')) return null;
+  const side = exit === 'right' ? 'right' : 'left';
+  const action = buttons[side];
+  const isSelectable = action.type === 'selectTurn' && (action.turn === exit || exit === 'uturn');
+  if (isSelectable) return side;
+  return (['left', 'right'] as const).find((candidate) => buttons[candidate].type === 'cancelTurn') ?? null;
+}
+
+function chooseLanePress(perception: Perception): Side | null {
+  const { car } = perception;
+  if (car.lane === ONCOMING_LANE) return canReturnFromOvertaking(perception) ? 'right' : null;
+  if (canStartOvertaking(perception)) return 'left';
+  const step = Math.sign(chooseLane(perception) - car.lane);
+  const side = step < 0 ? 'left' : 'right';
+  const isPossible = step !== 0 && car.buttons[side].type === 'changeLane';
+  return isPossible && canChangeLane(perception, car.lane + step) ? side : null;
+}
+
+export function chooseSteeringPress(perception: Perception): Side | null {
+  return chooseTurnPress(perception) ?? chooseLanePress(perception);
+}

@@ -1,0 +1,90 @@
+import type { ExitDirection } from '../../src/road/sectionTypes';
+import {
+  CLOSED_ROAD_SIGN_IDS,
+  FAR_SIDE_SIGN_IDS,
+  isBindingPlate,
+  NO_REGULATIONS,
+  type Regulations,
+  SIGN_MEANINGS,
+} from './signMeanings';
+import type { JunctionView, SectionView, SignView, WorldView } from './types';
+
+/** The regulations at the car, then each change that it can see ahead, in order. */
+export type Timeline = { fromM: number; regulations: Regulations }[];
+
+function isBinding(regulations: Regulations, { faces }: SignView, world: WorldView): boolean {
+  const context = { regulations, isNight: world.isNight, condition: world.direction?.condition };
+  return faces.every((face) => isBindingPlate(face, context));
+}
+
+function applySign(before: Regulations, sign: SignView, world: WorldView): Regulations {
+  if (!isBinding(before, sign, world)) return before;
+  return sign.faces.reduce((regulations, face) => {
+    const meaning = SIGN_MEANINGS[face.signId];
+    const context = { regulations, isNight: world.isNight, condition: world.direction?.condition };
+    return { ...regulations, ...(typeof meaning === 'function' ? meaning(face, context) : meaning) };
+  }, before);
+}
+
+function applyJunction(regulations: Regulations, { kind }: JunctionView): Regulations {
+  if (kind === 'fork' || kind === 'medianOpening') return { ...regulations, bannedExits: [] };
+  const { isBuiltUp, endsAtJunction, postedMaxKmh } = regulations;
+  return { ...NO_REGULATIONS, isBuiltUp, postedMaxKmh: endsAtJunction ? null : postedMaxKmh };
+}
+
+function extendTimeline(current: Timeline[number], world: WorldView): Timeline {
+  const changes = world.signs.map((sign) => ({
+    atM: sign.atM,
+    apply: (regulations: Regulations) => applySign(regulations, sign, world),
+  }));
+  for (const { junction } of world.sections) {
+    if (!junction) continue;
+    // A sign that stands on the line still governs its junction.
+    changes.push({ atM: junction.lineM + 1, apply: (regulations) => applyJunction(regulations, junction) });
+  }
+  const timeline = [current];
+  for (const { atM, apply } of changes.sort((first, second) => first.atM - second.atM)) {
+    if (atM > current.fromM) timeline.push({ fromM: atM, regulations: apply(getRegulations(timeline, atM)) });
+  }
+  return timeline;
+}
+
+/** Returns a function that remembers the signs behind `frontM` and reads those ahead of it. */
+export function createSignMemory(): (world: WorldView, frontM: number) => Timeline {
+  let current: Timeline[number] | undefined;
+  return (world, frontM) => {
+    // Only at the start does the scenery stand in for R.420.
+    const isBuiltUp = ['city', 'suburb'].includes(world.sections[0].setting);
+    current ??= { fromM: -Infinity, regulations: { ...NO_REGULATIONS, isBuiltUp } };
+    const timeline = extendTimeline(current, world);
+    const index = timeline.findLastIndex(({ fromM }) => fromM < frontM);
+    current = timeline[index];
+    return timeline.slice(index);
+  };
+}
+
+export function getRegulations(timeline: Timeline, atM: number): Regulations {
+  return (timeline.findLast(({ fromM }) => fromM <= atM) ?? timeline[0]).regulations;
+}
+
+/** Without a posted limit, Circular 38/2024, Article 6 applies. */
+export function getSpeedMax(regulations: Regulations, { from }: SectionView, lane: number): number {
+  const { postedMaxKmh, isBuiltUp } = regulations;
+  if (postedMaxKmh) return postedMaxKmh[lane] ?? postedMaxKmh[0];
+  const isDivided = from.medianM > 0 || (from.oncomingLanes === 0 && from.lanes > 1);
+  return (isBuiltUp ? 50 : 80) + (isDivided ? 10 : 0);
+}
+
+export function getPermittedExits(timeline: Timeline, world: WorldView, junction: JunctionView) {
+  let regulations = getRegulations(timeline, junction.lineM);
+  const closedExits: ExitDirection[] = [];
+  for (const sign of world.signs) {
+    if (sign.arm?.lineM !== junction.lineM || !isBinding(regulations, sign, world)) continue;
+    const { signId } = sign.faces[0];
+    if (CLOSED_ROAD_SIGN_IDS.includes(signId)) closedExits.push(sign.arm.direction);
+    if (FAR_SIDE_SIGN_IDS.includes(signId)) regulations = applySign(regulations, sign, world);
+  }
+  return junction.exits.filter(
+    (exit) => !regulations.bannedExits.includes(exit) && !closedExits.includes(exit),
+  );
+}

@@ -1,0 +1,55 @@
+import { toKmh, toMps } from '../../src/road/units';
+import { getGap, getLaneAt, getSectionAt, getVehiclesInLane, type Perception } from './perception';
+import { getRegulations, getSpeedMax } from './signMemory';
+import type { Controls, VehicleView } from './types';
+
+// Slightly gentler than the decelerator, which therefore suffices wherever the driver had warning.
+const PLANNED_DECELERATION_MPS2 = 2.5;
+const BRAKE_THRESHOLD_KMH = 4;
+const STOP_MARGIN_M = 2;
+const LIMIT_MARGIN_M = 4;
+const STANDING_GAP_M = 4;
+const HEADWAY_SEC = 1.2;
+
+function getApproachSpeed(distanceM: number, endSpeedKmh: number): number {
+  return toKmh(Math.sqrt(Math.max(0, toMps(endSpeedKmh) ** 2 + 2 * PLANNED_DECELERATION_MPS2 * distanceM)));
+}
+
+/** The limit can change at a sign, and where a median starts or ends. */
+function getLawfulSpeed(perception: Perception): number {
+  const { car, world, timeline } = perception;
+  const pointsM = [...timeline.map(({ fromM }) => fromM), ...world.sections.map(({ startM }) => startM)];
+  const speedsKmh = pointsM.map((pointM) => {
+    const atM = Math.max(pointM, car.frontM);
+    const lane = getLaneAt(perception, car.lane, atM);
+    const maxKmh = getSpeedMax(getRegulations(timeline, atM), getSectionAt(world, atM), lane);
+    const approachKmh = getApproachSpeed(atM - car.frontM - LIMIT_MARGIN_M, maxKmh);
+    // Nobody accelerates beyond a limit that is already in view.
+    return Math.max(maxKmh, Math.min(approachKmh, car.speedKmh));
+  });
+  return Math.min(...speedsKmh);
+}
+
+function getFollowingSpeed({ car, timeline }: Perception, leader: VehicleView): number {
+  const signedGapM = Math.max(...timeline.map(({ regulations }) => regulations.minGapM));
+  const desiredGapM = STANDING_GAP_M + Math.max(signedGapM, toMps(leader.velocityKmh) * HEADWAY_SEC);
+  return getApproachSpeed(getGap(car, leader) - desiredGapM, leader.velocityKmh);
+}
+
+export function getTargetSpeed(perception: Perception, stopM: number): number {
+  const { car } = perception;
+  const leaders = getVehiclesInLane(perception, car.lane).filter(
+    ({ distanceM }) => distanceM > car.distanceM,
+  );
+  return Math.min(
+    getLawfulSpeed(perception),
+    getApproachSpeed(stopM - STOP_MARGIN_M - car.frontM, 0),
+    ...leaders.map((leader) => getFollowingSpeed(perception, leader)),
+  );
+}
+
+export function choosePedal(speedKmh: number, targetSpeedKmh: number): Controls['pedal'] {
+  if (speedKmh > targetSpeedKmh + BRAKE_THRESHOLD_KMH) return 'brake';
+  if (speedKmh > targetSpeedKmh) return 'decelerator';
+  return speedKmh + 1 <= targetSpeedKmh ? 'accelerator' : null;
+}
