@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { IllustrationName } from '../assets/illustrations';
 import { colors, radius, spacing } from '../theme';
 import { AppText } from './AppText';
+import { Illustration } from './Illustration';
 import { Reveal } from './Reveal';
 
 const ENTRY_OFFSET_Y = 160;
 
 interface BottomSheetProps {
   isVisible: boolean;
+  illustration?: IllustrationName;
   title: string;
   message?: string;
   /** Called on a press outside the sheet and on Android's Back. */
@@ -18,7 +21,14 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-export function BottomSheet({ isVisible, title, message, onDismiss, children }: BottomSheetProps) {
+export function BottomSheet({
+  isVisible,
+  illustration,
+  title,
+  message,
+  onDismiss,
+  children,
+}: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -38,6 +48,7 @@ export function BottomSheet({ isVisible, title, message, onDismiss, children }: 
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
+            {illustration && <Illustration name={illustration} />}
             <View style={styles.heading}>
               <AppText role="heading" variant="title">
                 {title}

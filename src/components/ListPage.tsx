@@ -13,6 +13,8 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface ListPageProps<Item> {
   title: string;
+  /** Shows the small title without scrolling, for a header that has no large one. */
+  isTitlePinned?: boolean;
   onBack?: () => void;
   /** Scrolls with the rows, inside the page margins. */
   header: ReactNode;
@@ -23,14 +25,14 @@ interface ListPageProps<Item> {
 
 /** A screen of recycled full-width rows. */
 export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>) {
-  const { title, onBack, header, items, renderItem, emptyState } = props;
+  const { title, isTitlePinned = false, onBack, header, items, renderItem, emptyState } = props;
   const { isScrolled, onScroll } = useIsScrolled();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
   return (
     <PageFrame>
-      <PageHeader title={title} onBack={onBack} isScrolled={isScrolled} />
+      <PageHeader title={title} onBack={onBack} isTitleVisible={isScrolled || isTitlePinned} />
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
         <FlashList

@@ -7,21 +7,21 @@ import { Fade } from './Fade';
 import { IconButton } from './IconButton';
 
 export interface PageHeaderProps {
-  /** Fades in, with a divider, once `isScrolled`. */
+  /** Fades in, with a divider, once `isTitleVisible`. */
   title: string;
-  isScrolled: boolean;
+  isTitleVisible: boolean;
   /** Shows a back chevron on the left. */
   onBack?: () => void;
   /** Shows a cross on the right. */
   onClose?: () => void;
 }
 
-export function PageHeader({ title, isScrolled, onBack, onClose }: PageHeaderProps) {
+export function PageHeader({ title, isTitleVisible, onBack, onClose }: PageHeaderProps) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.header}>
-      <Fade isVisible={isScrolled} style={styles.titleBar}>
+      <Fade isVisible={isTitleVisible} style={styles.titleBar}>
         <AppText
           variant="bodyStrong"
           numberOfLines={1}

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 
-import { colors, motion, radius } from '../theme';
+import { colors } from '../theme';
 
 const BAR_HEIGHT = 6;
-const timing = motion.standard;
+const BAR_SHAPE = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
+/** Keeps the first step visible as a dot. */
+const MIN_FILL_PERCENT = 3;
 
 interface ProgressBarProps {
   label: string;
@@ -13,7 +15,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, value, max }: ProgressBarProps) {
-  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: withTiming(value / max, timing) }] }));
+  const fillPercent = MIN_FILL_PERCENT + ((100 - MIN_FILL_PERCENT) * value) / max;
 
   return (
     <View
@@ -23,19 +25,11 @@ export function ProgressBar({ label, value, max }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={styles.track}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
+      <Svg width="100%" height={BAR_HEIGHT}>
+        <Rect {...BAR_SHAPE} width="100%" fill={colors.divider} />
+        {value > 0 && <Rect {...BAR_SHAPE} width={`${fillPercent}%`} fill={colors.text} />}
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    height: BAR_HEIGHT,
-    overflow: 'hidden',
-    borderRadius: radius.round,
-    backgroundColor: colors.divider,
-  },
-  fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.text },
-});

@@ -9,7 +9,7 @@ import { useIsScrolled } from './useIsScrolled';
 
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
-interface ScrollPageProps extends Omit<PageHeaderProps, 'isScrolled'> {
+interface ScrollPageProps extends Omit<PageHeaderProps, 'isTitleVisible'> {
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -22,7 +22,7 @@ export function ScrollPage({ footer, children, ...headerProps }: ScrollPageProps
 
   return (
     <PageFrame footer={footer}>
-      <PageHeader {...headerProps} isScrolled={isScrolled} />
+      <PageHeader {...headerProps} isTitleVisible={isScrolled} />
       <ScrollView
         ref={scrollViewRef}
         onScroll={onScroll}

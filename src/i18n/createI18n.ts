@@ -1,7 +1,7 @@
 import { createInstance, type i18n } from 'i18next';
 import mapValues from 'lodash/mapValues';
 
-import type { Language } from './languages';
+import type { Language } from '../storage/types';
 import * as stringsByArea from './strings';
 
 type StringsByArea = typeof stringsByArea;

@@ -1,7 +1,8 @@
+import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import type { FineRule } from '../content/types';
-import type { Language } from './languages';
+import type { Language } from '../storage/types';
 
 // Separators are fixed here because the output of Intl.NumberFormat depends on the OS.
 const DECIMAL_SEPARATORS: Record<Language, string> = { vi: ',', en: '.' };
@@ -35,8 +36,13 @@ export function formatDuration(durationSec: number): string {
   return `${minutes}:${String(seconds).padStart(2, '0')}`;
 }
 
-export function formatPercent(ratio: number): string {
-  return `${Math.round(ratio * 100)}%`;
+/** `Today, 20:14`, `Yesterday, 20:14` or `05/01/2027`. */
+export function formatDate(timestampMs: number, nowMs: number, t: TFunction): string {
+  const date = dayjs(timestampMs);
+  const time = date.format('HH:mm');
+  if (date.isSame(nowMs, 'day')) return `${t('common.today')}, ${time}`;
+  if (date.add(1, 'day').isSame(nowMs, 'day')) return `${t('common.yesterday')}, ${time}`;
+  return date.format(t('common.dateFormat'));
 }
 
 export function formatFineAmount(fineRule: FineRule, t: TFunction): string {

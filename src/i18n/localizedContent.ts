@@ -1,4 +1,4 @@
-import type { Language } from './languages';
+import type { Language } from '../storage/types';
 
 const FIELD_SUFFIXES = { vi: 'Vi', en: 'En' } as const;
 

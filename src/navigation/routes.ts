@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RunSummary } from '../drive/runSummary';
 import type { RunRequest } from '../road/types';
 
 export type TabParamList = {
@@ -16,7 +17,7 @@ export type RootStackParamList = {
   PracticeSetup: undefined;
   EndlessSetup: undefined;
   Drive: { request: RunRequest };
-  Result: { runId: string };
+  Result: { summary: RunSummary };
   RunMistakes: { runId: string };
   MistakeDetail: { mistakeId: string };
   SignDetail: { signId: string };

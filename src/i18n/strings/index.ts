@@ -1,2 +1,11 @@
+export { about } from './about';
 export { common } from './common';
+export { drive } from './drive';
 export { fine } from './fine';
+export { handbook } from './handbook';
+export { launch } from './launch';
+export { mistakes } from './mistakes';
+export { play } from './play';
+export { progress } from './progress';
+export { result } from './result';
+export { review } from './review';

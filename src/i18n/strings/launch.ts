@@ -1,0 +1,36 @@
+import { defineStrings } from '../defineStrings';
+
+export const launch = defineStrings({
+  vi: {
+    openFailedTitle: 'Không mở được dữ liệu đã lưu',
+    openFailedMessage: 'Bạn kiểm tra dung lượng trống của máy rồi thử lại nhé.',
+    newerVersionMessage: 'Dữ liệu được lưu bằng phiên bản mới hơn. Bạn hãy cập nhật Vững Lái.',
+    retry: 'Thử lại',
+    crashTitle: 'Ứng dụng gặp trục trặc',
+    crashMessage: 'Tiến độ đã lưu của bạn vẫn còn nguyên.',
+    backToStart: 'Về màn hình chính',
+    saveFailed: 'Chưa lưu được thay đổi. Bạn kiểm tra dung lượng máy rồi thử lại nhé.',
+    voiceMissingTitle: 'Máy chưa có giọng tiếng Việt',
+    voiceMissingMessage: 'Bạn vẫn lái được bình thường: lời chỉ đường sẽ hiện bằng chữ.',
+    voiceStepsTitle: 'Cách cài giọng đọc',
+    voiceStepsAndroid: 'Mở Cài đặt, tìm “Chuyển văn bản sang lời nói”, rồi tải dữ liệu giọng Tiếng Việt.',
+    voiceStepsIos: 'Mở Cài đặt › Trợ năng, tìm “Giọng nói”, rồi tải một giọng Tiếng Việt.',
+    acknowledge: 'Đã rõ',
+  },
+  en: {
+    openFailedTitle: 'Cannot open saved data',
+    openFailedMessage: 'Check that your phone has free storage, then try again.',
+    newerVersionMessage: 'A newer version saved this data. Please update Vững Lái.',
+    retry: 'Retry',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your saved progress is safe.',
+    backToStart: 'Back to the main screen',
+    saveFailed: 'That change was not saved. Check your free storage and try again.',
+    voiceMissingTitle: 'No Vietnamese voice installed',
+    voiceMissingMessage: 'You can still drive: directions will appear as text on screen.',
+    voiceStepsTitle: 'How to install one',
+    voiceStepsAndroid: 'Open Settings, search for “Text-to-speech”, then install the Vietnamese voice data.',
+    voiceStepsIos: 'Open Settings › Accessibility, find “Voices”, then download a Vietnamese voice.',
+    acknowledge: 'Got it',
+  },
+});
