@@ -10,3 +10,15 @@ export function createSpeedVariants(
     speedsKmh.map((speedKmh) => [`${signId}_${speedKmh}`, () => createArtwork(speedKmh)]),
   );
 }
+
+/** Returns the handbook's entry, which states `figureM`, and the `<signId>_<postedM>` entry that the road posts. */
+export function createDistanceVariants(
+  signId: string,
+  { figureM, postedM }: { figureM: number; postedM: number },
+  createArtwork: (distanceM: number) => Artwork,
+): ArtworkCatalog {
+  return {
+    [signId]: () => createArtwork(figureM),
+    [`${signId}_${postedM}`]: () => createArtwork(postedM),
+  };
+}

@@ -1,7 +1,7 @@
 import { COLORS } from '../../palette';
 import { drawCircle, drawPath, transformMarkup } from '../../svg';
 import type { Artwork, ArtworkCatalog, Markup } from '../../types';
-import { createSpeedVariants } from '../../variants';
+import { createDistanceVariants, createSpeedVariants } from '../../variants';
 import { drawCondensedLines, drawLines, type TextLine } from '../guidance/lettering';
 import { createBoard, drawBarbedArrow } from './board';
 import { drawExpresswayEmblem, drawExpresswayNumber, drawProvincialRoadNumber } from './plates';
@@ -53,21 +53,23 @@ function createExpresswayEnd(lines: TextLine[]): Artwork {
 }
 
 export const ENTRANCE_ARTWORK: ArtworkCatalog = {
-  ie450a: () =>
+  ...createDistanceVariants('ie450a', { figureM: 500, postedM: 200 }, (distanceM) =>
     createBoard({ height: 269, color: COLORS.blue }, [
       drawApproachDiagram(),
-      drawLines([{ text: '500 m', x: 52, baselineY: 246, capHeight: 19, width: 61 }]),
+      drawLines([{ text: `${distanceM} m`, x: 52, baselineY: 246, capHeight: 19, width: 61 }]),
     ]),
+  ),
   ie450b: () =>
     createBoard({ height: 231, color: COLORS.blue }, [transformMarkup(drawApproachDiagram(), { y: -2 })]),
-  ie451a: () =>
+  ...createDistanceVariants('ie451a', { figureM: 500, postedM: 200 }, (distanceM) =>
     createRouteBoard(COLORS.blue, [
       drawLines([
         { text: 'LỐI VÀO', x: 82, baselineY: 180, capHeight: 25, width: 113 },
         { text: 'ENTRANCE', x: 86, baselineY: 216, capHeight: 19, width: 122 },
-        { text: '500 m', x: 321, baselineY: 196, capHeight: 23, width: 76 },
+        { text: `${distanceM} m`, x: 321, baselineY: 196, capHeight: 23, width: 76 },
       ]),
     ]),
+  ),
   ie451b: () =>
     createRouteBoard(COLORS.blue, [
       drawLines([

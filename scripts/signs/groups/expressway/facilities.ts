@@ -1,6 +1,7 @@
 import { COLORS } from '../../palette';
 import { drawGolfer } from '../../pictograms/activities';
 import type { Artwork, ArtworkCatalog, Markup } from '../../types';
+import { createDistanceVariants } from '../../variants';
 import { drawCondensedLines, drawLines } from '../guidance/lettering';
 import { BLACK_ON_WHITE, createChevronPointer } from '../guidance/panels';
 import { createBoard, drawBarbedArrow } from './board';
@@ -50,17 +51,19 @@ function drawTollPlazaName(): Markup {
 }
 
 export const FACILITY_ARTWORK: ArtworkCatalog = {
-  ie459a: () =>
+  ...createDistanceVariants('ie459a', { figureM: 750, postedM: 300 }, (distanceM) =>
     createTouristAreaApproach(
-      drawLines([{ text: '750 m', x: 185, baselineY: 219, capHeight: 39, width: 127 }]),
+      drawLines([{ text: `${distanceM} m`, x: 185, baselineY: 219, capHeight: 39, width: 127 }]),
     ),
+  ),
   ie459b: () =>
     createTouristAreaApproach(drawBarbedArrow({ tail: [166, 226], tip: [222, 170], shaftWidth: 17 })),
-  ie461a: () =>
+  ...createDistanceVariants('ie461a', { figureM: 750, postedM: 300 }, (distanceM) =>
     createPublicServiceApproach({
       tileX: 281.5,
-      footer: drawLines([{ text: '750 m', x: 188, baselineY: 300, capHeight: 32, width: 105 }]),
+      footer: drawLines([{ text: `${distanceM} m`, x: 188, baselineY: 300, capHeight: 32, width: 105 }]),
     }),
+  ),
   ie461b: () =>
     createPublicServiceApproach({
       tileX: 282.5,
@@ -82,10 +85,11 @@ export const FACILITY_ARTWORK: ArtworkCatalog = {
         { text: 'LONG BÌNH', x: 176, baselineY: 104, capHeight: 23, width: 157 },
       ]),
     ]),
-  ie463a: () =>
+  ...createDistanceVariants('ie463a', { figureM: 750, postedM: 300 }, (distanceM) =>
     createWeighStationApproach(
-      drawLines([{ text: '750 m', x: 191, baselineY: 189, capHeight: 31, width: 105 }]),
+      drawLines([{ text: `${distanceM} m`, x: 191, baselineY: 189, capHeight: 31, width: 105 }]),
     ),
+  ),
   ie463b: () =>
     createWeighStationApproach(drawBarbedArrow({ tail: [170, 194], tip: [216, 148], shaftWidth: 14.5 })),
   ie463c: () =>

@@ -7,6 +7,7 @@ import {
 } from '../../pictograms/services';
 import { transformMarkup } from '../../svg';
 import type { Artwork, ArtworkCatalog, Markup } from '../../types';
+import { createDistanceVariants } from '../../variants';
 import { drawCondensedLines, drawLines } from '../guidance/lettering';
 import { BLACK_ON_WHITE } from '../guidance/panels';
 import { createBoard, drawBarbedArrow } from './board';
@@ -41,18 +42,22 @@ function createParkingApproach(footer: Markup): Artwork {
 }
 
 export const REST_AREA_ARTWORK: ArtworkCatalog = {
-  ie456a: () =>
-    createRestAreaApproach(drawLines([{ text: '750 m', x: 190, baselineY: 281, capHeight: 32, width: 105 }])),
+  ...createDistanceVariants('ie456a', { figureM: 750, postedM: 300 }, (distanceM) =>
+    createRestAreaApproach(
+      drawLines([{ text: `${distanceM} m`, x: 190, baselineY: 281, capHeight: 32, width: 105 }]),
+    ),
+  ),
   ie456b: () =>
     createRestAreaApproach(drawBarbedArrow({ tail: [171, 287], tip: [218, 239], shaftWidth: 15 })),
   ie456c: () => createBoard({ height: 228, borderWidth: 5, dividerYs: [124] }, [drawRestAreaRows()]),
-  ie457a: () =>
+  ...createDistanceVariants('ie457a', { figureM: 750, postedM: 300 }, (distanceM) =>
     createParkingApproach(
       drawLines([
-        { text: '750', x: 101, baselineY: 310, capHeight: 68, width: 133 },
+        { text: String(distanceM), x: 101, baselineY: 310, capHeight: 68, width: 133 },
         { text: 'm', x: 229, baselineY: 310, capHeight: 58, width: 58 },
       ]),
     ),
+  ),
   ie457b: () => createParkingApproach(drawBarbedArrow({ tail: [97, 327], tip: [196, 229], shaftWidth: 31 })),
   ie458: () =>
     createBoard({ height: 236, dividerYs: [80, 157] }, [

@@ -67,4 +67,10 @@ export const SIZE_LIMIT_ARTWORK: ArtworkCatalog = {
       drawCondensedText('8', { x: 148, baselineY: 153, capHeight: 57, width: 26 }),
       drawCondensedText('m', { x: 192, baselineY: 153, capHeight: 44, width: 34 }),
     ]),
+  p121_30: () =>
+    createRingSign([
+      drawInBlack(drawFollowingCars, { x: 52, y: 154 }),
+      drawCondensedText('30', { x: 166, baselineY: 148, capHeight: 64, width: 66 }),
+      drawCondensedText('m', { x: 230, baselineY: 148, capHeight: 50, width: 40 }),
+    ]),
 };
