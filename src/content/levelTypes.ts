@@ -42,7 +42,10 @@ export interface RoadEvent extends ScenarioRequest {
 }
 
 export interface Segment {
+  /** From here its values are in force. The signs and tapers that lead to them come before it. */
   startM: number;
+  /** Where it differs from the level's. */
+  setting?: Setting;
   lanes: number;
   speedMax: number;
   speedMin: number | null;

@@ -1,20 +1,24 @@
-import type { Level, RoadEvent } from '../content/levelTypes';
+import type { Level, RoadEvent, Segment } from '../content/levelTypes';
 import { createRandom, createSeed } from '../content/random';
-import { appendScenario, createRoad, finishRoad, getLastSituation, previewScenario } from './road';
+import { appendScenario, createRoad, finishRoad, previewScenario } from './road';
 import { createRequest } from './scenarios/scenario';
-import type { Road } from './types';
+import { appendTransition } from './transition';
+import type { Road, RoadConditions, Situation } from './types';
 
-export function createLevelStart({ setting, flags, segments: [{ lanes, speedMax, speedMin }] }: Level): Road {
-  return createRoad({ setting, lanes, speedMax, speedMin }, { isNight: flags.includes('night') });
+export function getSegmentConditions(level: Level, segment: Segment): RoadConditions {
+  const { setting = level.setting, lanes, speedMax, speedMin } = segment;
+  return { setting, lanes, speedMax, speedMin };
 }
 
-export function appendTransition(road: Road, { speedMax }: { speedMax: number }): void {
-  if (getLastSituation(road).endProfile.limit.maxKmh === speedMax) return;
-  appendScenario(road, createRequest('speedLimit', { value: speedMax }), 0);
+/** Returns the road up to route distance 0. */
+export function createLevelStart(level: Level): Road {
+  return createRoad(getSegmentConditions(level, level.segments[0]), {
+    isNight: level.flags.includes('night'),
+  });
 }
 
-/** Pads `road` so that the anchor of the event's situation falls on `atM`. */
-export function appendEvent(road: Road, { atM, type, ...request }: RoadEvent, seed: number): void {
+/** Pads `road` with plain road, so that the anchor of the event's situation falls on `atM`. */
+export function appendEvent(road: Road, { atM, type, ...request }: RoadEvent, seed: number): Situation {
   const minAtM = previewScenario(road, request, seed).anchorM;
   if (atM < minAtM) {
     throw new RangeError(
@@ -22,7 +26,7 @@ export function appendEvent(road: Road, { atM, type, ...request }: RoadEvent, se
     );
   }
   if (atM > minAtM) appendScenario(road, createRequest('openRoad', { value: atM - minAtM }), seed);
-  appendScenario(road, request, seed);
+  return appendScenario(road, request, seed);
 }
 
 export function createLevelRoad(level: Level, seed: number): Road {
@@ -30,7 +34,7 @@ export function createLevelRoad(level: Level, seed: number): Road {
   const road = createLevelStart(level);
   for (const segment of level.segments) {
     for (const event of segment.events) {
-      appendTransition(road, segment);
+      appendTransition(road, getSegmentConditions(level, segment));
       appendEvent(road, event, createSeed(random));
     }
   }

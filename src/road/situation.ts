@@ -2,10 +2,11 @@ import uniq from 'lodash/uniq';
 
 import type { ScenarioRequest } from '../content/levelTypes';
 import { createRandom } from '../content/random';
+import { getSign } from '../content/signs';
 import { addRoad } from './layout/carriageway';
 import { getTravelDistance, type Layout } from './layout/layout';
 import { getScenario } from './scenarios';
-import type { RoadProfile } from './sectionTypes';
+import type { RoadProfile, SignMount } from './sectionTypes';
 import type { Road, Situation } from './types';
 
 // A question and its explanation last up to 3.6 s of game time; later ones are usually answered sooner.
@@ -21,17 +22,21 @@ interface SituationOptions extends Pick<Road, 'isNight' | 'asksEverySign'> {
   seed: number;
 }
 
-/** A sign and its plates are one question: about the requested one among them, or else the top one. */
+/** A sign and its plates are one question: about the requested plate, or else about the sign. */
+function getMountQuestions({ faces }: SignMount, requestedSignId: string | null): string[] {
+  const signIds: string[] = [];
+  for (const { signId } of faces) {
+    const isPlate = signIds.length > 0 && getSign(signId).group === 'auxiliary';
+    if (!isPlate) signIds.push(signId);
+    else if (signId === requestedSignId) signIds[signIds.length - 1] = signId;
+  }
+  return signIds;
+}
+
 function getAskedSignIds(layout: Layout, { request, asksEverySign }: SituationOptions): string[] {
   if (!asksEverySign) return request.quiz && request.signId ? [request.signId] : [];
   const mounts = layout.sections.flatMap((section) => section.signs);
-  return uniq(
-    mounts.flatMap(({ faces }) => {
-      const stack = faces.filter((face) => face.lane === undefined);
-      const stackFace = stack.find((face) => face.signId === request.signId) ?? stack[0];
-      return faces.filter((face) => face === stackFace || face.lane !== undefined).map((face) => face.signId);
-    }),
-  );
+  return uniq(mounts.flatMap((mount) => getMountQuestions(mount, request.signId)));
 }
 
 export function buildSituation(options: SituationOptions): Situation {

@@ -1,6 +1,11 @@
 import type { Setting } from '../content/types';
 import type { CrossSection, SignFace, SpeedLimit } from './sectionTypes';
 
+/** Circular 38/2024, Article 9. */
+export const EXPRESSWAY_MIN_KMH = 60;
+/** A minimum speed is posted only this far below the maximum, or further. */
+export const MIN_SPEED_RANGE_KMH = 20;
+
 export function isBuiltUp(setting: Setting): boolean {
   return setting === 'city' || setting === 'suburb';
 }
@@ -18,6 +23,19 @@ export function getDefaultLimit(
 
 export function createSpeedFace(signId: string, speedKmh: number): SignFace {
   return { signId, variant: String(speedKmh) };
+}
+
+export function isDefaultLimit({ sign }: SpeedLimit): boolean {
+  return sign.signId === 'r420' || sign.signId === 'r421';
+}
+
+/** Returns the speed signs that state `limit`. An area's or a zone's maximum needs none. */
+export function getLimitFaces({ maxKmh, minKmh, sign }: SpeedLimit): SignFace[] {
+  const hasPostedMaximum = sign.signId === 'p127' || sign.signId === 'ie452';
+  return [
+    ...(hasPostedMaximum ? [createSpeedFace('p127', maxKmh)] : []),
+    ...(minKmh === null ? [] : [createSpeedFace('r306', minKmh)]),
+  ];
 }
 
 export function getLaneSpeedMax(limit: SpeedLimit, lane: number): number {

@@ -1,6 +1,7 @@
 import { type Arc, getArcPose, getPathPose, ORIGIN, type Pose, toRadians } from '../geometry';
 import type { Landmark } from '../landmarks';
 import type { CrossSection, Marking, Section, SectionExit, Strip } from '../sectionTypes';
+import { getDefaultLimit, isDefaultLimit } from '../speedLimits';
 import { appendSection, getSectionAt, getTravelDistance, type Layout } from './layout';
 
 const MIN_TAPER_M = 36;
@@ -50,15 +51,31 @@ export function addRoad(layout: Layout, options: RoadOptions): Section {
   });
 }
 
-/** Adds the straight on which a driver reads the sign that is posted next. */
-export function addApproach(layout: Layout): Section {
-  return addRoad(layout, { lengthM: Math.max(MIN_APPROACH_M, getTravelDistance(layout, APPROACH_SEC)) });
+/** Adds the road that a car covers in `durationSec` at the limit in force. */
+export function addTimedRoad(
+  layout: Layout,
+  durationSec: number,
+  options?: Omit<RoadOptions, 'lengthM'>,
+): Section {
+  return addRoad(layout, { lengthM: getTravelDistance(layout, durationSec), ...options });
 }
 
+export function getApproachLength(layout: Layout): number {
+  return Math.max(MIN_APPROACH_M, getTravelDistance(layout, APPROACH_SEC));
+}
+
+/** Adds the straight on which a driver reads the sign that is posted next. */
+export function addApproach(layout: Layout): Section {
+  return addRoad(layout, { lengthM: getApproachLength(layout) });
+}
+
+/** A default limit follows the new cross-section: it is higher on a divided road. */
 export function addTaper(layout: Layout, changes: Partial<CrossSection>): Section {
   const lengthM = Math.max(MIN_TAPER_M, getTravelDistance(layout, TAPER_SEC));
   const section = addRoad(layout, { lengthM, hasSolidCenterLine: true });
-  layout.profile = { ...layout.profile, ...changes };
+  const profile = { ...layout.profile, ...changes };
+  const limit = isDefaultLimit(profile.limit) ? getDefaultLimit(profile.setting, profile) : profile.limit;
+  layout.profile = { ...profile, limit };
   section.endCrossSection = layout.profile;
   section.strips[0].to = layout.profile;
   return section;

@@ -32,17 +32,16 @@ function describeCondition(condition: Direction['condition']): string {
     : `Hôm nay là ngày ${condition.dayOfMonth}. `;
 }
 
-function createVoiceText({
-  atM,
-  maneuver,
-  junctionKind,
-  places,
-  condition,
-}: Omit<Direction, 'voiceText'>): string {
+export function getSpokenDistance({ atM, places }: Pick<Direction, 'atM' | 'places'>): number {
+  return Math.max(1, Math.round((places[0].atM - atM) / SPOKEN_DISTANCE_STEP_M)) * SPOKEN_DISTANCE_STEP_M;
+}
+
+function createVoiceText(direction: Omit<Direction, 'voiceText'>): string {
+  const { maneuver, junctionKind, places } = direction;
   const phrase = (junctionKind && JUNCTION_PHRASES[junctionKind][maneuver]) ?? MANEUVER_PHRASES[maneuver];
-  if (places.length > 1) return `${describeCondition(condition)}Hãy ${phrase} ở nơi được phép`;
-  const stepCount = Math.max(1, Math.round((places[0].atM - atM) / SPOKEN_DISTANCE_STEP_M));
-  return `Sau ${stepCount * SPOKEN_DISTANCE_STEP_M} mét, ${phrase}`;
+  return places.length > 1
+    ? `Hãy ${phrase} ở nơi được phép`
+    : `Sau ${getSpokenDistance(direction)} mét, ${phrase}`;
 }
 
 /** Adds a direction that is spoken at the start of the situation, or at `atM`. */
@@ -51,5 +50,8 @@ export function addDirection(
   { atM = layout.startM, voiceText, ...rest }: DirectionOptions,
 ): void {
   const direction = { atM, ...rest };
-  layout.directions.push({ ...direction, voiceText: voiceText ?? createVoiceText(direction) });
+  layout.directions.push({
+    ...direction,
+    voiceText: describeCondition(direction.condition) + (voiceText ?? createVoiceText(direction)),
+  });
 }

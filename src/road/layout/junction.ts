@@ -8,7 +8,9 @@ import {
   ORIGIN,
   toRadians,
 } from '../geometry';
+import { getSectionEnd } from '../placement';
 import type { CrossSection, ExitDirection, Junction, Section, SectionExit, Strip } from '../sectionTypes';
+import { getLimitFaces } from '../speedLimits';
 import { createStrip, getExitPose, paintMarking } from './carriageway';
 import {
   createCrossroadsShape,
@@ -24,10 +26,10 @@ import { mountSign } from './signs';
 export const LINE_TO_MOUTH_M = 5;
 /** Every junction's section runs on for at least this distance after its line. */
 export const MIN_LINE_TO_END_M = 85;
-/** P.127 ends at a junction (QCVN 41, 26.8), so it is repeated this far beyond each exit's mouth. */
+/** P.127 and R.306 end at a junction (QCVN 41, 26.8 and 34.3), so they are repeated this far beyond it. */
 export const REPEATED_LIMIT_OFFSET_M = 42;
 
-const START_TO_LINE_M = { crossroads: 40, roundabout: 40, medianOpening: 80 };
+export const START_TO_LINE_M = { crossroads: 40, roundabout: 40, medianOpening: 80 };
 const LINE_TO_END_M = {
   crossroads: MIN_LINE_TO_END_M,
   roundabout: 120,
@@ -43,6 +45,10 @@ export type ArmAngles = Partial<Record<ExitDirection, number>>;
 
 export const CROSSROADS_ARMS: ArmAngles = { straight: 0, right: 90, left: -90 };
 export const T_JUNCTION_ARMS: ArmAngles = { right: 90, left: -90 };
+export const Y_JUNCTION_ARMS: ArmAngles = { right: 45, left: -45 };
+export const LEFT_SIDE_ROAD_ARMS: ArmAngles = { straight: 0, left: -90 };
+export const RIGHT_SIDE_ROAD_ARMS: ArmAngles = { straight: 0, right: 90 };
+export const SLIP_ROAD_ARMS: ArmAngles = { straight: 0, right: 45 };
 export const MEDIAN_OPENING_ARMS: ArmAngles = { straight: 0, uturn: 180 };
 
 export interface JunctionOptions extends Partial<Pick<Junction, 'hasTrafficLight' | 'laneArrows'>> {
@@ -72,14 +78,11 @@ function createArmStrip({ path, pathLateralM }: SectionExit, crossSection: Cross
 }
 
 export function repeatSpeedLimit(section: Section): void {
-  const { sign } = section.profile.limit;
-  if (sign.signId !== 'p127') return;
+  const faces = getLimitFaces(section.profile.limit);
+  if (faces.length === 0) return;
   for (const exit of section.exits) {
-    mountSign(section, exit, {
-      atM: exit.clearM + REPEATED_LIMIT_OFFSET_M,
-      faces: [sign],
-      exit: exit.direction,
-    });
+    const atM = Math.min(exit.clearM + REPEATED_LIMIT_OFFSET_M, getSectionEnd(section) - 1);
+    mountSign(section, exit, { atM, faces, exit: exit.direction });
   }
 }
 

@@ -2,6 +2,7 @@ import { createCrossSection, getLaneCenter, LANE_WIDTH_M } from '../crossSection
 import {
   createPath,
   createStraight,
+  getArcPose,
   getPathLength,
   getPathPose,
   offsetPose,
@@ -17,7 +18,7 @@ const RAMP: CrossSection = { lanes: 1, oncomingLanes: 0, medianM: 0, shoulderM: 
 const RAMP_BEND = { lengthM: 70, curvature: toRadians(24) / 70 };
 const RAMP_STRAIGHT = createStraight(90);
 const RAMP_TAPER = createStraight(90);
-const FORK_APPROACH = createStraight(90);
+export const FORK_APPROACH = createStraight(90);
 const FORK_RUN_OUT = createStraight(70);
 // Long enough for its far end to stay out of view from the ramp.
 const MAIN_CARRIAGEWAY_M = 260;
@@ -38,6 +39,16 @@ export function addEntryRamp(layout: Layout, { lanes, lengthM }: { lanes: number
   });
   layout.profile = { ...layout.profile, ...main, lanes: lanes + 1 };
   addRoad(layout, { lengthM }).laneShift = lanes;
+}
+
+/** Adds `lengthM` of expressway, at whose end a ramp joins as one more lane on the right. */
+export function addJoiningRamp(layout: Layout, lengthM: number): void {
+  const { lanes } = layout.profile;
+  const end = offsetPose(ORIGIN, lanes * LANE_WIDTH_M, lengthM);
+  const bendStart = getArcPose({ ...RAMP_BEND, start: end }, -RAMP_BEND.lengthM);
+  const path = createPath(offsetPose(bendStart, 0, -RAMP_STRAIGHT.lengthM), [RAMP_STRAIGHT, RAMP_BEND]);
+  addRoad(layout, { lengthM }).strips.push(...path.map((arc) => createStrip(arc, RAMP)));
+  layout.profile = { ...layout.profile, lanes: lanes + 1 };
 }
 
 /** Adds an exit ramp from the right lane. It widens again, so the same road follows either exit. */

@@ -1,12 +1,25 @@
 import { getLeftEdge, getRightEdge } from '../crossSection';
 import type { RoadProfile, Section, SectionExit, SignFace, SignMount } from '../sectionTypes';
-import { createSpeedFace } from '../speedLimits';
 import { addApproach, getExitPose } from './carriageway';
 import { getSectionAt, type Layout } from './layout';
 
-const POST_SETBACK_M = 0.8;
+export const POST_SETBACK_M = 0.8;
 const SIDE_ROAD_SIGN_DEPTH_M = 1;
-const MAX_LIMIT_STEP_KMH = 20;
+
+/** Returns a stack of faces, from top to bottom. */
+export function createFaces(...signIds: string[]): SignFace[] {
+  return signIds.map((signId) => ({ signId }));
+}
+
+/** S.501: the length of road that the sign above it covers. */
+export function createExtentPlate(extentM: number): SignFace {
+  return { signId: 's501', variant: String(extentM) };
+}
+
+/** S.502: the distance to where the sign above it applies. */
+export function createDistancePlate(distanceM: number): SignFace {
+  return { signId: 's502', variant: String(distanceM) };
+}
 
 /** A post beside a wide or fast road leaves the screen too early for the far lane. */
 function needsGantry({ setting, lanes, limit }: RoadProfile, faces: SignFace[]): boolean {
@@ -34,24 +47,35 @@ export function postSign(
   mountSign(section, section.exits[0], { atM, faces, kind });
 }
 
-/** Posts `faces` at the mouth of an exit, on the corner that faces the approach. */
-export function postMouthSign(section: Section, exit: SectionExit, faces: SignFace[]): void {
+/** Adds an approach with `faces` at its end, and returns where they stand. */
+export function addSign(layout: Layout, faces: SignFace[], kind?: SignMount['kind']): number {
+  addApproach(layout);
+  postSign(layout, faces, { kind });
+  return layout.endM;
+}
+
+/** Posts `faces` away from the right kerb: on an obstacle, or on the outside of a bend. */
+export function postMarker(
+  layout: Layout,
+  faces: SignFace[],
+  { atM, lateralM }: { atM: number; lateralM: number },
+): void {
+  const section = getSectionAt(layout, atM);
+  section.signs.push({
+    kind: 'post',
+    atM,
+    faces,
+    pose: getExitPose(section, section.exits[0], atM, lateralM),
+  });
+}
+
+/** Posts `faces` at the mouth of an exit, on the corner that faces the approach, and returns where. */
+export function postMouthSign(section: Section, exit: SectionExit, faces: SignFace[]): number {
   const lateralM =
     exit.direction === 'right'
       ? getLeftEdge(section.profile) - POST_SETBACK_M
       : getRightEdge(section.profile) + POST_SETBACK_M;
   const atM = exit.clearM + SIDE_ROAD_SIGN_DEPTH_M;
   section.signs.push({ kind: 'post', atM, faces, pose: getExitPose(section, exit, atM, lateralM) });
-}
-
-/** Changes the maximum to `maxKmh` with P.127 signs, each after its own approach. */
-export function addSpeedLimit(layout: Layout, maxKmh: number): void {
-  do {
-    const { limit } = layout.profile;
-    const stepKmh = Math.max(maxKmh, limit.maxKmh - MAX_LIMIT_STEP_KMH);
-    const sign = createSpeedFace('p127', stepKmh);
-    addApproach(layout);
-    postSign(layout, [sign]);
-    layout.profile = { ...layout.profile, limit: { maxKmh: stepKmh, minKmh: limit.minKmh, sign } };
-  } while (layout.profile.limit.maxKmh > maxKmh);
+  return atM;
 }

@@ -1,0 +1,37 @@
+import type { ScenarioRequest } from '../../../content/levelTypes';
+import { addDirection } from '../../layout/directions';
+import { addJunction, type JunctionOptions, type JunctionSection } from '../../layout/junction';
+import { getJunctionPlace } from '../../layout/junctionApproach';
+import type { Layout } from '../../layout/layout';
+import type { ExitDirection } from '../../sectionTypes';
+import { orderPlaces } from '../scenario';
+
+interface JunctionPairOptions extends JunctionOptions {
+  maneuver: ExitDirection;
+  signJunction(section: JunctionSection, signId: string): void;
+}
+
+/**
+ * Adds two junctions, one under the request's sign and one under its decoy or no sign, and directs `maneuver`
+ * at whichever allows it. Returns the first line.
+ */
+export function addJunctionPair(
+  layout: Layout,
+  request: ScenarioRequest,
+  { maneuver, signJunction, ...options }: JunctionPairOptions,
+): number {
+  const { signId, decoySignId = null, voiceText } = request;
+  const places = orderPlaces(layout, request, { banned: signId, allowed: decoySignId }).map((placeSignId) => {
+    const section = addJunction(layout, options);
+    if (placeSignId) signJunction(section, placeSignId);
+    return getJunctionPlace(section);
+  });
+  const bans = layout.checks.filter((check) => check.kind === 'junctionExit' && maneuver in check.offences);
+  if (bans.length !== 1) {
+    throw new RangeError(
+      `one of signId and decoySignId must ban ${maneuver}, received ${signId} and ${decoySignId}`,
+    );
+  }
+  addDirection(layout, { maneuver, places, voiceText });
+  return places[0].atM;
+}

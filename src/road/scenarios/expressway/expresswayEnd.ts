@@ -1,0 +1,31 @@
+import { createCrossSection } from '../../crossSection';
+import { addApproach, addRoad, addTaper } from '../../layout/carriageway';
+import { addSpeedLimit, updateLimit } from '../../layout/limits';
+import { addSign, createFaces, postSign } from '../../layout/signs';
+import { createSpeedFace } from '../../speedLimits';
+import type { Scenario } from '../scenario';
+
+const END_KMH = 80;
+const IE453A_DISTANCE_M = 500;
+
+/** The expressway ends and continues as a two-lane country road. */
+export const expresswayEnd: Scenario = {
+  eventType: 'sign',
+  fit: { settings: ['expressway'], lanes: [2] },
+  signs: { ie453a: {}, ie453b: {} },
+  changesSetting: true,
+  build(layout, { signId }) {
+    const announcedEndM =
+      signId === 'ie453a' ? addSign(layout, createFaces(signId)) + IE453A_DISTANCE_M : null;
+    addSpeedLimit(layout, END_KMH);
+    const { minKmh } = layout.profile.limit;
+    if (minKmh !== null) addSign(layout, [createSpeedFace('r307', minKmh)]);
+    updateLimit(layout, { minKmh: null });
+
+    if (announcedEndM === null) addApproach(layout);
+    else addRoad(layout, { lengthM: announcedEndM - layout.endM });
+    postSign(layout, createFaces('ie453b'));
+    layout.profile = { ...layout.profile, setting: 'rural' };
+    return addTaper(layout, createCrossSection('rural', layout.profile.lanes)).startM;
+  },
+};

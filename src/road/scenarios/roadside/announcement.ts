@@ -1,0 +1,32 @@
+import type { Landmark } from '../../landmarks';
+import { addRoad } from '../../layout/carriageway';
+import { getTravelDistance, type Layout } from '../../layout/layout';
+import { addSign } from '../../layout/signs';
+import type { SignFace } from '../../sectionTypes';
+import type { SignRow } from '../scenario';
+
+const GAP_SEC = 1.5;
+const LANDMARK_SEC = 2.5;
+const MIN_LANDMARK_M = 45;
+
+export interface Announcement extends SignRow {
+  landmark?: Landmark;
+  /** From the sign to the landmark's section, where a plate or the standard fixes it. */
+  gapM?: number;
+  /** Of the landmark's section, where a plate fixes it. */
+  lengthM?: number;
+}
+
+/** Adds a sign and then the landmark that it announces, and returns where the sign stands. */
+export function addAnnouncement(
+  layout: Layout,
+  { faces, landmark, gapM, lengthM }: Announcement & { faces: SignFace[] },
+): number {
+  const signM = addSign(layout, faces);
+  addRoad(layout, { lengthM: gapM ?? getTravelDistance(layout, GAP_SEC) });
+  if (landmark) {
+    const defaultLengthM = Math.max(MIN_LANDMARK_M, getTravelDistance(layout, LANDMARK_SEC));
+    addRoad(layout, { lengthM: lengthM ?? defaultLengthM, landmark });
+  }
+  return signM;
+}
