@@ -1,6 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 import memoize from 'lodash/memoize';
 
+import { rewriteQuery } from './rewriteQuery';
 import type { Sign, SignGroup } from './types';
 
 /** A lower rank sorts first. Within a rank, the sign with the shortest matching name does. */
@@ -15,8 +16,8 @@ const RANK = {
 };
 /** Exceeds the length of any name, so that a rank and a length combine into one sort key. */
 const RANK_WEIGHT = 1000;
-/** "biển", "biển báo", "biển báo hiệu" and "biển số" before a code, normalized. */
-const GENERIC_PREFIX = /^bien( bao( hieu(?! l))?)?( so(?= \D{0,4}\d))?( |$)/;
+/** "biển", "biển báo", "biển báo hiệu", "biển nào" and "biển số" before a code, normalized. */
+const GENERIC_PREFIX = /^bien( bao( hieu(?! l))?)?( nao| so(?= \D{0,4}\d))?( |$)/;
 const NORMALIZED_GROUP_NAMES: Record<SignGroup, string> = {
   prohibitory: 'cam',
   mandatory: 'hieu lenh',
@@ -33,6 +34,8 @@ interface IndexEntry {
   names: string[];
   /** The names, the code and the group name, one a line. */
   text: string;
+  /** `text` without spaces. */
+  compactText: string;
 }
 
 interface ParsedQuery {
@@ -56,11 +59,13 @@ function normalizeText(text: string): string {
 
 const getIndexEntry = memoize((sign: Sign): IndexEntry => {
   const nameLines = normalizeText(` ${[sign.nameVi, sign.shortNameVi, ...sign.aliasesVi].join(' \n ')} `);
+  const text = `${nameLines}\n ${sign.id.replace(/\d/, ' $&')} \n ${NORMALIZED_GROUP_NAMES[sign.group]} `;
   return {
     sign,
     codeNumber: sign.id.replace(/^\D+/, ''),
     names: nameLines.split('\n'),
-    text: `${nameLines}\n ${sign.id.replace(/\d/, ' $&')} \n ${NORMALIZED_GROUP_NAMES[sign.group]} `,
+    text,
+    compactText: text.replaceAll(' ', ''),
   };
 });
 
@@ -110,6 +115,35 @@ function matchCode({ sign, codeNumber }: IndexEntry, { code }: ParsedQuery): num
   return sign.id.startsWith(code) || codeNumber.startsWith(code) ? RANK.partialCode * RANK_WEIGHT : Infinity;
 }
 
+/** Returns the signs with a finite sort key, lowest first. */
+function rankSigns(entries: IndexEntry[], getSortKey: (entry: IndexEntry) => number): Sign[] {
+  return entries
+    .map((entry) => ({ sign: entry.sign, sortKey: getSortKey(entry) }))
+    .filter(({ sortKey }) => sortKey < Infinity)
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ sign }) => sign);
+}
+
+/** Returns the signs that match every word of `normalizedQuery`. */
+function findMatches(entries: IndexEntry[], normalizedQuery: string): Sign[] {
+  // Substring checks discard most entries at a fraction of the cost of the patterns.
+  const candidates = normalizedQuery
+    .split(' ')
+    .reduce((remaining, word) => remaining.filter(({ compactText }) => compactText.includes(word)), entries);
+  const query = parseQuery(normalizedQuery);
+  return rankSigns(candidates, (entry) => Math.min(matchCode(entry, query), matchText(entry, query)));
+}
+
+/** Returns the signs with a name inside `normalizedQuery`, longest name first. One syllable is too ambiguous. */
+function findContainedNames(entries: IndexEntry[], normalizedQuery: string): Sign[] {
+  const paddedQuery = ` ${normalizedQuery} `;
+  const isContained = (name: string) => paddedQuery.includes(name) && name.trim().includes(' ');
+  return rankSigns(
+    entries.filter(({ names }) => names.some(isContained)),
+    ({ names }) => -Math.max(...names.filter(isContained).map((name) => name.length)),
+  );
+}
+
 /** Returns the signs whose code, name or everyday name matches `query`, best match first. */
 export function searchSigns(signs: readonly Sign[], query: string): Sign[] {
   // Indexing precedes the empty-query return, so the first keystroke does not pay for it.
@@ -117,13 +151,13 @@ export function searchSigns(signs: readonly Sign[], query: string): Sign[] {
   const normalizedQuery = normalizeText(query).replace(/\s+/g, ' ').trim().replace(GENERIC_PREFIX, '');
   if (normalizedQuery === '') return [...signs];
 
-  const parsedQuery = parseQuery(normalizedQuery);
-  return entries
-    .map((entry) => ({
-      sign: entry.sign,
-      sortKey: Math.min(matchCode(entry, parsedQuery), matchText(entry, parsedQuery)),
-    }))
-    .filter(({ sortKey }) => sortKey < Infinity)
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ sign }) => sign);
+  const literalMatches = findMatches(entries, normalizedQuery);
+  if (literalMatches.length > 0) return literalMatches;
+
+  // The rewrite comes second because it drops words that some names contain, such as "băng" and "lối".
+  const rewrittenQuery = rewriteQuery(normalizedQuery);
+  if (rewrittenQuery === '') return [];
+
+  const rewrittenMatches = findMatches(entries, rewrittenQuery);
+  return rewrittenMatches.length > 0 ? rewrittenMatches : findContainedNames(entries, rewrittenQuery);
 }

@@ -19,6 +19,7 @@ test.each([
   ['a leading "biển"', 'biển stop', 'r122'],
   ['a leading "biển báo"', 'biển báo cấm vượt', 'p125'],
   ['a leading "biển báo hiệu"', 'biển báo hiệu cầu hẹp', 'w212'],
+  ['a leading "biển nào"', 'biển nào cấm quay đầu', 'p124a'],
   ['a leading "biển số"', 'biển số P.102', 'p102'],
 ])('ignores %s', (_variation, query, expectedId) => {
   expect(searchIds(query)[0]).toBe(expectedId);
@@ -37,6 +38,30 @@ test.each([
   ['bắn tốc độ', 'p127'],
 ])('finds a sign by the everyday name "%s"', (query, expectedId) => {
   expect(searchIds(query)[0]).toBe(expectedId);
+});
+
+test.each([
+  ['sentence punctuation', 'cấm dừng/đỗ?', 'p130'],
+  ['a chat spelling', 'duong sat ko rao chan', 'w211'],
+  ['"không được" for "cấm"', 'k dc re trai', 'p123a'],
+  ['the vehicle before the prohibition', 'xe tải không được vào', 'p106a'],
+  ['a question about the meaning', 'p127 có nghĩa là gì', 'p127'],
+  ['a question about the fine', 'lỗi ngược chiều phạt bao nhiêu', 'p102'],
+  ['the southern word for "sign"', 'bảng stop', 'r122'],
+  ['a wheel count as a digit', 'cam xe 2 banh', 'p104'],
+  ['a posted value', 'toi thieu 60km/h', 'r306'],
+  ['wrong code letters', 'P.122', 'r122'],
+  ['extra words around a name', 'gần trường học', 'w225'],
+])('finds a sign despite %s', (_variation, query, expectedId) => {
+  expect(searchIds(query)[0]).toBe(expectedId);
+});
+
+test('does not rewrite a query that matches literally', () => {
+  expect(searchIds('băng')).toContain('s510a');
+});
+
+test('ranks the longest name inside the query first', () => {
+  expect(searchIds('khi nào hết cấm vượt')[0]).toBe('dp133');
 });
 
 test.each(['code', 'nameVi', 'shortNameVi'] as const)('ranks every sign first for its own %s', (field) => {
@@ -75,7 +100,7 @@ test('matches "(" as text', () => {
   expect(searchIds('(stop')).toEqual(['r122']);
 });
 
-test.each(['%', '_', '.*', '\\', '[a-z]', 'cấm zzz'])('finds nothing for "%s"', (query) => {
+test.each(['%', '_', '.*', '\\', '[a-z]', 'cấm zzz', '?', 'p999'])('finds nothing for "%s"', (query) => {
   expect(searchIds(query)).toEqual([]);
 });
 

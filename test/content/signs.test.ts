@@ -75,6 +75,10 @@ test.each([
   expect(getSign(signId).fineIds).toEqual(expectedFineIds);
 });
 
+test.each(['r403a', 'r403d', 'r412b', 'r412f'])('%s admits cars and refers to no fine', (signId) => {
+  expect(getSign(signId).fineIds).toEqual([]);
+});
+
 test('getSign rejects an unknown id', () => {
   expect(() => getSign('p999')).toThrow('received p999');
 });
