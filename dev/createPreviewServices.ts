@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { createSeed } from '../src/content/random';
 import { deviceClock } from '../src/services/clock';
+import { loadBundledImage } from '../src/services/images';
 import { consoleLogger } from '../src/services/logger';
 import type { Services } from '../src/services/types';
 import { openStorage } from '../src/storage/openStorage';
@@ -15,7 +16,7 @@ import { createManualFrames, type ManualFrames } from './standIns/manualFrames';
 
 declare global {
   interface Window {
-    advanceFrames: ManualFrames['advanceFrames'];
+    manualFrames: ManualFrames;
   }
 }
 
@@ -24,8 +25,7 @@ const { data, language, seed, faults, hasManualFrames } = previewOptions;
 export function createPreviewServices(): Services {
   const store: Record<string, string> = data ? {} : localStorage;
   const snapshotFiles = createBrowserSnapshotFiles(store);
-  const { subscribeToFrames, advanceFrames } = createManualFrames();
-  window.advanceFrames = advanceFrames;
+  window.manualFrames = createManualFrames();
 
   const services: Services = {
     openDatabase: injectFault('databaseOpen', async () =>
@@ -39,8 +39,9 @@ export function createPreviewServices(): Services {
       stop: () => console.debug('Speech stopped'),
     },
     haptics: { signalViolation: () => console.debug('Haptic pulse') },
-    clock: hasManualFrames ? { ...deviceClock, subscribeToFrames } : deviceClock,
+    clock: hasManualFrames ? { ...deviceClock, ...window.manualFrames } : deviceClock,
     captureView: injectFault('capture', captureCanvas),
+    loadImage: loadBundledImage,
     createSeed: () => seed ?? createSeed(Math.random),
     createId: () => createUuid(),
     getDeviceLanguage: () => language ?? 'vi',

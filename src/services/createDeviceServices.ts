@@ -9,6 +9,7 @@ import { createSeed } from '../content/random';
 import { captureDeviceView } from './capture';
 import { deviceClock } from './clock';
 import { deviceHaptics } from './haptics';
+import { loadBundledImage } from './images';
 import { consoleLogger } from './logger';
 import { deviceSnapshotFiles } from './snapshotFiles';
 import { createDeviceSpeech } from './speech';
@@ -25,6 +26,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     clock: deviceClock,
     captureView: captureDeviceView,
+    loadImage: loadBundledImage,
     createSeed: () => createSeed(Math.random),
     createId: () => createUuid(),
     getDeviceLanguage: () => (getLocales()[0].languageCode === 'vi' ? 'vi' : 'en'),

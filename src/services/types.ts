@@ -1,3 +1,4 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import type { View } from 'react-native';
 
 import type { StorageDependencies } from '../storage/openStorage';
@@ -42,6 +43,8 @@ export interface Services extends StorageDependencies {
   clock: Clock;
   /** Returns the URI of a temporary JPEG. */
   captureView(view: View, size: ImageSize): Promise<string>;
+  /** `source` is a Metro asset module id. Returns null for an image that cannot be decoded. */
+  loadImage(source: number): Promise<SkImage | null>;
   createSeed(): number;
   createId(): string;
   getDeviceLanguage(): Language;

@@ -9,8 +9,7 @@ export const MAX_MISTAKE_COUNT = 500;
 
 const NEWEST_FIRST = 'ORDER BY createdAt DESC, rowid DESC';
 
-type MistakeChanges = Pick<MistakeRecord, 'id'> &
-  Partial<Pick<MistakeRecord, 'fineRuleId' | 'speedKmh' | 'understood'>>;
+type MistakeChanges = Pick<MistakeRecord, 'id'> & Partial<Omit<MistakeRecord, 'snapshotPath'>>;
 
 /** Files are deleted after their rows, so a failure leaves an orphaned file and never a row without its file. */
 export function createMistakeRepository(

@@ -1,11 +1,9 @@
 import keyBy from 'lodash/keyBy';
-import range from 'lodash/range';
 
+import { LEVELS } from '../content/levels';
 import type { Connection } from './connection';
 import { putRow, type Row } from './rows';
 import type { LevelProgress, Run } from './types';
-
-const LEVEL_COUNT = 20;
 
 /** A level has a row once it is cleared, so `unlocked` and `cleared` are derived. */
 type LevelRow = Row<Omit<LevelProgress, 'unlocked' | 'cleared'>>;
@@ -57,7 +55,7 @@ export function createRunRepository(connection: Connection) {
         database.getAllAsync<LevelRow>('SELECT * FROM levelProgress', []),
       );
       const rowsByLevelId: Partial<Record<number, LevelRow>> = keyBy(rows, 'levelId');
-      return range(1, LEVEL_COUNT + 1).map((levelId) => {
+      return LEVELS.map(({ id: levelId }) => {
         const row = rowsByLevelId[levelId];
         return {
           levelId,

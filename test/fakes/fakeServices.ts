@@ -28,6 +28,7 @@ export async function createFakeServices() {
     captureView: jest.fn<Promise<string>, Parameters<Services['captureView']>>(
       async () => 'file:///capture.jpg',
     ),
+    loadImage: jest.fn(async () => null),
     createSeed: () => TEST_SEED,
     createId: () => uniqueId('id-'),
     getDeviceLanguage: () => 'en' as const,

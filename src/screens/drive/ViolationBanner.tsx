@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Reveal } from '../../components/Reveal';
+import { SignImage } from '../../components/SignImage';
+import { getFineRule } from '../../content/fineRules';
+import { useLanguage } from '../../hooks/queries/useLanguage';
+import { formatFineAmount, formatLicenceSanction } from '../../i18n/formatters';
+import { getLocalizedText } from '../../i18n/localizedContent';
+import { colors, spacing } from '../../theme';
+import { cardStyles } from './cardStyles';
+import { HudText } from './HudText';
+import { useHud } from './sessionContext';
+
+const SIGN_SIZE = 46;
+const ICON_SIZE = 32;
+
+export function ViolationBanner() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const violation = useHud('violation');
+  if (!violation) return null;
+  const { eventKey, sign, speedKmh, limitKmh } = violation;
+  const fineRule = getFineRule(violation.fineRuleId);
+  const deductsPoints = fineRule.pointsDeducted > 0;
+
+  function describeViolation(): string {
+    const amount = formatFineAmount(fineRule, t);
+    if (!deductsPoints) return `${amount}\n${formatLicenceSanction(fineRule, t)}`;
+    if (limitKmh === null) return amount;
+    return t(speedKmh > limitKmh ? 'drive.violation.aboveMaximum' : 'drive.violation.belowMinimum', {
+      speedKmh,
+      limitKmh,
+    });
+  }
+
+  return (
+    <Reveal
+      key={eventKey}
+      accessible
+      role="alert"
+      aria-live="assertive"
+      offsetY={-spacing.md}
+      style={[cardStyles.card, styles.banner]}
+    >
+      <View style={[cardStyles.tile, styles.tile]}>
+        {sign ? (
+          <SignImage signId={sign.signId} variant={sign.variant} height={SIGN_SIZE} />
+        ) : (
+          <Icon name="warning" size={ICON_SIZE} color={colors.danger} />
+        )}
+      </View>
+      <View style={cardStyles.text}>
+        <HudText variant="bodyStrong" color={colors.textInverse}>
+          {getLocalizedText(fineRule, 'title', language)}
+        </HudText>
+        <HudText variant="secondary" color={colors.textInverse}>
+          {describeViolation()}
+        </HudText>
+      </View>
+      {deductsPoints && (
+        <View>
+          <HudText variant="title" color={colors.textInverse} isCentered>
+            −{fineRule.pointsDeducted}
+          </HudText>
+          <HudText variant="footnote" color={colors.textInverse} isCentered style={styles.unit}>
+            {t('drive.violation.points')}
+          </HudText>
+        </View>
+      )}
+    </Reveal>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { backgroundColor: colors.danger },
+  tile: { backgroundColor: colors.page },
+  unit: { marginTop: -spacing.xs },
+});
