@@ -4,6 +4,7 @@ import { getSpokenDistance } from '../../src/road/layout/directions';
 import { appendEvent, createLevelStart, getSegmentConditions } from '../../src/road/levelRoad';
 import { getSectionEnd } from '../../src/road/placement';
 import { finishRoad, getLastSituation, previewScenario } from '../../src/road/road';
+import { getScenario } from '../../src/road/scenarios';
 import { appendTransition } from '../../src/road/transition';
 import type { Road } from '../../src/road/types';
 
@@ -12,7 +13,7 @@ const PADDING: Record<Setting, { afterM: number; lengthM: number }> = {
   city: { afterM: Infinity, lengthM: 0 },
   suburb: { afterM: 1000, lengthM: 60 },
   rural: { afterM: 700, lengthM: 80 },
-  mountain: { afterM: 120, lengthM: 54 },
+  mountain: { afterM: 220, lengthM: 60 },
   expressway: { afterM: 900, lengthM: 140 },
 };
 
@@ -29,12 +30,13 @@ function placeEvent(road: Road, event: RoadEvent): RoadEvent {
   const direction = directions.at(-1);
   const voiceText =
     direction && event.voiceText?.replace(/^Sau \d+ mét/, `Sau ${getSpokenDistance(direction)} mét`);
-  const placed = { ...event, atM: anchorM + getPadding(road), voiceText: voiceText ?? null };
+  const type = getScenario(event.scenario).eventType;
+  const placed = { ...event, type, atM: anchorM + getPadding(road), voiceText: voiceText ?? null };
   appendEvent(road, placed, 0);
   return placed;
 }
 
-/** Returns `level` with `atM`, `startM`, `lengthM` and every spoken distance derived from its events. */
+/** Returns `level` with `type`, `atM`, `startM`, `lengthM` and each spoken distance derived from its events. */
 export function layOutLevel(level: Level): Level {
   const road = createLevelStart(level);
   const segments = level.segments.map((segment) => {

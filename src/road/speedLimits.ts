@@ -2,7 +2,7 @@ import type { Setting } from '../content/types';
 import type { CrossSection, SignFace, SpeedLimit } from './sectionTypes';
 
 /** Circular 38/2024, Article 9. */
-export const EXPRESSWAY_MIN_KMH = 60;
+const EXPRESSWAY_MIN_KMH = 60;
 /** A minimum speed is posted only this far below the maximum, or further. */
 export const MIN_SPEED_RANGE_KMH = 20;
 
@@ -23,6 +23,13 @@ export function getDefaultLimit(
 
 export function createSpeedFace(signId: string, speedKmh: number): SignFace {
   return { signId, variant: String(speedKmh) };
+}
+
+/** Returns the minimum that is posted with `maxKmh` as a matter of course. */
+export function getDefaultMinimum(setting: Setting, maxKmh: number): number | null {
+  return setting === 'expressway' && maxKmh >= EXPRESSWAY_MIN_KMH + MIN_SPEED_RANGE_KMH
+    ? EXPRESSWAY_MIN_KMH
+    : null;
 }
 
 export function isDefaultLimit({ sign }: SpeedLimit): boolean {

@@ -18,11 +18,15 @@ function createAreaRequest(from: Setting, to: Setting): ScenarioRequest {
   return createRequest(isBuiltUp(to) ? 'builtUpStart' : 'builtUpEnd', { variant: to });
 }
 
-function createSettingRequest({ setting, lanes }: RoadProfile, target: RoadConditions): ScenarioRequest {
+function createSettingRequest(
+  { setting, lanes, limit }: RoadProfile,
+  target: RoadConditions,
+): ScenarioRequest {
   if (setting === 'expressway') {
     const isNarrowed = lanes === EXPRESSWAY_END_LANE_COUNT;
     return isNarrowed ? createRequest('expresswayEnd') : createLaneRequest(EXPRESSWAY_END_LANE_COUNT);
   }
+  if (limit.minKmh !== null) return createRequest('endOfMinimumSpeed');
   if (target.setting === 'expressway') {
     if (lanes > ENTRY_RAMP_LANE_COUNT) return createLaneRequest(ENTRY_RAMP_LANE_COUNT);
     return isBuiltUp(setting) ? createAreaRequest(setting, 'rural') : createRequest('expresswayEntry');

@@ -5,7 +5,7 @@ import { pickItem, type Random } from '../../content/random';
 import { type Setting, SETTINGS } from '../../content/types';
 import { getScenario, getSignScenarioName } from '../scenarios';
 import { createRequest, type RoadFit } from '../scenarios/scenario';
-import { EXPRESSWAY_MIN_KMH, MIN_SPEED_RANGE_KMH } from '../speedLimits';
+import { getDefaultMinimum } from '../speedLimits';
 import type { RoadConditions } from '../types';
 
 const LANE_COUNTS: Record<Setting, number[]> = {
@@ -44,8 +44,7 @@ export function fitConditions(
   const lanes = minBy(laneCounts, (laneCount) => Math.abs(laneCount - preferred.lanes));
   if (!lanes) throw new RangeError(`fit.lanes must suit the setting ${setting}, received ${fit.lanes}`);
   const speedMax = Math.min(preferred.speedMax, fit.maxKmh);
-  const hasMinimum = setting === 'expressway' && speedMax >= EXPRESSWAY_MIN_KMH + MIN_SPEED_RANGE_KMH;
-  return { setting, lanes, speedMax, speedMin: hasMinimum ? EXPRESSWAY_MIN_KMH : null };
+  return { setting, lanes, speedMax, speedMin: getDefaultMinimum(setting, speedMax) };
 }
 
 /** Returns a request that shows `signId` in its own scenario. */

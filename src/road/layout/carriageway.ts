@@ -8,6 +8,7 @@ const MIN_TAPER_M = 36;
 const TAPER_SEC = 2.5;
 const MIN_APPROACH_M = 54;
 const APPROACH_SEC = 4;
+const RUN_OUT_M = 18;
 // A sharper bend hides oncoming traffic, so its centre line is solid.
 const MAX_OPEN_CURVATURE = 1 / 400;
 
@@ -67,6 +68,11 @@ export function getApproachLength(layout: Layout): number {
 /** Adds the straight on which a driver reads the sign that is posted next. */
 export function addApproach(layout: Layout): Section {
   return addRoad(layout, { lengthM: getApproachLength(layout) });
+}
+
+/** Ends a situation whose last sign or line would otherwise lie on its boundary. */
+export function addRunOut(layout: Layout): void {
+  addRoad(layout, { lengthM: RUN_OUT_M });
 }
 
 /** A default limit follows the new cross-section: it is higher on a divided road. */

@@ -10,7 +10,7 @@ import { getSectionAt, type Layout } from './layout';
 
 const VEHICLE_COLUMN = { leadM: 22, spacingM: 12, speedKmh: 28 };
 const VEHICLE_KINDS: VehicleKind[] = ['car', 'car', 'motorbike'];
-const PEDESTRIANS = { kerbDistanceM: 1.6, lineDistanceM: 5, spacingM: 0.8, speedKmh: 3.4 };
+const PEDESTRIANS = { kerbDistanceM: 1.6, lineDistanceM: 5, spacingM: 0.8, speedKmh: 4.6 };
 const TRAIN = { leadM: 110, lineDistanceM: 9, spacingM: 15, speedKmh: 60 };
 const OBSTACLE_CLEARANCE_M = 2.5;
 // The entry curve meets the circulating lane this far beyond the middle of a straight passage.

@@ -1,5 +1,11 @@
 import type { SignFace, SpeedLimit } from '../sectionTypes';
-import { createSpeedFace, getDefaultLimit, MIN_SPEED_RANGE_KMH } from '../speedLimits';
+import {
+  createSpeedFace,
+  getDefaultLimit,
+  getDefaultMinimum,
+  getLimitFaces,
+  MIN_SPEED_RANGE_KMH,
+} from '../speedLimits';
 import { addTimedRoad } from './carriageway';
 import type { Layout } from './layout';
 import { addSign } from './signs';
@@ -28,22 +34,28 @@ export function getEndOfLimitFaces({ profile: { limit } }: Layout): SignFace[] {
   return limit.sign.signId === 'p127' ? [createSpeedFace('dp134', limit.maxKmh)] : [];
 }
 
-/**
- * Changes the maximum to `maxKmh` with P.127 signs, each after its own approach, and returns where the last one
- * stands. R.307 ends a minimum that the maximum comes too close to.
- */
+/** Returns where R.307 stands. */
+export function addEndOfMinimum(layout: Layout, minKmh: number): number {
+  const signM = addSign(layout, [createSpeedFace('r307', minKmh)]);
+  updateLimit(layout, { minKmh: null });
+  return signM;
+}
+
+function addLimitStep(layout: Layout, maxKmh: number): void {
+  const { setting, limit } = layout.profile;
+  // A close minimum ends first, or a driver could hardly slow to the new maximum without falling below it.
+  if (limit.minKmh !== null && maxKmh < limit.minKmh + MIN_SPEED_RANGE_KMH)
+    addEndOfMinimum(layout, limit.minKmh);
+  const minKmh = layout.profile.limit.minKmh ?? getDefaultMinimum(setting, maxKmh);
+  const nextLimit = { maxKmh, minKmh, sign: createSpeedFace('p127', maxKmh) };
+  addSign(layout, getLimitFaces(nextLimit));
+  updateLimit(layout, nextLimit);
+}
+
+/** Changes the maximum to `maxKmh` in steps of P.127, and returns where the last one stands. */
 export function addSpeedLimit(layout: Layout, maxKmh: number): number {
   do {
-    const { limit } = layout.profile;
-    const stepKmh = Math.max(maxKmh, limit.maxKmh - MAX_LIMIT_STEP_KMH);
-    const sign = createSpeedFace('p127', stepKmh);
-    if (limit.minKmh !== null && stepKmh < limit.minKmh + MIN_SPEED_RANGE_KMH) {
-      // It comes first, or a driver could not slow to the new maximum without falling below the minimum.
-      addSign(layout, [createSpeedFace('r307', limit.minKmh)]);
-      updateLimit(layout, { minKmh: null });
-    }
-    addSign(layout, [sign]);
-    updateLimit(layout, { maxKmh: stepKmh, sign });
+    addLimitStep(layout, Math.max(maxKmh, layout.profile.limit.maxKmh - MAX_LIMIT_STEP_KMH));
   } while (layout.profile.limit.maxKmh > maxKmh);
   return layout.endM;
 }

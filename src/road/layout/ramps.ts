@@ -9,12 +9,12 @@ import {
   ORIGIN,
   toRadians,
 } from '../geometry';
-import type { CrossSection, Junction } from '../sectionTypes';
-import { addRoad, addTaper, createStrip, createThroughExit } from './carriageway';
+import type { CrossSection, Junction, Section } from '../sectionTypes';
+import { addRoad, createStrip, createThroughExit } from './carriageway';
 import { type JunctionSection, repeatSpeedLimit } from './junction';
 import { appendSection, type Layout } from './layout';
 
-const RAMP: CrossSection = { lanes: 1, oncomingLanes: 0, medianM: 0, shoulderM: 0 };
+export const RAMP: CrossSection = { lanes: 1, oncomingLanes: 0, medianM: 0, shoulderM: 0 };
 const RAMP_BEND = { lengthM: 70, curvature: toRadians(24) / 70 };
 const RAMP_STRAIGHT = createStraight(90);
 const RAMP_TAPER = createStraight(90);
@@ -23,9 +23,11 @@ const FORK_RUN_OUT = createStraight(70);
 // Long enough for its far end to stay out of view from the ramp.
 const MAIN_CARRIAGEWAY_M = 260;
 
-/** Adds a ramp that joins an expressway of `lanes` lanes, and leaves its acceleration lane open. */
-export function addEntryRamp(layout: Layout, { lanes, lengthM }: { lanes: number; lengthM: number }): void {
-  addTaper(layout, RAMP);
+/** Continues a `RAMP` onto an expressway of `lanes` lanes, and returns the acceleration lane's section. */
+export function addEntryRamp(
+  layout: Layout,
+  { lanes, lengthM }: { lanes: number; lengthM: number },
+): Section {
   layout.profile = { ...layout.profile, setting: 'expressway' };
   const path = createPath(ORIGIN, [RAMP_STRAIGHT, RAMP_BEND]);
   const rampLengthM = getPathLength(path);
@@ -38,7 +40,9 @@ export function addEntryRamp(layout: Layout, { lanes, lengthM }: { lanes: number
     exits: [{ direction: 'straight', path, pathLateralM: 0, end, clearM: layout.endM }],
   });
   layout.profile = { ...layout.profile, ...main, lanes: lanes + 1 };
-  addRoad(layout, { lengthM }).laneShift = lanes;
+  const section = addRoad(layout, { lengthM });
+  section.laneShift = lanes;
+  return section;
 }
 
 /** Adds `lengthM` of expressway, at whose end a ramp joins as one more lane on the right. */

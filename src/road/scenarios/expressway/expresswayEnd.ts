@@ -1,8 +1,7 @@
 import { createCrossSection } from '../../crossSection';
 import { addApproach, addRoad, addTaper } from '../../layout/carriageway';
-import { addSpeedLimit, updateLimit } from '../../layout/limits';
+import { addEndOfMinimum, addSpeedLimit } from '../../layout/limits';
 import { addSign, createFaces, postSign } from '../../layout/signs';
-import { createSpeedFace } from '../../speedLimits';
 import type { Scenario } from '../scenario';
 
 const END_KMH = 80;
@@ -19,8 +18,7 @@ export const expresswayEnd: Scenario = {
       signId === 'ie453a' ? addSign(layout, createFaces(signId)) + IE453A_DISTANCE_M : null;
     addSpeedLimit(layout, END_KMH);
     const { minKmh } = layout.profile.limit;
-    if (minKmh !== null) addSign(layout, [createSpeedFace('r307', minKmh)]);
-    updateLimit(layout, { minKmh: null });
+    if (minKmh !== null) addEndOfMinimum(layout, minKmh);
 
     if (announcedEndM === null) addApproach(layout);
     else addRoad(layout, { lengthM: announcedEndM - layout.endM });

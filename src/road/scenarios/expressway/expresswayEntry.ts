@@ -1,12 +1,12 @@
-import { addRoad, addTaper, addTimedRoad, getApproachLength } from '../../layout/carriageway';
+import { addRoad, addTaper } from '../../layout/carriageway';
 import { addDirection } from '../../layout/directions';
 import { addJunction, SLIP_ROAD_ARMS, START_TO_LINE_M } from '../../layout/junction';
 import { getJunctionPlace } from '../../layout/junctionApproach';
-import type { Layout } from '../../layout/layout';
+import { getTravelDistance, type Layout } from '../../layout/layout';
 import { updateLimit } from '../../layout/limits';
-import { addEntryRamp } from '../../layout/ramps';
-import { addSign, postSign } from '../../layout/signs';
-import { createSpeedFace, EXPRESSWAY_MIN_KMH } from '../../speedLimits';
+import { addEntryRamp, RAMP } from '../../layout/ramps';
+import { addSign } from '../../layout/signs';
+import { createSpeedFace, getDefaultMinimum } from '../../speedLimits';
 import { COUNTRY, getSignRow, type Scenario, type SignRow } from '../scenario';
 
 const LANE_COUNT = 2;
@@ -45,17 +45,17 @@ export const expresswayEntry: Scenario = {
   changesSetting: true,
   build(layout, { signId, voiceText, value = DEFAULT_MAX_KMH }) {
     if (signId !== null && signId !== 'ie452') addAccessRoad(layout, signId);
-    const rampM = layout.endM;
-    addEntryRamp(layout, { lanes: LANE_COUNT, lengthM: getApproachLength(layout) });
     const sign = createSpeedFace('ie452', value);
-    postSign(layout, [sign]);
-    updateLimit(layout, { maxKmh: value, minKmh: EXPRESSWAY_MIN_KMH, sign });
+    addTaper(layout, RAMP);
+    const signM = addSign(layout, [sign], 'gantry');
+    updateLimit(layout, { maxKmh: value, minKmh: getDefaultMinimum('expressway', value), sign });
 
-    const signM = addTimedRoad(layout, ACCELERATION_SEC).startM;
+    const lengthM = getTravelDistance(layout, ACCELERATION_SEC);
+    const { startM } = addEntryRamp(layout, { lanes: LANE_COUNT, lengthM });
     addDirection(layout, {
-      atM: rampM,
+      atM: signM,
       maneuver: 'merge',
-      places: [{ atM: signM, endM: layout.endM }],
+      places: [{ atM: startM, endM: layout.endM }],
       voiceText,
     });
     addTaper(layout, { lanes: LANE_COUNT });

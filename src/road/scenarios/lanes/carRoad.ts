@@ -1,8 +1,6 @@
-import { addTimedRoad } from '../../layout/carriageway';
+import { addRunOut } from '../../layout/carriageway';
 import { addSign, createFaces } from '../../layout/signs';
 import { getSignRow, LOWLAND, type Scenario, type SignRow } from '../scenario';
-
-const RUN_OUT_SEC = 1;
 
 interface CarRoad extends SignRow {
   endId: string;
@@ -32,7 +30,7 @@ export const carRoad: Scenario = {
     layout.hasTraffic = hasTraffic;
     const signM = addSign(layout, faces);
     addSign(layout, createFaces(endId));
-    addTimedRoad(layout, RUN_OUT_SEC);
+    addRunOut(layout);
     return signM;
   },
 };

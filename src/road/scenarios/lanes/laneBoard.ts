@@ -1,11 +1,10 @@
-import { addTimedRoad } from '../../layout/carriageway';
+import { addRunOut } from '../../layout/carriageway';
 import { addSign, postSign } from '../../layout/signs';
 import { LOWLAND, type Scenario } from '../scenario';
 import { addReservedStretch } from './reservedLanes';
 
 const SIGN = { signId: 'r415' };
 const MOTORBIKE_LANE = 2;
-const RUN_OUT_SEC = 1;
 
 /** R.415 assigns three lanes on one board. Its right lane is not for cars. */
 export const laneBoard: Scenario = {
@@ -16,7 +15,7 @@ export const laneBoard: Scenario = {
     const signM = addSign(layout, [SIGN], 'gantry');
     addReservedStretch(layout, { sign: SIGN, lanes: [MOTORBIKE_LANE], vehicleKinds: ['motorbike'] });
     postSign(layout, [{ signId: 'r412o', lane: MOTORBIKE_LANE }]);
-    addTimedRoad(layout, RUN_OUT_SEC);
+    addRunOut(layout);
     return signM;
   },
 };

@@ -1,5 +1,5 @@
 import { getLaneCenter } from '../../crossSection';
-import { addRoad } from '../../layout/carriageway';
+import { addRoad, addRunOut } from '../../layout/carriageway';
 import { getTravelDistance, type Layout } from '../../layout/layout';
 import { addSign, createFaces, postMarker, postSign } from '../../layout/signs';
 import { getSignRow, LOWLAND, type Scenario, type SignRow } from '../scenario';
@@ -9,7 +9,6 @@ export const CLOSURE_M = 45;
 const MERGE_SEC = 5;
 const MARKER_INSET_M = 1;
 const REMINDER_DISTANCE_M = 100;
-const RUN_OUT_M = 18;
 
 interface Roadworks extends SignRow {
   closesLeftLane?: boolean;
@@ -36,7 +35,7 @@ const SIGNS: Record<string, Roadworks> = {
 export function addClosure(layout: Layout, { lane, markerId }: { lane: number; markerId: string }): number {
   const { startM } = addRoad(layout, { lengthM: CLOSURE_M, closedLanes: [lane] });
   postMarker(layout, createFaces(markerId), { atM: startM + MARKER_INSET_M, lateralM: getLaneCenter(lane) });
-  addRoad(layout, { lengthM: RUN_OUT_M });
+  addRunOut(layout);
   return startM;
 }
 

@@ -3,14 +3,12 @@ import range from 'lodash/range';
 
 import type { ScenarioRequest } from '../../../content/levelTypes';
 import { pickItem } from '../../../content/random';
-import { addTimedRoad } from '../../layout/carriageway';
+import { addRunOut } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
 import { addSign, createFaces, postSign } from '../../layout/signs';
 import type { VehicleKind } from '../../types';
 import { BUILT_UP, getSignRow, LOWLAND, type Scenario, type SignRow } from '../scenario';
 import { addReservedStretch, hangAboveLanes } from './reservedLanes';
-
-const RUN_OUT_SEC = 1;
 
 interface LaneUse extends SignRow {
   startIds: string[];
@@ -97,7 +95,7 @@ export const vehicleLanes: Scenario = {
       requiredLane: request.requiredLane,
     });
     postSign(layout, createGantryFaces('endIds'));
-    addTimedRoad(layout, RUN_OUT_SEC);
+    addRunOut(layout);
     return reservedM;
   },
 };

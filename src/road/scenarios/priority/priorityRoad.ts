@@ -1,4 +1,4 @@
-import { addTimedRoad } from '../../layout/carriageway';
+import { addRunOut } from '../../layout/carriageway';
 import {
   addJunction,
   type ArmAngles,
@@ -10,8 +10,6 @@ import {
 import { addAnnouncedJunction, type Turn } from '../../layout/junctionApproach';
 import { addSign, createFaces } from '../../layout/signs';
 import { getSignRow, LOWLAND, OUTSKIRTS, type Scenario, type SignRow } from '../scenario';
-
-const RUN_OUT_SEC = 1;
 
 interface PriorityRoad extends SignRow {
   arms: ArmAngles;
@@ -49,7 +47,7 @@ export const priorityRoad: Scenario = {
     if (nextArms) addJunction(layout, { arms: nextArms });
     if (faces[0].signId === 'i401') {
       addSign(layout, createFaces('i402'));
-      addTimedRoad(layout, RUN_OUT_SEC);
+      addRunOut(layout);
     }
     return junction.lineM;
   },

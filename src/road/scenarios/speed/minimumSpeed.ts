@@ -1,6 +1,6 @@
-import { addTimedRoad } from '../../layout/carriageway';
+import { addRunOut, addTimedRoad } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
-import { updateLimit } from '../../layout/limits';
+import { addEndOfMinimum, updateLimit } from '../../layout/limits';
 import { addSign } from '../../layout/signs';
 import { createSpeedFace } from '../../speedLimits';
 import type { Scenario } from '../scenario';
@@ -8,7 +8,6 @@ import type { Scenario } from '../scenario';
 const DEFAULT_MINIMUM_KMH = 40;
 // Longer than the 3 s that driving below the minimum takes to be recorded.
 const ENFORCEMENT_SEC = 4;
-const RUN_OUT_SEC = 1;
 
 function addMinimum(layout: Layout, minKmh: number): number {
   const signM = addSign(layout, [createSpeedFace('r306', minKmh)]);
@@ -33,9 +32,8 @@ export const endOfMinimumSpeed: Scenario = {
   build(layout) {
     const { minKmh } = layout.profile.limit;
     if (minKmh === null) addMinimum(layout, DEFAULT_MINIMUM_KMH);
-    const signM = addSign(layout, [createSpeedFace('r307', minKmh ?? DEFAULT_MINIMUM_KMH)]);
-    updateLimit(layout, { minKmh: null });
-    addTimedRoad(layout, RUN_OUT_SEC);
+    const signM = addEndOfMinimum(layout, minKmh ?? DEFAULT_MINIMUM_KMH);
+    addRunOut(layout);
     return signM;
   },
 };

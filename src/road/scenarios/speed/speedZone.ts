@@ -1,11 +1,10 @@
-import { addRoad } from '../../layout/carriageway';
+import { addRoad, addRunOut } from '../../layout/carriageway';
 import { getEndOfLimitFaces, getReducedMaximum, restoreDefaultLimit, updateLimit } from '../../layout/limits';
 import { addSign } from '../../layout/signs';
 import { createSpeedFace } from '../../speedLimits';
 import { BUILT_UP, type Scenario } from '../scenario';
 
 const MARKET_M = 45;
-const RUN_OUT_M = 18;
 
 /** A zone around a market, limited to `value` km/h. */
 export const speedZone: Scenario = {
@@ -19,7 +18,7 @@ export const speedZone: Scenario = {
     addRoad(layout, { lengthM: MARKET_M, landmark: 'market' });
     addSign(layout, [createSpeedFace('re10d', value)]);
     restoreDefaultLimit(layout);
-    addRoad(layout, { lengthM: RUN_OUT_M });
+    addRunOut(layout);
     return signM;
   },
 };

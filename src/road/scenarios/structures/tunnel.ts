@@ -1,10 +1,9 @@
-import { addTimedRoad } from '../../layout/carriageway';
+import { addRunOut, addTimedRoad } from '../../layout/carriageway';
 import { addSign, createFaces } from '../../layout/signs';
 import { getSignRow, type Scenario, type SignRow } from '../scenario';
 
 const WARNING_SEC = 2;
 const TUNNEL_SEC = 8;
-const RUN_OUT_SEC = 1;
 
 const WITH_TUNNEL_RULES = { faces: createFaces('re11a'), endId: 're11b' };
 const SIGNS: Record<string, SignRow & { endId?: string }> = {
@@ -25,7 +24,7 @@ export const tunnel: Scenario = {
     addTimedRoad(layout, WARNING_SEC, { hasSolidCenterLine: true });
     const portalM = addTimedRoad(layout, TUNNEL_SEC, { landmark: 'tunnel', hasSolidLaneLines: true }).startM;
     if (endId) addSign(layout, createFaces(endId));
-    addTimedRoad(layout, RUN_OUT_SEC);
+    addRunOut(layout);
     return portalM;
   },
 };

@@ -1,0 +1,151 @@
+import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
+
+import { FINE_RULES } from '../../src/content/fineRules';
+import { LEVELS } from '../../src/content/levels';
+import { createCrossSection } from '../../src/road/crossSection';
+import { getPathLength } from '../../src/road/geometry';
+import { MIN_LINE_TO_END_M } from '../../src/road/layout/junction';
+import { createLevelRoad } from '../../src/road/levelRoad';
+import type { Direction, Situation } from '../../src/road/types';
+import { toMps } from '../../src/road/units';
+import { VIEW_DISTANCE_M } from '../../src/simulation/view';
+import { buildEverySign, buildSpec, findInvalid, getMounts, getOffences, getSignIds } from './inspect';
+
+const situations = [...buildEverySign(), ...LEVELS.flatMap((level) => createLevelRoad(level, 1).situations)];
+
+/** Returns each point at which the maximum changes, with the section that leads to it. */
+function getLimitChanges({ sections, endProfile }: Situation) {
+  return sections
+    .map((section, index) => ({
+      section,
+      from: section.profile.limit,
+      to: (sections[index + 1]?.profile ?? endProfile).limit,
+    }))
+    .filter(({ from, to }) => from.maxKmh !== to.maxKmh || from.laneMaxKmh !== to.laneMaxKmh);
+}
+
+function countLawfulPlaces({ checks }: Situation, { maneuver, places }: Direction): number {
+  const isBannedAt = (atM: number) =>
+    checks
+      .filter((check) => check.atM === atM)
+      .some(
+        (check) =>
+          (check.kind === 'junctionExit' && maneuver in check.offences) ||
+          (check.kind === 'noStopping' && maneuver === 'stop') ||
+          (check.kind === 'noParking' && maneuver === 'park') ||
+          (check.kind === 'noOvertaking' && maneuver === 'overtake'),
+      );
+  return places.filter(({ atM }) => !isBannedAt(atM)).length;
+}
+
+function expectEvery(isValid: (situation: Situation) => boolean): void {
+  expect(findInvalid(situations, isValid)).toEqual([]);
+}
+
+test('every section has a whole, positive length', () => {
+  expectEvery(({ sections }) => sections.every(({ lengthM }) => Number.isInteger(lengthM) && lengthM > 0));
+});
+
+test('every exit is as long as its section', () => {
+  expectEvery(({ sections }) =>
+    sections.every(({ exits, lengthM }) =>
+      exits.every(({ path }) => Math.abs(getPathLength(path) - lengthM) < 1e-6),
+    ),
+  );
+});
+
+test('the seed changes neither the anchor nor the length of a situation', () => {
+  const measure = ({ startM, anchorM, endM }: Situation) => [anchorM - startM, endM - startM];
+
+  expectEvery(({ spec }) =>
+    isEqual(measure(buildSpec({ ...spec, seed: 2 })), measure(buildSpec({ ...spec, seed: 5 }))),
+  );
+});
+
+test('a situation ends on a standard cross-section, so that a saved spec describes the next one', () => {
+  expectEvery(({ endProfile }) =>
+    isMatch(endProfile, createCrossSection(endProfile.setting, endProfile.lanes)),
+  );
+});
+
+test('no limit steps down by more than 20 km/h', () => {
+  expectEvery((situation) =>
+    getLimitChanges(situation).every(
+      ({ from, to }) => from.maxKmh - Math.min(to.maxKmh, ...(to.laneMaxKmh ?? [])) <= 20,
+    ),
+  );
+});
+
+test('a limit changes only at a sign or where a median starts or ends', () => {
+  expectEvery((situation) =>
+    getLimitChanges(situation).every(
+      ({ section }) =>
+        section.signs.some(({ atM }) => atM === section.startM + section.lengthM) ||
+        section.profile.medianM !== section.endCrossSection.medianM,
+    ),
+  );
+});
+
+test('P.127 is repeated on every exit of a junction', () => {
+  expectEvery(({ sections }) =>
+    sections
+      .filter(({ junction, profile }) => junction && profile.limit.sign.signId === 'p127')
+      .every(({ exits, signs }) =>
+        exits.every(({ direction }) =>
+          signs.some(({ exit, faces }) => exit === direction && faces[0].signId === 'p127'),
+        ),
+      ),
+  );
+});
+
+test('lights, crossings and scripted vehicles are created out of view', () => {
+  expectEvery(({ startM, checks, crossings, vehicles }) => {
+    const distancesM = [
+      ...checks.filter(({ kind }) => kind === 'trafficLight').map(({ atM }) => atM),
+      ...crossings.map(({ lineM }) => lineM),
+      ...vehicles.map(({ atM }) => atM),
+    ];
+    return distancesM.every((atM) => atM - startM + MIN_LINE_TO_END_M > VIEW_DISTANCE_M);
+  });
+});
+
+test('every sign is passed inside its situation, before the question', () => {
+  expectEvery((situation) =>
+    getMounts(situation).every(({ atM }) => atM > situation.startM && atM < situation.questionM),
+  );
+});
+
+test('nothing is judged while a question can be open', () => {
+  expectEvery(({ checks, questionM }) =>
+    checks.every((check) => ('endM' in check ? check.endM : check.atM) <= questionM),
+  );
+});
+
+test('every offence names a bundled fine rule', () => {
+  const fineRuleIds = FINE_RULES.map(({ id }) => id);
+
+  expectEvery((situation) =>
+    getOffences(situation).every(({ fineRuleId }) => fineRuleIds.includes(fineRuleId)),
+  );
+});
+
+test('every offence names a sign that is posted in its situation', () => {
+  expectEvery((situation) =>
+    getOffences(situation).every(({ sign }) => !sign || getSignIds(situation).includes(sign.signId)),
+  );
+});
+
+test('every direction can be followed lawfully', () => {
+  expectEvery((situation) =>
+    situation.directions.every((direction) => countLawfulPlaces(situation, direction) > 0),
+  );
+});
+
+test('a turn is spoken at least 7 s ahead at the limit', () => {
+  expectEvery(({ directions, spec }) =>
+    directions
+      .filter(({ maneuver }) => maneuver !== 'overtake')
+      .every(({ atM, places }) => places[0].atM - atM >= 7 * toMps(spec.speedMax)),
+  );
+});
