@@ -1,0 +1,2 @@
+export { compareBackends } from './backendComparison';
+export { measurePlayback } from './playback';

@@ -1,0 +1,117 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { getInterpolationRatio } from '../simulation/simulation';
+import { STEP_SEC } from '../simulation/timing';
+import type { Simulation } from '../simulation/types';
+import { type Backdrop, createBackdrop, drawBackdrop, updateBackdrop } from './atmosphere/backdrop';
+import { collectFog, drawGroundHaze, getVisibleDistance } from './atmosphere/fog';
+import { createCamera, followCar } from './camera';
+import type { Frame } from './frame';
+import { type ImageLoader, loadResources, type SkiaApi } from './graphics/resources';
+import { getNearbyImageSources } from './nearbyImages';
+import type { DrawItem } from './props/prop';
+import { collectRoadUsers } from './traffic/roadUsers';
+import { createView, type Viewport } from './viewport';
+import { getNearbyPlacements } from './world/nearbyPlacements';
+import { collectPlacement, drawGround, type World } from './world/world';
+
+/**
+ * Skia clips perspective geometry at w = 2^-14, so close to the camera that the GPU backend loses precision.
+ * Scaling a homography by that factor keeps the projection and moves the clip plane to 1 m. The CPU backend
+ * does not need it, and drops `drawVertices` under such a matrix.
+ */
+const CLIP_SCALES = { gpu: 2 ** -14, cpu: 1 };
+const SWEEP_INTERVAL_SEC = 0.5;
+
+export interface SceneOptions {
+  skia: SkiaApi;
+  simulation: Simulation;
+  loadImage: ImageLoader;
+  /** The kind of surface that the frames end up on. */
+  backend?: keyof typeof CLIP_SCALES;
+}
+
+export interface DrawOptions {
+  viewport: Viewport;
+  shiftUpPt?: number;
+  /** `reduced` omits decoration, but never a sign, a signal or a road user. */
+  quality?: 'full' | 'reduced';
+}
+
+export interface Scene {
+  /** Draws the simulation between its last two steps. */
+  draw(canvas: SkCanvas, options: DrawOptions): void;
+  dispose(): void;
+}
+
+function drawFarToNear(frame: Frame, drawList: DrawItem[]): void {
+  const visibleDistanceM = getVisibleDistance(frame);
+  drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
+  for (const item of drawList) {
+    if (item.sortDistanceM <= visibleDistanceM) item.draw(frame, item);
+  }
+}
+
+function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
+  const { canvas, view, simulation } = frame;
+  const drawList: DrawItem[] = [];
+  const grounds = getNearbyPlacements(simulation.car).map((placement) =>
+    collectPlacement(drawList, world, placement, frame),
+  );
+  collectRoadUsers(drawList, frame);
+  collectFog(drawList, frame, backdrop);
+
+  canvas.save();
+  canvas.scale(view.pointsPerUnit, view.pointsPerUnit);
+  canvas.translate(view.halfWidth, -view.top);
+  drawBackdrop(frame, backdrop);
+  drawGround(frame, grounds);
+  drawGroundHaze(frame);
+  drawFarToNear(frame, drawList);
+  canvas.restore();
+}
+
+/** Resolves when the images of the first frame have loaded. */
+export async function createScene({
+  skia,
+  simulation,
+  loadImage,
+  backend = 'gpu',
+}: SceneOptions): Promise<Scene> {
+  const resources = await loadResources(skia, loadImage, simulation.road.isNight);
+  await resources.preloadImages(getNearbyImageSources(simulation));
+  const world: World = { sceneryBySection: new WeakMap(), buildBudget: 0 };
+  let camera = createCamera(simulation);
+  let backdrop = createBackdrop(simulation.car.placement.section.profile.setting);
+  let drawnAtSec = -Infinity;
+  let sweptAtSec = 0;
+
+  return {
+    draw(canvas, { viewport, shiftUpPt, quality = 'full' }) {
+      const timeSec = (simulation.stepCount + getInterpolationRatio(simulation)) * STEP_SEC;
+      const deltaSec = timeSec - drawnAtSec;
+      drawnAtSec = timeSec;
+      camera = followCar(camera, simulation, deltaSec);
+      world.buildBudget = Math.max(1, Math.round(deltaSec / STEP_SEC));
+      const frame: Frame = {
+        canvas,
+        resources,
+        view: createView(viewport, shiftUpPt),
+        camera,
+        simulation,
+        timeSec,
+        hasDecorations: quality === 'full',
+        clipScale: CLIP_SCALES[backend],
+      };
+      backdrop = updateBackdrop(backdrop, frame);
+      drawFrame(frame, world, backdrop);
+
+      if (timeSec - sweptAtSec >= SWEEP_INTERVAL_SEC) {
+        sweptAtSec = timeSec;
+        void resources.preloadImages(getNearbyImageSources(simulation));
+        resources.sweep();
+      }
+    },
+    dispose: resources.dispose,
+  };
+}

@@ -1,0 +1,80 @@
+import chunk from 'lodash/chunk';
+import mapValues from 'lodash/mapValues';
+
+import type { Frame } from '../frame';
+import { selectOpacityPaint } from './paints';
+import type { Box } from './shapes';
+import { FILTER_LINEAR, MIPMAP_NONE } from './skiaEnums';
+
+// A level may be magnified slightly, so that none is ever minified enough to shimmer.
+const MIN_TEXELS_PER_PIXEL = 0.85;
+
+/** Baked artwork in a sprite sheet. */
+export interface Sprite {
+  sheetName: string;
+  /** In metres from the sprite's anchor, with y up. */
+  bounds: Box;
+  /** Rectangles of the sheet, each half the size of the one before. */
+  levels: Box[];
+}
+
+/** `x, y, width, height` of the bounds, then of each level. */
+export type PackedSprite = number[];
+
+type Sprites<Manifest> = {
+  [Name in keyof Manifest]: Manifest[Name] extends PackedSprite ? Sprite : Sprite[];
+};
+
+export function unpackSprites<Manifest extends Record<string, PackedSprite | PackedSprite[]>>(
+  sheetName: string,
+  manifest: Manifest,
+): Sprites<Manifest> {
+  const unpackSprite = (values: PackedSprite): Sprite => {
+    const [bounds, ...levels] = chunk(values, 4).map(([x, y, width, height]) => ({ x, y, width, height }));
+    return { sheetName, bounds, levels };
+  };
+  const isList = (entry: PackedSprite | PackedSprite[]): entry is PackedSprite[] => Array.isArray(entry[0]);
+  return mapValues(manifest, (entry: PackedSprite | PackedSprite[]) =>
+    isList(entry) ? entry.map(unpackSprite) : unpackSprite(entry),
+  ) as Sprites<Manifest>;
+}
+
+/** Stretches `sprite` over `destination`, in screen coordinates. */
+export function drawSpriteInBox(frame: Frame, sprite: Sprite, destination: Box, opacity = 1): void {
+  const { sheetImages, opacityPaints } = frame.resources;
+  const { levels } = sprite;
+  const image = sheetImages[sprite.sheetName];
+  if (!image) return;
+  // `drawImageRectOptions` ignores its mipmap argument.
+  const minHeightPx = destination.height * frame.view.pixelsPerUnit * MIN_TEXELS_PER_PIXEL;
+  let index = levels.length - 1;
+  while (index > 0 && levels[index].height < minHeightPx) index--;
+  const paint = selectOpacityPaint(opacityPaints, opacity);
+  frame.canvas.drawImageRectOptions(image, levels[index], destination, FILTER_LINEAR, MIPMAP_NONE, paint);
+}
+
+export interface SpritePlacement {
+  /** The anchor, in screen coordinates. */
+  x: number;
+  y: number;
+  unitsPerM: number;
+  opacity?: number;
+  isMirrored?: boolean;
+}
+
+export function drawSprite(frame: Frame, sprite: Sprite, placement: SpritePlacement): void {
+  const { x, y, unitsPerM, opacity, isMirrored } = placement;
+  const { bounds } = sprite;
+  const destination = {
+    x: (isMirrored ? -x : x) + bounds.x * unitsPerM,
+    y: y - (bounds.y + bounds.height) * unitsPerM,
+    width: bounds.width * unitsPerM,
+    height: bounds.height * unitsPerM,
+  };
+  if (isMirrored) {
+    frame.canvas.save();
+    frame.canvas.scale(-1, 1);
+  }
+  drawSpriteInBox(frame, sprite, destination, opacity);
+  if (isMirrored) frame.canvas.restore();
+}

@@ -1,0 +1,25 @@
+import type { Pose } from '../road/geometry';
+import type { RoadUser } from '../simulation/types';
+
+export function interpolate(from: number, to: number, ratio: number): number {
+  return from + (to - from) * ratio;
+}
+
+/** Returns 0 where `value` is at or before `from`, and 1 where it is at or beyond `to`. */
+export function getRampRatio(value: number, from: number, to: number): number {
+  const ratio = (value - from) / (to - from);
+  return ratio < 0 ? 0 : ratio > 1 ? 1 : ratio;
+}
+
+/** Returns the equivalent angle in [-pi, pi]. */
+export function normalizeAngle(angleRad: number): number {
+  return angleRad - 2 * Math.PI * Math.round(angleRad / (2 * Math.PI));
+}
+
+export function interpolatePose({ previousPose, pose }: RoadUser, ratio: number): Pose {
+  return {
+    x: interpolate(previousPose.x, pose.x, ratio),
+    z: interpolate(previousPose.z, pose.z, ratio),
+    yawRad: previousPose.yawRad + normalizeAngle(pose.yawRad - previousPose.yawRad) * ratio,
+  };
+}

@@ -1,0 +1,103 @@
+import type { Pose } from '../../road/geometry';
+import type { Frame } from '../frame';
+import { drawSprite, type Sprite } from '../graphics/sprite';
+import { getRampRatio } from '../interpolation';
+import { CAMERA_HEIGHT_M, FAR_DEPTH_M, FOCAL_LENGTH } from '../viewport';
+import { getCenterDistance, isFacingCamera, type Projection, type Prop } from './prop';
+
+// A tall sprite would fill the screen as the camera passes it, so it fades out beside the car.
+const TALL_HEIGHT_M = 3.5;
+const TALL_FADE = { hiddenDepthM: 7, opaqueDepthM: 11 };
+const LOW_FADE = { hiddenDepthM: 2, opaqueDepthM: 3 };
+const FAR_FADE_RATIO = 0.8;
+// A panel whose edges differ in depth by less than this ratio needs no perspective.
+const MAX_FLAT_DEPTH_RATIO = 0.004;
+
+export interface SpriteOptions {
+  scale?: number;
+  /** The height of the anchor above the road. */
+  elevationM?: number;
+  isMirrored?: boolean;
+  /** The sprite fades in from this depth. */
+  maxDepthM?: number;
+  isDecoration?: boolean;
+  /** Added to the distance by which it is sorted. */
+  sortBiasM?: number;
+}
+
+function getHalfWidth({ bounds }: Sprite, scale = 1): number {
+  return Math.max(-bounds.x, bounds.x + bounds.width) * scale;
+}
+
+/** Returns a sprite that always faces the camera, for something round such as a tree. */
+export function createBillboard(sprite: Sprite, pose: Pose, options: SpriteOptions = {}): Prop {
+  const { scale = 1, elevationM = 0, isMirrored, maxDepthM = FAR_DEPTH_M, sortBiasM } = options;
+  const topM = elevationM + (sprite.bounds.y + sprite.bounds.height) * scale;
+  const { hiddenDepthM, opaqueDepthM } = topM > TALL_HEIGHT_M ? TALL_FADE : LOW_FADE;
+  return {
+    pose,
+    radiusM: getHalfWidth(sprite, scale),
+    maxDepthM,
+    isDecoration: options.isDecoration ?? false,
+    getSortDistance: sortBiasM
+      ? (projection) => getCenterDistance(projection) + sortBiasM
+      : getCenterDistance,
+    draw(frame, { rightM, depthM }) {
+      if (depthM <= hiddenDepthM) return;
+      const unitsPerM = FOCAL_LENGTH / depthM;
+      const opacity =
+        depthM < opaqueDepthM
+          ? getRampRatio(depthM, hiddenDepthM, opaqueDepthM)
+          : getRampRatio(depthM, maxDepthM, maxDepthM * FAR_FADE_RATIO);
+      drawSprite(frame, sprite, {
+        x: rightM * unitsPerM,
+        y: (CAMERA_HEIGHT_M - elevationM) * unitsPerM,
+        unitsPerM: unitsPerM * scale,
+        opacity,
+        isMirrored,
+      });
+    },
+  };
+}
+
+/** Turns what is then drawn facing the camera at `projection` by its yaw, about the vertical through it. */
+export function concatYaw({ canvas, clipScale }: Frame, { rightM, depthM, yawRad }: Projection): void {
+  const sin = Math.sin(yawRad) * clipScale;
+  const cos = Math.cos(yawRad) * clipScale;
+  const slope = rightM / depthM;
+  // prettier-ignore
+  canvas.concat([
+    cos * depthM, 0, FOCAL_LENGTH * rightM * (clipScale - cos),
+    0, clipScale * depthM, 0,
+    (-sin * depthM) / FOCAL_LENGTH, 0, (clipScale + sin * slope) * depthM,
+  ]);
+}
+
+export interface PanelOptions extends SpriteOptions {
+  /** Shows the front from behind too, so that lettering is never mirrored. */
+  hasTwoFronts?: boolean;
+}
+
+/** Returns an upright sprite that stands across the heading of `pose`, for something flat such as a gate. */
+export function createPanel(sprite: Sprite, pose: Pose, options: PanelOptions = {}): Prop {
+  const billboard = createBillboard(sprite, pose, options);
+  const { radiusM, draw: drawFlat } = billboard;
+  billboard.draw = (frame, projection) => {
+    const { rightM, depthM } = projection;
+    const isReversed = !isFacingCamera(projection);
+    const isFrontVisible = !isReversed || options.hasTwoFronts;
+    if (isFrontVisible && Math.abs(Math.sin(projection.yawRad)) * radiusM < depthM * MAX_FLAT_DEPTH_RATIO) {
+      drawFlat(frame, projection);
+      return;
+    }
+    frame.canvas.save();
+    concatYaw(frame, {
+      rightM,
+      depthM,
+      yawRad: projection.yawRad + (isReversed && isFrontVisible ? Math.PI : 0),
+    });
+    drawFlat(frame, projection);
+    frame.canvas.restore();
+  };
+  return billboard;
+}

@@ -1,0 +1,18 @@
+export const SHOPS = [
+  { name: 'PHỞ BÒ', color: '#e2453a' },
+  { name: 'CÀ PHÊ', color: '#128a82' },
+  { name: 'BÁNH MÌ', color: '#f08324' },
+  { name: 'TẠP HÓA', color: '#2468b8' },
+  { name: 'BÚN CHẢ', color: '#c8345c' },
+  { name: 'SỬA XE', color: '#2c8f55' },
+  { name: 'CƠM TẤM', color: '#2468b8' },
+  { name: 'TRÀ ĐÁ', color: '#f08324' },
+  { name: 'HOA TƯƠI', color: '#c8345c' },
+  { name: 'NHÀ THUỐC', color: '#2c8f55' },
+  { name: 'CẮT TÓC', color: '#7a4fb5' },
+  { name: 'TIỆM VÀNG', color: '#e2453a' },
+  { name: 'NHÀ SÁCH', color: '#128a82' },
+  { name: 'ÁO DÀI', color: '#7a4fb5' },
+  { name: 'BÁNH XÈO', color: '#f08324' },
+  { name: 'ĐIỆN MÁY', color: '#2468b8' },
+];

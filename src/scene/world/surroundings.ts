@@ -1,0 +1,126 @@
+// What the scenery of one section must keep clear of, in that section's coordinates.
+import { getHalfWidth } from '../../road/crossSection';
+import { type Arc, composePose, getArcPose, ORIGIN, type Pose } from '../../road/geometry';
+import { ROUNDABOUT } from '../../road/layout/junctionShapes';
+import type { Placement } from '../../road/placement';
+import type { Junction, Section, Strip } from '../../road/sectionTypes';
+import type { Side } from '../../simulation/types';
+import { getRelativePose } from '../camera';
+import { getLandmarkScenery } from '../landmarks';
+import { getTrafficLightPose } from '../signs/trafficLight';
+import { getArcCoordinates, getSideSign, getStripEdge } from './stripGeometry';
+import type { Plot } from './types';
+
+const NEIGHBOR_RANGE_M = 90;
+
+/** The ground between two edges that follow an arc. */
+export interface Zone {
+  arc: Arc;
+  getEdge(side: Side, alongM: number): number;
+}
+
+export interface Surroundings {
+  zones: Zone[];
+  signPoses: Pose[];
+}
+
+function createStripZone(strip: Strip): Zone {
+  return { arc: strip, getEdge: (side, alongM) => getStripEdge(strip, side, alongM) };
+}
+
+function createJunctionZones({ profile }: Section, { kind, center, arms }: Junction): Zone[] {
+  const zones = arms.map(({ yawRad, mouthRadiusM }): Zone => ({
+    arc: { start: { ...center, yawRad }, lengthM: mouthRadiusM, curvature: 0 },
+    getEdge: (side) => getSideSign(side) * getHalfWidth(profile),
+  }));
+  if (kind !== 'roundabout') return zones;
+  const radiusM = ROUNDABOUT.outerRadiusM;
+  const rim = {
+    start: { ...center, x: center.x - radiusM },
+    lengthM: 2 * Math.PI * radiusM,
+    curvature: 1 / radiusM,
+  };
+  return [...zones, { arc: rim, getEdge: (side) => (side === 'left' ? 0 : radiusM) }];
+}
+
+function createPlotZone(strip: Strip, { lengthM = strip.lengthM, leftM = 0, rightM = 0 }: Plot): Zone {
+  return {
+    arc: { start: getArcPose(strip, (strip.lengthM - lengthM) / 2), lengthM, curvature: strip.curvature },
+    getEdge: (side) => getStripEdge(strip, side, 0) + (side === 'left' ? -leftM : rightM),
+  };
+}
+
+function getZones(section: Section): Zone[] {
+  const { strips, junction } = section;
+  const plot = getLandmarkScenery(section)?.plot;
+  return [
+    ...strips.map(createStripZone),
+    ...(junction ? createJunctionZones(section, junction) : []),
+    ...(plot ? [createPlotZone(strips[0], plot)] : []),
+  ];
+}
+
+function getSignPoses(section: Section): Pose[] {
+  const { signs, markings, junction } = section;
+  const finishLines = markings.filter(({ kind }) => kind === 'finishLine');
+  const poses = [...signs, ...finishLines].map(({ pose }) => pose);
+  return junction?.hasTrafficLight ? [...poses, getTrafficLightPose(section, junction)] : poses;
+}
+
+function addSection(surroundings: Surroundings, section: Section, origin: Pose): void {
+  for (const { arc, getEdge } of getZones(section)) {
+    const { lengthM, curvature } = arc;
+    surroundings.zones.push({ arc: { start: composePose(origin, arc.start), lengthM, curvature }, getEdge });
+  }
+  for (const pose of getSignPoses(section)) surroundings.signPoses.push(composePose(origin, pose));
+}
+
+function addSectionsAhead(surroundings: Surroundings, section: Section, origin: Pose, rangeM: number): void {
+  const { next } = section;
+  if (!next || rangeM <= 0) return;
+  for (const exit of section.exits) {
+    // The road after a U-turn replaces the road before it, and is never seen together with it.
+    if (exit.direction === 'uturn') continue;
+    const nextOrigin = composePose(origin, exit.end);
+    addSection(surroundings, next, nextOrigin);
+    addSectionsAhead(surroundings, next, nextOrigin, rangeM - next.lengthM);
+  }
+}
+
+export function getSurroundings(placement: Placement): Surroundings {
+  const { section, origin, previous } = placement;
+  const surroundings: Surroundings = { zones: [], signPoses: [] };
+  addSection(surroundings, section, ORIGIN);
+  addSectionsAhead(surroundings, section, ORIGIN, NEIGHBOR_RANGE_M);
+  if (previous)
+    addSection(surroundings, previous.placement.section, getRelativePose(origin, previous.placement.origin));
+  return surroundings;
+}
+
+function getLateralDistance(zone: Zone, alongM: number, lateralM: number): number {
+  return Math.max(0, lateralM - zone.getEdge('right', alongM), zone.getEdge('left', alongM) - lateralM);
+}
+
+/** Returns the distance from `pose` to the nearest of `zones`, or 0 inside one. */
+export function getZoneDistance(zones: Zone[], pose: Pose): number {
+  let minDistanceM = Infinity;
+  for (let index = 0; index < zones.length; index++) {
+    const zone = zones[index];
+    const { alongM, lateralM } = getArcCoordinates(zone.arc, pose);
+    const beyondEndM = Math.max(0, -alongM, alongM - zone.arc.lengthM);
+    if (beyondEndM >= minDistanceM) continue;
+    minDistanceM = Math.min(minDistanceM, Math.hypot(beyondEndM, getLateralDistance(zone, alongM, lateralM)));
+  }
+  return minDistanceM;
+}
+
+/** Returns the smallest setback of `pose` from any of `strips` that it lies beside. */
+export function getSetback(strips: Strip[], pose: Pose): number {
+  let minSetbackM = Infinity;
+  for (const strip of strips) {
+    const { alongM, lateralM } = getArcCoordinates(strip, pose);
+    if (alongM < 0 || alongM > strip.lengthM) continue;
+    minSetbackM = Math.min(minSetbackM, getLateralDistance(createStripZone(strip), alongM, lateralM));
+  }
+  return minSetbackM;
+}
