@@ -1,140 +1,135 @@
-import clamp from 'lodash/clamp';
+import pull from 'lodash/pull';
 
-import { getLeftEdge, getLaneCenter } from '../road/crossSection';
-import { composePose, getPathLength, getPathPose, type Pose } from '../road/geometry';
+import { getLeftEdge } from '../road/crossSection';
+import { type Arc, composePose, getPathLength, getPathPose, type Pose } from '../road/geometry';
 import { findExit, type Placement } from '../road/placement';
 import type { Crossing } from '../road/types';
 import { toMps } from '../road/units';
-import { DIMENSIONS } from './dimensions';
+import {
+  getColumnLength,
+  getConflictDistance,
+  getEntryDistance,
+  getNoseDistance,
+  getTailDistance,
+} from './crossingConflict';
+import { BRAKE_MPS2, getApproachSpeed } from './kinematics';
+import { addVehicle } from './traffic/spawning';
 import { createTrafficVehicle } from './traffic/trafficVehicle';
-import type { ActiveCrossing, Car, Simulation, Vehicle } from './types';
-import { getFront, getOccupiedLane, getRear } from './vehicle';
+import type { ActiveCrossing, Car, RoadUser, Simulation, Vehicle } from './types';
+import { getFront } from './vehicle';
 
 // The column starts so that this share of it has passed when a car that does not slow arrives.
 const MEETING_RATIO = 0.6;
 const MIN_ARRIVAL_SPEED_KMH = 15;
-const QUEUE_RANGE_M = 70;
-/** Half the width of the strip that the car sweeps, with a margin. */
-const PATH_HALF_WIDTH_M = 1.4;
-const HOLD_CLEARANCE_SEC = 0.5;
+const QUEUE_RANGE_M = 90;
+const ACCELERATION_SEC = 0.8;
 const PEDESTRIAN_STAGGER_M = 0.6;
 
-function getMemberPose(
-  { crossing, placement, headDistanceM }: Omit<ActiveCrossing, 'members'>,
-  index: number,
-): Pose {
+function getMemberPose({ crossing, path, headDistanceM }: ActiveCrossing, index: number): Pose {
   const lateralM = crossing.members[index] === 'pedestrian' ? ((index % 3) - 1) * PEDESTRIAN_STAGGER_M : 0;
-  return composePose(
-    placement.origin,
-    getPathPose(crossing.path, headDistanceM - index * crossing.spacingM, lateralM),
-  );
+  return getPathPose(path, headDistanceM - index * crossing.spacingM, lateralM);
 }
 
 export function activateCrossing(simulation: Simulation, crossing: Crossing, placement: Placement): void {
-  const state = { crossing, placement, phase: 'waiting', headDistanceM: 0, speedKmh: 0 } as const;
-  const members = crossing.members.map((kind, index) => {
-    const pose = getMemberPose(state, index);
-    return {
-      id: simulation.nextRoadUserId++,
-      kind,
-      pose,
-      previousPose: pose,
-      speedKmh: 0,
-      isBraking: false,
-      indicator: null,
-    };
+  const path = crossing.path.map((arc): Arc => ({ ...arc, start: composePose(placement.origin, arc.start) }));
+  const active: ActiveCrossing = {
+    crossing,
+    placement,
+    path,
+    phase: 'waiting',
+    headDistanceM: 0,
+    speedKmh: 0,
+    members: [],
+  };
+  active.members = crossing.members.map((kind, index): RoadUser => {
+    const id = simulation.nextRoadUserId++;
+    const pose = getMemberPose(active, index);
+    return { id, kind, pose, previousPose: pose, speedKmh: 0, isBraking: false, indicator: null };
   });
-  simulation.crossings.push({ ...state, members });
+  simulation.crossings.push(active);
 }
 
-function getColumnLength({ members, spacingM }: Crossing): number {
-  return (members.length - 1) * spacingM;
+/** Returns the time that a column of vehicles still needs to leave its junction. */
+export function getClearingSec({ crossing, headDistanceM }: ActiveCrossing): number {
+  const remainingM = getPathLength(crossing.path) + getColumnLength(crossing) - headDistanceM;
+  return remainingM / toMps(crossing.speedKmh);
 }
 
-function getNoseDistance({ crossing, headDistanceM }: ActiveCrossing): number {
-  return headDistanceM + DIMENSIONS[crossing.members[0]].lengthM / 2;
-}
-
-function getTailDistance({ crossing, headDistanceM }: ActiveCrossing): number {
-  const lastKind = crossing.members[crossing.members.length - 1];
-  return headDistanceM - getColumnLength(crossing) - DIMENSIONS[lastKind].lengthM / 2;
-}
-
-function getConflictDistance({ conflictDistancesM }: Crossing, car: Car): number {
-  return conflictDistancesM[clamp(getOccupiedLane(car), 0, conflictDistancesM.length - 1)];
-}
-
-/** Returns true while the column is in the car's path, or within `arrivalSec` of it. */
-export function isInConflict(active: ActiveCrossing, car: Car, arrivalSec: number): boolean {
+function shouldStart({ car, lights }: Simulation, active: ActiveCrossing): boolean {
   const { crossing } = active;
-  const conflictM = getConflictDistance(crossing, car);
-  return (
-    active.phase === 'crossing' &&
-    crossing.conflictingExits.includes(car.exit.direction) &&
-    getNoseDistance(active) > conflictM - PATH_HALF_WIDTH_M - toMps(crossing.speedKmh) * arrivalSec &&
-    getTailDistance(active) < conflictM + PATH_HALF_WIDTH_M
-  );
-}
-
-export function getCrossingObstacle({ car, crossings }: Simulation): number {
-  const blocking = crossings.find(
-    (active) => getFront(car) <= active.crossing.obstacleM && isInConflict(active, car, HOLD_CLEARANCE_SEC),
-  );
-  return blocking ? blocking.crossing.obstacleM : Infinity;
-}
-
-function shouldStart({ crossing }: ActiveCrossing, car: Car): boolean {
   const distanceM = crossing.lineM - getFront(car);
-  const meetingM = getConflictDistance(crossing, car) + MEETING_RATIO * getColumnLength(crossing);
+  const meetingM = getConflictDistance(crossing, car.lateralM) + MEETING_RATIO * getColumnLength(crossing);
   const arrivalSec = distanceM / toMps(Math.max(car.speedKmh, MIN_ARRIVAL_SPEED_KMH));
+  const redSec = lights.find(({ lineM }) => lineM === crossing.lineM)?.remainingSec ?? Infinity;
   return (
-    arrivalSec <= meetingM / toMps(crossing.speedKmh) || (car.speedKmh === 0 && distanceM < QUEUE_RANGE_M)
+    arrivalSec <= meetingM / toMps(crossing.speedKmh) + ACCELERATION_SEC / 2 ||
+    (car.speedKmh === 0 && distanceM < QUEUE_RANGE_M) ||
+    (redSec < Infinity && redSec <= getClearingSec(active) + ACCELERATION_SEC)
   );
 }
 
-/** A column that has not reached the car's path waits for a car that got there first. */
-function isHeldByCar(active: ActiveCrossing, car: Car): boolean {
-  const { obstacleM, clearM } = active.crossing;
-  return getFront(car) > obstacleM && getRear(car) < clearM && isInConflict(active, car, HOLD_CLEARANCE_SEC);
+/** Returns how far the column may still move. It waits for good for a car that entered first. */
+function getFreeDistance(active: ActiveCrossing, car: Car): number {
+  const { crossing } = active;
+  if (getFront(car) <= crossing.obstacleM || !crossing.conflictingExits.includes(car.exit.direction)) {
+    return Infinity;
+  }
+  const toEntryM = getEntryDistance(crossing, car) - getNoseDistance(active);
+  return toEntryM >= 0 ? toEntryM : Infinity;
 }
 
 function hasLeftCarriageway(active: ActiveCrossing): boolean {
-  if (active.crossing.joinedExit) return active.members.length === 0;
-  const beyondLaneM = getLaneCenter(0) - getLeftEdge(active.placement.section.profile);
-  return getTailDistance(active) > active.crossing.conflictDistancesM[0] + beyondLaneM;
+  const { crossing, placement, members } = active;
+  if (crossing.joinedExit) return members.length === 0;
+  return getTailDistance(active) > getConflictDistance(crossing, getLeftEdge(placement.section.profile));
 }
 
-/** Turns the first member into ordinary traffic once it reaches the end of the path. */
-function releaseArrivedMember(simulation: Simulation, active: ActiveCrossing): void {
-  const { crossing, placement, members } = active;
+/** Turns the first member, which is `overshootM` beyond the end of the path, into ordinary traffic. */
+function releaseMember(simulation: Simulation, active: ActiveCrossing, overshootM: number): void {
+  const { crossing, placement, members, speedKmh } = active;
   const exit = crossing.joinedExit && findExit(placement.section, crossing.joinedExit);
-  const releasedCount = crossing.members.length - members.length;
-  const overshootM = active.headDistanceM - releasedCount * crossing.spacingM - getPathLength(crossing.path);
-  if (!exit || members.length === 0 || overshootM < 0) return;
+  if (!exit) return;
   // Only a column of vehicles has a `joinedExit`.
   const { id, kind } = members.shift() as Pick<Vehicle, 'id' | 'kind'>;
   const lane = placement.section.profile.lanes - 1;
   const distanceM = exit.clearM + overshootM;
-  simulation.vehicles.push(
-    createTrafficVehicle({ id, kind, placement, exit, lane, distanceM, speedKmh: crossing.speedKmh }),
-  );
+  const position = { placement, exit };
+  addVehicle(simulation, createTrafficVehicle({ id, kind, position, lane, distanceM, speedKmh }));
+}
+
+function updatePhase({ closedCrossings }: Simulation, active: ActiveCrossing): void {
+  if (active.phase === 'cleared') return;
+  active.phase = hasLeftCarriageway(active) ? 'cleared' : 'crossing';
+  if (active.phase === 'cleared') pull(closedCrossings, active.crossing);
+}
+
+function moveMembers(active: ActiveCrossing): void {
+  const { crossing, members, speedKmh } = active;
+  let index = crossing.members.length - members.length;
+  for (const member of members) {
+    member.previousPose = member.pose;
+    member.speedKmh = speedKmh;
+    if (speedKmh > 0) member.pose = getMemberPose(active, index);
+    index++;
+  }
 }
 
 function updateCrossing(simulation: Simulation, active: ActiveCrossing, deltaSec: number): void {
-  const { car } = simulation;
   const { crossing, members } = active;
-  if (active.phase === 'waiting' && !shouldStart(active, car)) return;
-  active.phase = hasLeftCarriageway(active) ? 'cleared' : 'crossing';
-  releaseArrivedMember(simulation, active);
-  const hasArrived = !crossing.joinedExit && active.headDistanceM >= getPathLength(crossing.path);
-  active.speedKmh = hasArrived || isHeldByCar(active, car) ? 0 : crossing.speedKmh;
-  active.headDistanceM += toMps(active.speedKmh) * deltaSec;
+  if (members.length === 0 || (active.phase === 'waiting' && !shouldStart(simulation, active))) return;
   const releasedCount = crossing.members.length - members.length;
-  members.forEach((member, index) => {
-    member.previousPose = member.pose;
-    member.pose = getMemberPose(active, releasedCount + index);
-    member.speedKmh = active.speedKmh;
-  });
+  const overshootM = active.headDistanceM - releasedCount * crossing.spacingM - getPathLength(crossing.path);
+  if (overshootM >= 0) releaseMember(simulation, active, overshootM);
+  updatePhase(simulation, active);
+
+  const hasArrived = overshootM >= 0 && !crossing.joinedExit;
+  active.speedKmh = Math.min(
+    crossing.speedKmh,
+    active.speedKmh + (crossing.speedKmh * deltaSec) / ACCELERATION_SEC,
+    getApproachSpeed(hasArrived ? 0 : getFreeDistance(active, simulation.car), BRAKE_MPS2),
+  );
+  active.headDistanceM += toMps(active.speedKmh) * deltaSec;
+  moveMembers(active);
 }
 
 export function updateCrossings(simulation: Simulation, deltaSec: number): void {

@@ -48,16 +48,29 @@ export function pressParkButton(simulation: Simulation): void {
   completeDirection(simulation, simulation.direction);
 }
 
+function hasOvertaken({ car, vehicles, situation }: Simulation): boolean {
+  return (
+    car.lane >= 0 &&
+    vehicles.some(({ script, distanceM }) => distanceM < car.distanceM && script === situation.vehicles[0])
+  );
+}
+
 function isCompleted(simulation: Simulation, direction: Direction, isPastLastPlace: boolean): boolean {
   const { car } = simulation;
+  const { profile } = car.placement.section;
   switch (direction.maneuver) {
     case 'park':
       return false;
     case 'stop':
       return isStandingAtPlace(simulation, direction) && car.stoppedStepCount >= toStepCount(STOP_TASK_SEC);
-    case 'permitted':
+    // Nobody is obliged to overtake, and the other two cannot be missed.
     case 'overtake':
+      return isPastLastPlace || hasOvertaken(simulation);
     case 'merge':
+      return (
+        isPastLastPlace || (profile.setting === 'expressway' && getOccupiedLane(car) < profile.lanes - 1)
+      );
+    case 'permitted':
       return isPastLastPlace;
     default:
       return (

@@ -1,17 +1,17 @@
 import { toKmh, toMps } from '../road/units';
 
-// Beyond any real brake: it only keeps bodies from overlapping.
-const EMERGENCY_DECELERATION_MPS2 = 30;
+export const MAX_SPEED_KMH = 140;
+export const TURN_SPEED_KMH = 25;
+export const PEDAL_KMH_PER_SEC = { accelerator: 10, decelerator: -10, brake: -30 };
+export const BRAKE_MPS2 = toMps(-PEDAL_KMH_PER_SEC.brake);
+
 const ARRIVAL_TOLERANCE_M = 0.05;
 
 /** Returns the highest speed from which `decelerationMps2` reaches `endSpeedKmh` within `distanceM`. */
 export function getApproachSpeed(distanceM: number, decelerationMps2: number, endSpeedKmh = 0): number {
   if (distanceM < ARRIVAL_TOLERANCE_M) return endSpeedKmh;
-  return toKmh(Math.sqrt(toMps(endSpeedKmh) ** 2 + 2 * decelerationMps2 * distanceM));
-}
-
-export function getEmergencySpeed(distanceM: number): number {
-  return getApproachSpeed(distanceM, EMERGENCY_DECELERATION_MPS2);
+  const endSpeedMps = toMps(endSpeedKmh);
+  return toKmh(Math.sqrt(endSpeedMps * endSpeedMps + 2 * decelerationMps2 * distanceM));
 }
 
 export function getBrakingDistance(speedKmh: number, decelerationMps2: number): number {

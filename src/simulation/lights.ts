@@ -1,19 +1,20 @@
 import type { CheckOfKind } from '../road/types';
 import { toMps } from '../road/units';
-import { PEDAL_KMH_PER_SEC } from './car';
-import { getBrakingDistance } from './kinematics';
+import { getClearingSec } from './crossings';
+import { BRAKE_MPS2, getBrakingDistance } from './kinematics';
 import type { Car, Simulation, TrafficLight } from './types';
 import { getFront } from './vehicle';
 
-export const MAX_RED_WAIT_SEC = 8;
-
+const MAX_RED_WAIT_SEC = 8;
 const COUNTDOWN_RANGE_M = 130;
 const YELLOW_SEC = 3;
 const GREEN_SEC = 20;
+const GREEN_EXTENSION_SEC = 9;
 const RED_AFTER_ARRIVAL_SEC = 6;
 const GREEN_AFTER_ARRIVAL_SEC = 10;
 const WARNING_SEC = 3;
 const LINE_MARGIN_M = 5;
+const YELLOW_MARGIN_SEC = 0.5;
 const MIN_ARRIVAL_SPEED_KMH = 30;
 
 export function createTrafficLight({ atM, plan }: CheckOfKind<'trafficLight'>): TrafficLight {
@@ -22,14 +23,17 @@ export function createTrafficLight({ atM, plan }: CheckOfKind<'trafficLight'>): 
 
 /** Returns the distance in which a driver sees a change for 3 s and then brakes to a stop. */
 function getComfortableStopDistance(speedKmh: number): number {
-  const brakingM = getBrakingDistance(speedKmh, toMps(-PEDAL_KMH_PER_SEC.brake));
-  return toMps(speedKmh) * WARNING_SEC + brakingM + LINE_MARGIN_M;
+  return toMps(speedKmh) * WARNING_SEC + getBrakingDistance(speedKmh, BRAKE_MPS2) + LINE_MARGIN_M;
 }
 
 function getFirstPhaseDuration({ plan }: TrafficLight, car: Car, distanceM: number): number {
-  const speedKmh = Math.max(car.speedKmh, MIN_ARRIVAL_SPEED_KMH);
-  if (plan === 'turnsRed') return (distanceM - getComfortableStopDistance(speedKmh)) / toMps(speedKmh) - 1;
-  return distanceM / toMps(speedKmh) + (plan === 'red' ? RED_AFTER_ARRIVAL_SEC : GREEN_AFTER_ARRIVAL_SEC);
+  if (plan === 'turnsRed') {
+    // A slower car may still accelerate to the limit.
+    const speedKmh = Math.max(car.speedKmh, car.placement.section.profile.limit.maxKmh);
+    return (distanceM - getComfortableStopDistance(speedKmh)) / toMps(speedKmh) - YELLOW_MARGIN_SEC;
+  }
+  const arrivalSec = distanceM / toMps(Math.max(car.speedKmh, MIN_ARRIVAL_SPEED_KMH));
+  return arrivalSec + (plan === 'red' ? RED_AFTER_ARRIVAL_SEC : GREEN_AFTER_ARRIVAL_SEC);
 }
 
 function startPhase(light: TrafficLight, color: TrafficLight['color'], durationSec: number): void {
@@ -37,28 +41,36 @@ function startPhase(light: TrafficLight, color: TrafficLight['color'], durationS
   light.remainingSec = durationSec;
 }
 
-/** Green lasts until the car can stop comfortably or has passed, and red until cross traffic has cleared. */
-function endPhase({ car, crossings }: Simulation, light: TrafficLight, distanceM: number): void {
-  if (light.color === 'yellow') {
-    startPhase(light, 'red', MAX_RED_WAIT_SEC);
-  } else if (light.color === 'green') {
-    if (distanceM < 0 || distanceM >= getComfortableStopDistance(car.speedKmh))
-      startPhase(light, 'yellow', YELLOW_SEC);
-  } else if (
-    !crossings.some(({ crossing, phase }) => crossing.lineM === light.lineM && phase !== 'cleared')
-  ) {
-    startPhase(light, 'green', GREEN_SEC);
-  }
+/** Green is extended until the car can stop comfortably or has passed. */
+function endPhase(car: Car, light: TrafficLight, distanceM: number): void {
+  const isTooClose = distanceM >= 0 && distanceM < getComfortableStopDistance(car.speedKmh);
+  if (light.color === 'yellow') startPhase(light, 'red', MAX_RED_WAIT_SEC);
+  else if (light.color === 'red') startPhase(light, 'green', GREEN_SEC);
+  else if (isTooClose) startPhase(light, 'green', GREEN_EXTENSION_SEC);
+  else startPhase(light, 'yellow', YELLOW_SEC);
+}
+
+/** Red is cut short for a car that waits, but it lasts until cross traffic has left the junction. */
+function adjustRedDuration(
+  { car, crossings }: Simulation,
+  light: TrafficLight,
+  remainingSec: number,
+): number {
+  const active = crossings.find(
+    ({ crossing, phase }) => crossing.lineM === light.lineM && phase !== 'cleared',
+  );
+  const waitSec = car.speedKmh === 0 ? Math.min(remainingSec, MAX_RED_WAIT_SEC) : remainingSec;
+  return Math.max(waitSec, active ? getClearingSec(active) : 0);
 }
 
 function updateLight(simulation: Simulation, light: TrafficLight, deltaSec: number): void {
   const { car } = simulation;
   const distanceM = light.lineM - getFront(car);
   if (distanceM > COUNTDOWN_RANGE_M) return;
-  const remainingSec = (light.remainingSec ?? getFirstPhaseDuration(light, car, distanceM)) - deltaSec;
-  const maxSec = light.color === 'red' && car.speedKmh === 0 ? MAX_RED_WAIT_SEC - deltaSec : Infinity;
-  light.remainingSec = Math.max(0, Math.min(remainingSec, maxSec));
-  if (light.remainingSec === 0) endPhase(simulation, light, distanceM);
+  const plannedSec = light.remainingSec ?? getFirstPhaseDuration(light, car, distanceM);
+  const remainingSec = light.color === 'red' ? adjustRedDuration(simulation, light, plannedSec) : plannedSec;
+  light.remainingSec = remainingSec - deltaSec;
+  if (light.remainingSec <= 0) endPhase(car, light, distanceM);
 }
 
 export function updateLights(simulation: Simulation, deltaSec: number): void {

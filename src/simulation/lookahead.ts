@@ -22,11 +22,13 @@ export function findSectionAhead(
 /** Returns the next junction whose line the front has not crossed and is within `rangeM` of. */
 export function findJunctionAhead(vehicle: Vehicle, rangeM: number): JunctionSection | null {
   const frontM = getFront(vehicle);
-  return findSectionAhead(
-    vehicle,
-    rangeM,
-    ({ junction }) => junction !== null && junction.lineM >= frontM && junction.lineM <= frontM + rangeM,
-  ) as JunctionSection | null;
+  const horizonM = frontM + rangeM;
+  let section: Section | null = vehicle.placement.section;
+  for (; section && section.startM <= horizonM; section = section.next) {
+    const { junction } = section;
+    if (junction && junction.lineM >= frontM && junction.lineM <= horizonM) return section as JunctionSection;
+  }
+  return null;
 }
 
 export function isInJunction(vehicle: Vehicle): boolean {
@@ -57,9 +59,12 @@ export function hasLane(
 
 /** Returns the first section within `rangeM` in which `lane` is missing or closed. */
 export function findLaneEnd(vehicle: Vehicle, lane: number, rangeM: number): Section | null {
-  let shiftedLane = lane - vehicle.placement.section.laneShift;
-  return findSectionAhead(vehicle, rangeM, (section) => {
+  const horizonM = getFront(vehicle) + rangeM;
+  let section: Section | null = vehicle.placement.section;
+  let shiftedLane = lane - section.laneShift;
+  for (; section && section.startM <= horizonM; section = section.next) {
     shiftedLane += section.laneShift;
-    return !hasLane(section, shiftedLane) || section.closedLanes.includes(shiftedLane);
-  });
+    if (!hasLane(section, shiftedLane) || section.closedLanes.includes(shiftedLane)) return section;
+  }
+  return null;
 }

@@ -4,12 +4,14 @@ import { findExit } from '../road/placement';
 import type { Offence } from '../road/types';
 import { toMps } from '../road/units';
 import { getTurnSide } from './steering';
-import type { Simulation } from './types';
+import type { Car, Simulation } from './types';
 import { getFront, getRear } from './vehicle';
 
 // A left turn reaches the centre line about this far beyond the mouth; a driver may wait before it.
 const TURN_ENTRY_M = 1.5;
 const ENTRY_TO_OBSTACLE_M = 1;
+// A vehicle that is closer than this to its entry can no longer stop before it.
+const COMMITMENT_SEC = 0.5;
 const HEAD_ON_CLEARANCE_M = 4;
 // The car's left side is over the centre line below this lateral offset.
 const OWN_SIDE_LATERAL_M = 1;
@@ -52,7 +54,7 @@ export function hasOncomingVehicle(
   );
 }
 
-export function isOverCenterLine({ car }: Simulation): boolean {
+export function isOverCenterLine(car: Car): boolean {
   return car.lane < 0 || car.lateralM < OWN_SIDE_LATERAL_M;
 }
 
@@ -62,11 +64,11 @@ function getHeadOnObstacle({ car, vehicles }: Simulation): number {
 }
 
 export function getOncomingObstacle(simulation: Simulation): number {
-  if (isOverCenterLine(simulation)) return getHeadOnObstacle(simulation);
+  if (isOverCenterLine(simulation.car)) return getHeadOnObstacle(simulation);
   const conflict = findOncomingConflict(simulation);
   if (!conflict) return Infinity;
   const obstacleM = conflict.entryM + ENTRY_TO_OBSTACLE_M;
-  return getFront(simulation.car) <= obstacleM && hasOncomingVehicle(simulation, conflict)
+  return getFront(simulation.car) <= obstacleM && hasOncomingVehicle(simulation, conflict, COMMITMENT_SEC)
     ? obstacleM
     : Infinity;
 }

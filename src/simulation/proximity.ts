@@ -1,12 +1,12 @@
 import { getLaneCenter, LANE_WIDTH_M } from '../road/crossSection';
 import type { RoutePosition } from '../road/placement';
 import { toMps } from '../road/units';
-import { DIMENSIONS } from './dimensions';
+import { BRAKE_MPS2, getBrakingDistance } from './kinematics';
 import type { Simulation, Vehicle } from './types';
-import { getFront, getRear } from './vehicle';
+import { getFront, getRear, setLane } from './vehicle';
 
 // Two exits of a junction are a lane apart within this distance of its line; a fork's part slowly.
-const DIVERGENCE_M = { crossroads: 16, medianOpening: 20, roundabout: 45, fork: 45 };
+const DIVERGENCE_M = { crossroads: 24, medianOpening: 20, roundabout: 45, fork: 45 };
 const SIDE_CLEARANCE_M = 0.4;
 
 /**
@@ -14,17 +14,17 @@ const SIDE_CLEARANCE_M = 0.4;
  * have taken different exits.
  */
 function getLateralShift(rear: Vehicle, front: Vehicle): number | null {
-  let shiftM = 0;
+  let laneShift = 0;
   let position: RoutePosition | null = front;
   while (position && position.placement !== rear.placement) {
-    shiftM += position.placement.section.laneShift * LANE_WIDTH_M;
+    laneShift += position.placement.section.laneShift;
     position = position.placement.previous;
   }
   if (!position) return null;
   const { junction } = rear.placement.section;
   const hasDiverged =
     junction && position.exit !== rear.exit && getRear(front) > junction.lineM + DIVERGENCE_M[junction.kind];
-  return hasDiverged ? null : shiftM;
+  return hasDiverged ? null : laneShift * LANE_WIDTH_M;
 }
 
 export function isOnSameRoute(first: Vehicle, second: Vehicle): boolean {
@@ -33,58 +33,77 @@ export function isOnSameRoute(first: Vehicle, second: Vehicle): boolean {
   return shiftM !== null;
 }
 
-/** A vehicle that is changing lanes claims everything between its position and its target lane. */
-function isInPath(rear: Vehicle, front: Vehicle): boolean {
+/** A vehicle that is changing lanes claims everything between its position and its target. */
+export function isInPath(rear: Vehicle, front: Vehicle): boolean {
   const shiftM = getLateralShift(rear, front);
   if (shiftM === null) return false;
-  const rearTargetM = getLaneCenter(rear.lane);
-  const frontTargetM = getLaneCenter(front.lane);
-  const separationM = Math.max(
-    Math.min(front.lateralM, frontTargetM) - Math.max(rear.lateralM, rearTargetM) - shiftM,
-    Math.min(rear.lateralM, rearTargetM) + shiftM - Math.max(front.lateralM, frontTargetM),
-  );
-  return separationM < (DIMENSIONS[rear.kind].widthM + DIMENSIONS[front.kind].widthM) / 2 + SIDE_CLEARANCE_M;
+  const rearSweepM = (rear.targetLateralM - rear.lateralM) / 2;
+  const frontSweepM = (front.targetLateralM - front.lateralM) / 2;
+  const separationM = Math.abs(front.lateralM + frontSweepM - (rear.lateralM + rearSweepM + shiftM));
+  const claimM = rear.halfWidthM + Math.abs(rearSweepM) + front.halfWidthM + Math.abs(frontSweepM);
+  return separationM < claimM + SIDE_CLEARANCE_M;
 }
 
 export function findLeader({ car, vehicles }: Simulation, follower: Vehicle): Vehicle | null {
-  let leader: Vehicle | null = car.distanceM > follower.distanceM && isInPath(follower, car) ? car : null;
+  const { distanceM } = follower;
+  let leader: Vehicle | null = car.distanceM > distanceM && isInPath(follower, car) ? car : null;
   for (const vehicle of vehicles) {
-    const isNearer =
-      vehicle.distanceM > follower.distanceM && (!leader || vehicle.distanceM < leader.distanceM);
-    if (isNearer && !vehicle.isOncoming && isInPath(follower, vehicle)) leader = vehicle;
+    if (vehicle.isOncoming || vehicle.distanceM <= distanceM) continue;
+    if ((!leader || getRear(vehicle) < getRear(leader)) && isInPath(follower, vehicle)) leader = vehicle;
   }
   return leader;
 }
 
-export function getLeaderGap(vehicle: Vehicle): number {
-  return vehicle.leader ? getRear(vehicle.leader) - getFront(vehicle) : Infinity;
+/** Returns the distance between the bumpers of `vehicle` and its leader, whichever way they drive. */
+export function getLeaderGap({ leader, distanceM, halfLengthM }: Vehicle): number {
+  return leader ? Math.abs(leader.distanceM - distanceM) - leader.halfLengthM - halfLengthM : Infinity;
 }
 
 export interface GapRequirement {
   minGapM: number;
-  /** The gap must also last this long at the two vehicles' closing speed. */
-  closingSec: number;
+  /** The faster vehicle must also have this long to react, and then room to brake. */
+  reactionSec: number;
+}
+
+function isInSamePath(first: Vehicle, second: Vehicle): boolean {
+  return first.distanceM < second.distanceM ? isInPath(first, second) : isInPath(second, first);
+}
+
+/** A motorbike that shares a lane is in the way too, unlike the vehicle directly ahead or behind. */
+function isInWayToLane(vehicle: Vehicle, lane: number, other: Vehicle): boolean {
+  const targetLateralM = vehicle.targetLateralM + (lane - vehicle.lane) * LANE_WIDTH_M;
+  return (
+    isInSamePath({ ...vehicle, lateralM: targetLateralM, targetLateralM }, other) ||
+    (isInSamePath({ ...vehicle, targetLateralM }, other) && !isInSamePath(vehicle, other))
+  );
 }
 
 /** Returns true where `vehicle` could be in `lane` without coming too close to another vehicle. */
 export function isLaneClear(
-  simulation: Simulation,
+  { car, vehicles }: Simulation,
   vehicle: Vehicle,
   lane: number,
-  { minGapM, closingSec }: GapRequirement,
+  { minGapM, reactionSec }: GapRequirement,
 ): boolean {
-  const moved = { ...vehicle, lane, lateralM: getLaneCenter(lane) };
-  const isTooClose = (other: Vehicle, otherSpeedKmh: number): boolean => {
-    const isAhead = other.distanceM > moved.distanceM;
-    const [rear, front] = isAhead ? [moved, other] : [other, moved];
-    const closingKmh = Math.max(0, isAhead ? moved.speedKmh - otherSpeedKmh : otherSpeedKmh - moved.speedKmh);
-    const gapM = getRear(front) - getFront(rear);
-    return other !== vehicle && gapM < minGapM + toMps(closingKmh) * closingSec && isInPath(rear, front);
+  const isTooClose = (other: Vehicle, velocityKmh: number): boolean => {
+    const aheadM = other.distanceM - vehicle.distanceM;
+    const closingKmh = Math.max(0, Math.sign(aheadM) * (vehicle.speedKmh - velocityKmh));
+    const safeGapM = minGapM + toMps(closingKmh) * reactionSec + getBrakingDistance(closingKmh, BRAKE_MPS2);
+    const gapM = Math.abs(aheadM) - vehicle.halfLengthM - other.halfLengthM;
+    return other !== vehicle && gapM < safeGapM && isInWayToLane(vehicle, lane, other);
   };
   return (
-    !isTooClose(simulation.car, simulation.car.speedKmh) &&
-    !simulation.vehicles.some((other) =>
-      isTooClose(other, other.isOncoming ? -other.speedKmh : other.speedKmh),
-    )
+    !isTooClose(car, car.speedKmh) &&
+    !vehicles.some((other) => isTooClose(other, other.isOncoming ? -other.speedKmh : other.speedKmh))
   );
+}
+
+/** Starts a lane change, and tells those behind at once, because they plan only a few times a second. */
+export function changeLane(simulation: Simulation, vehicle: Vehicle, lane: number): void {
+  setLane(vehicle, lane);
+  vehicle.leader = findLeader(simulation, vehicle);
+  for (const other of simulation.vehicles) {
+    const isBehind = !other.isOncoming && other.distanceM < vehicle.distanceM;
+    if (isBehind && isInPath(other, vehicle)) other.leader = findLeader(simulation, other);
+  }
 }

@@ -4,7 +4,7 @@ import { createRandom } from '../content/random';
 import { MAX_LICENCE_POINTS } from '../content/types';
 import type { QuizHistory } from '../learning/quizOptions';
 import { createFirstPlacement } from '../road/placement';
-import type { Road } from '../road/types';
+import type { Road, Situation } from '../road/types';
 import { createCar, moveCar, updateCarSpeed } from './car';
 import { updateCrossings } from './crossings';
 import { issueDirections, pressParkButton, updateDirection } from './directions';
@@ -14,21 +14,18 @@ import { judgeRules } from './rules';
 import { resolveCollision } from './rules/collision';
 import { findOutcome } from './scoring';
 import { passSigns } from './signs';
-import {
-  activateSituationsAhead,
-  enterSituation,
-  findEnteredSituation,
-  generateInitialRoad,
-} from './situations';
 import { pressSteeringButton, updateSteering } from './steering';
+import { generateInitialRoad, streamRoad } from './streaming';
 import { STEP_MS, STEP_SEC } from './timing';
 import { populateRoad } from './traffic/spawning';
 import { updateTraffic } from './traffic/traffic';
 import type { Simulation, SimulationEvent } from './types';
+import { getFront, hasJustCrossed } from './vehicle';
 
 // A longer frame slows the game instead of skipping road that the player never saw.
 const MAX_FRAME_DELTA_MS = 100;
 const ROUNDING_TOLERANCE_MS = 1e-6;
+const STREAMING_INTERVAL_STEPS = 23;
 
 export interface SimulationOptions {
   road: Road;
@@ -38,6 +35,12 @@ export interface SimulationOptions {
   initialSpeedKmh?: number;
   /** Defaults to the middle lane, or the right one of two. */
   initialLane?: number;
+}
+
+function enterSituation(simulation: Simulation, situation: Situation): void {
+  const { hint } = situation.spec.request;
+  simulation.situation = situation;
+  if (hint) simulation.events.push({ type: 'hintIssued', hint });
 }
 
 export function createSimulation(options: SimulationOptions): Simulation {
@@ -60,6 +63,10 @@ export function createSimulation(options: SimulationOptions): Simulation {
     car: createCar(position, { lane, speedKmh: initialSpeedKmh }),
     situation: road.situations[0],
     activatedUntilM: 0,
+    checks: [],
+    pendingCrossings: [],
+    pendingVehicles: [],
+    closedCrossings: [],
     vehicles: [],
     crossings: [],
     lights: [],
@@ -71,23 +78,24 @@ export function createSimulation(options: SimulationOptions): Simulation {
     answers: [],
     ruleMemory: {
       stepCounts: {},
-      speedingEpisodeIndex: 0,
-      speedMaxKmh: section.profile.limit.maxKmh,
+      speedingEpisode: null,
       servedLineM: null,
       metLaneCheckM: null,
       occupiedLane: lane,
+      overtakeStartM: 0,
     },
     violations: [],
     points: MAX_LICENCE_POINTS,
     outcome: null,
   };
   enterSituation(simulation, road.situations[1]);
-  activateSituationsAhead(simulation);
+  streamRoad(simulation);
   populateRoad(simulation);
   return simulation;
 }
 
 function handlePresses(simulation: Simulation): void {
+  if (simulation.input.presses.length === 0) return;
   for (const press of simulation.input.presses.splice(0)) {
     if (simulation.quiz) return;
     if (press === 'park') pressParkButton(simulation);
@@ -95,9 +103,23 @@ function handlePresses(simulation: Simulation): void {
   }
 }
 
+/** One step can cross the last sign of one situation and the first direction of the next. */
 function announceRoad(simulation: Simulation): void {
+  const { road, car, situation } = simulation;
   passSigns(simulation);
   issueDirections(simulation);
+  const next = getFront(car) > situation.endM && road.situations[road.situations.indexOf(situation) + 1];
+  if (!next) return;
+  enterSituation(simulation, next);
+  announceRoad(simulation);
+}
+
+/** Crossing a junction's line settles the route, and what waited for that is placed before it is in view. */
+function shouldStreamRoad({ car, stepCount }: Simulation): boolean {
+  const { junction } = car.placement.section;
+  return (
+    stepCount % STREAMING_INTERVAL_STEPS === 0 || (junction !== null && hasJustCrossed(car, junction.lineM))
+  );
 }
 
 /** Advances by one fixed step of real time and appends to `simulation.events`. */
@@ -119,12 +141,7 @@ export function stepSimulation(simulation: Simulation): void {
   judgeRules(simulation);
   updateDirection(simulation);
   announceRoad(simulation);
-  const enteredSituation = findEnteredSituation(simulation);
-  if (enteredSituation) {
-    enterSituation(simulation, enteredSituation);
-    announceRoad(simulation);
-  }
-  activateSituationsAhead(simulation);
+  if (shouldStreamRoad(simulation)) streamRoad(simulation);
 
   simulation.outcome = findOutcome(simulation);
   if (simulation.outcome) simulation.events.push({ type: 'runEnded', outcome: simulation.outcome });

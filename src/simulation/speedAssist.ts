@@ -1,61 +1,77 @@
 // The car slows by itself for a turn, and stops short of whatever it must never hit.
+import { type JunctionSection, LINE_TO_MOUTH_M } from '../road/layout/junction';
 import { findExit } from '../road/placement';
-import { getCrossingObstacle } from './crossings';
-import { getApproachSpeed, getEmergencySpeed } from './kinematics';
+import { getCrossingObstacle } from './crossingConflict';
+import { BRAKE_MPS2, getApproachSpeed, TURN_SPEED_KMH } from './kinematics';
 import { findJunctionAhead, findLaneEnd, isInJunction } from './lookahead';
 import { getOncomingObstacle } from './oncomingConflict';
 import { getLeaderGap } from './proximity';
-import { getIntendedTurn, TURN_SELECTION_RANGE_M } from './steering';
+import { getIntendedTurn, getMergeRange, TURN_SELECTION_RANGE_M } from './steering';
 import type { Car, Simulation } from './types';
 import { getFront, getOccupiedLane } from './vehicle';
 
-export const TURN_SPEED_KMH = 25;
-
-const ASSIST_DECELERATION_MPS2 = 5;
+const ASSIST_MPS2 = 5;
+// Beyond any real brake: it only keeps bodies from overlapping, and the car on its curve.
+const EMERGENCY_MPS2 = 30;
 const MAX_ASSIST_KMH_PER_SEC = 60;
 const LINE_CLEARANCE_M = 0.5;
-const LANE_END_RANGE_M = 40;
 const LANE_END_CLEARANCE_M = 2;
 const QUIZ_GAP_M = 10;
 
-function getJunctionSpeedLimit(car: Car): number {
-  const turn = getIntendedTurn(car);
-  const section = isInJunction(car) ? car.placement.section : findJunctionAhead(car, TURN_SELECTION_RANGE_M);
-  if (!section?.junction || section.junction.kind === 'fork') return Infinity;
-  const distanceM = section.junction.lineM - getFront(car);
-  if (!turn && !findExit(section, 'straight'))
-    return getApproachSpeed(distanceM - LINE_CLEARANCE_M, ASSIST_DECELERATION_MPS2);
-  if (!turn && section.junction.kind !== 'roundabout') return Infinity;
-  return getApproachSpeed(distanceM, ASSIST_DECELERATION_MPS2, TURN_SPEED_KMH);
+function getJunctionSpeedLimit(car: Car, section: JunctionSection, minSpeedKmh: number): number {
+  const { kind, lineM } = section.junction;
+  const isTurning = kind === 'roundabout' || getIntendedTurn(car) !== null;
+  if (kind === 'fork' || (!isTurning && findExit(section, 'straight'))) return Infinity;
+  // With no turn selected at a T-junction, the car waits at the line.
+  const endSpeedKmh = isTurning ? TURN_SPEED_KMH : 0;
+  const distanceM = lineM - LINE_CLEARANCE_M - getFront(car);
+  return Math.min(
+    Math.max(minSpeedKmh, getApproachSpeed(distanceM, ASSIST_MPS2, endSpeedKmh)),
+    getApproachSpeed(distanceM + (isTurning ? LINE_TO_MOUTH_M : 0), EMERGENCY_MPS2, endSpeedKmh),
+  );
 }
 
-function getDeadEndLine(car: Car): number {
-  const section = findJunctionAhead(car, LANE_END_RANGE_M);
-  const isDeadEnd = section && !findExit(section, 'straight') && !getIntendedTurn(car);
-  return isDeadEnd ? section.junction.lineM - LINE_CLEARANCE_M : Infinity;
+function getLaneObstacle(car: Car): number {
+  const laneEnd = findLaneEnd(car, getOccupiedLane(car), getMergeRange(car));
+  return laneEnd ? laneEnd.startM - LANE_END_CLEARANCE_M : Infinity;
 }
 
 /** Returns the route distance that the front bumper cannot pass. */
 export function getObstacle(simulation: Simulation): number {
-  const { car } = simulation;
-  const laneEnd = findLaneEnd(car, getOccupiedLane(car), LANE_END_RANGE_M);
   return Math.min(
-    laneEnd ? laneEnd.startM - LANE_END_CLEARANCE_M : Infinity,
-    getDeadEndLine(car),
+    getLaneObstacle(simulation.car),
     getCrossingObstacle(simulation),
     getOncomingObstacle(simulation),
   );
 }
 
+function getObstacleSpeedLimit(simulation: Simulation, minSpeedKmh: number): number {
+  const { car } = simulation;
+  const obstacleM = getObstacle(simulation);
+  if (obstacleM === Infinity) return Infinity;
+  // Braking early for a road user would do the player's yielding, so only the end of a lane gets it.
+  const laneEndM = car.lane === getOccupiedLane(car) ? getLaneObstacle(car) : Infinity;
+  return Math.min(
+    Math.max(minSpeedKmh, getApproachSpeed(laneEndM - getFront(car), BRAKE_MPS2)),
+    getApproachSpeed(obstacleM - getFront(car), EMERGENCY_MPS2),
+  );
+}
+
+function getQuizSpeedLimit(car: Car, minSpeedKmh: number): number {
+  if (!car.leader) return Infinity;
+  const followingKmh = getApproachSpeed(getLeaderGap(car) - QUIZ_GAP_M, ASSIST_MPS2, car.leader.speedKmh);
+  return Math.max(minSpeedKmh, followingKmh);
+}
+
 export function getAssistedSpeedLimit(simulation: Simulation, deltaSec: number): number {
   const { car, quiz } = simulation;
-  const followingKmh =
-    quiz && car.leader
-      ? getApproachSpeed(getLeaderGap(car) - QUIZ_GAP_M, ASSIST_DECELERATION_MPS2, car.leader.speedKmh)
-      : Infinity;
-  const comfortableKmh = Math.min(getJunctionSpeedLimit(car), followingKmh);
+  const minSpeedKmh = car.speedKmh - MAX_ASSIST_KMH_PER_SEC * deltaSec;
+  const section = isInJunction(car)
+    ? (car.placement.section as JunctionSection)
+    : findJunctionAhead(car, TURN_SELECTION_RANGE_M);
   return Math.min(
-    Math.max(comfortableKmh, car.speedKmh - MAX_ASSIST_KMH_PER_SEC * deltaSec),
-    getEmergencySpeed(getObstacle(simulation) - getFront(car)),
+    section ? getJunctionSpeedLimit(car, section, minSpeedKmh) : Infinity,
+    quiz ? getQuizSpeedLimit(car, minSpeedKmh) : Infinity,
+    getObstacleSpeedLimit(simulation, minSpeedKmh),
   );
 }

@@ -3,16 +3,18 @@ import type { JunctionSection } from '../road/layout/junction';
 import { findExit } from '../road/placement';
 import type { ExitDirection } from '../road/sectionTypes';
 import { toMps } from '../road/units';
+import { isAtCrossing } from './crossingConflict';
 import { findJunctionAhead, findLaneEnd, hasLane, isInJunction } from './lookahead';
-import { isLaneClear } from './proximity';
+import { changeLane, isLaneClear } from './proximity';
 import type { Car, Side, Simulation } from './types';
-import { getFront, getLaneChangeSide } from './vehicle';
+import { getFront, getLaneChangeSide, getOccupiedLane, setExit } from './vehicle';
 
 export const TURN_SELECTION_RANGE_M = 80;
 
-const PLAYER_GAP = { minGapM: 1.5, closingSec: 1 };
+const PLAYER_GAP = { minGapM: 1.5, reactionSec: 1.5 };
 const MIN_MERGE_RANGE_M = 20;
 const MERGE_SEC = 2.5;
+const MERGE_INTERVAL_STEPS = 6;
 
 export type SteeringAction =
   { type: 'changeLane' } | { type: 'selectTurn'; turn: ExitDirection } | { type: 'cancelTurn' };
@@ -47,19 +49,24 @@ export function getIntendedTurn(car: Car): ExitDirection | null {
   return arrows && !arrows.includes('straight') ? arrows[0] : null;
 }
 
-function getMergeRange(car: Car): number {
+export function getMergeRange(car: Car): number {
   return Math.max(MIN_MERGE_RANGE_M, toMps(car.speedKmh) * MERGE_SEC);
+}
+
+/** A lane that ends ahead may be crossed, but only to leave one that ends as well. */
+function isLaneOpen(car: Car, lane: number): boolean {
+  const laneEnd = findLaneEnd(car, lane, getMergeRange(car));
+  return !laneEnd || (lane >= 0 && lane < car.lane && !hasLane(laneEnd, lane));
 }
 
 function tryLaneChange(simulation: Simulation, side: Side): boolean {
   const { car } = simulation;
   const lane = car.lane + (side === 'left' ? -1 : 1);
-  const laneEnd = findLaneEnd(car, lane, getMergeRange(car));
-  // A lane that ends too is still a step towards the one that continues.
-  const isOpen = !laneEnd || (side === 'left' && lane >= 0 && !hasLane(laneEnd, lane));
-  if (!isOpen || isInJunction(car) || !isLaneClear(simulation, car, lane, PLAYER_GAP)) return false;
-  car.lane = lane;
-  return true;
+  if (!isLaneOpen(car, lane) || isInJunction(car) || isAtCrossing(simulation)) return false;
+  const isClear = isLaneClear(simulation, car, lane, PLAYER_GAP);
+  if (isClear) changeLane(simulation, car, lane);
+  else car.refusalStepCount = simulation.stepCount;
+  return isClear;
 }
 
 export function pressSteeringButton(simulation: Simulation, side: Side): void {
@@ -67,25 +74,34 @@ export function pressSteeringButton(simulation: Simulation, side: Side): void {
   const action = getSteeringAction(car, side);
   if (action.type === 'selectTurn') car.selectedTurn = action.turn;
   else if (action.type === 'cancelTurn') car.selectedTurn = null;
-  else if (!tryLaneChange(simulation, side)) simulation.events.push({ type: 'laneChangeRefused', side });
+  else if (tryLaneChange(simulation, side)) car.laneChangeSection = car.placement.section;
+  else simulation.events.push({ type: 'laneChangeRefused', side });
 }
 
 /** A closed lane is left to the player, because a sign says on which side to pass. */
-function mergeFromEndingLane(simulation: Simulation): void {
-  const { car } = simulation;
+function mustMerge({ car, quiz }: Simulation): boolean {
+  // The lane buttons are covered during a question.
+  if (quiz && car.lane === ONCOMING_LANE) return true;
   const laneEnd = findLaneEnd(car, car.lane, getMergeRange(car));
-  if (laneEnd && !hasLane(laneEnd, car.lane))
-    tryLaneChange(simulation, car.lane === ONCOMING_LANE ? 'right' : 'left');
+  return laneEnd !== null && !hasLane(laneEnd, car.lane);
+}
+
+/** Leaves a lane that ends, one lane at a time and as soon as there is a gap. */
+function mergeAutomatically(simulation: Simulation): void {
+  const { car, stepCount } = simulation;
+  if (stepCount % MERGE_INTERVAL_STEPS !== 0 || car.lane !== getOccupiedLane(car) || !mustMerge(simulation))
+    return;
+  if (tryLaneChange(simulation, car.lane === ONCOMING_LANE ? 'right' : 'left')) car.laneChangeSection = null;
 }
 
 export function updateSteering(simulation: Simulation): void {
   const { car } = simulation;
   const { section } = car.placement;
-  mergeFromEndingLane(simulation);
-  if (section.junction && getFront(car) > section.junction.lineM) car.selectedTurn = null;
+  mergeAutomatically(simulation);
+  if (isInJunction(car)) car.selectedTurn = null;
   const turn = getIntendedTurn(car);
   if (section.junction && getFront(car) <= section.junction.lineM) {
-    car.exit = findExit(section, turn ?? 'straight') ?? section.exits[0];
+    setExit(car, findExit(section, turn ?? 'straight') ?? section.exits[0]);
   }
   car.indicator = getLaneChangeSide(car) ?? getTurnSide(turn);
 }

@@ -1,10 +1,11 @@
 import type { ControlHint } from '../content/levelTypes';
 import type { Random } from '../content/random';
 import type { QuizHistory } from '../learning/quizOptions';
-import type { Pose } from '../road/geometry';
+import type { Path, Pose } from '../road/geometry';
 import type { Placement, RoutePosition } from '../road/placement';
-import type { ExitDirection, SignFace } from '../road/sectionTypes';
+import type { ExitDirection, Section, SignFace } from '../road/sectionTypes';
 import type {
+  Check,
   Crossing,
   Direction,
   LightPlan,
@@ -15,6 +16,7 @@ import type {
   SituationSpec,
   VehicleKind,
 } from '../road/types';
+import type { Track } from './track';
 
 export type Side = 'left' | 'right';
 export type RunOutcome = 'finished' | 'timeout' | 'pointsLost';
@@ -43,12 +45,16 @@ export interface RoadUser {
 /** A road user that follows the route. */
 export interface Vehicle extends RoadUser, RoutePosition {
   kind: VehicleKind;
+  track: Track;
   /** Route distance of the middle of the body. */
   distanceM: number;
   halfLengthM: number;
+  halfWidthM: number;
   /** The lane that it is in or is moving into. Oncoming lanes count down from -1. */
   lane: number;
   lateralM: number;
+  /** The middle of `lane`, or one side of it for a motorbike. */
+  targetLateralM: number;
   lateralSpeedMps: number;
   /** The nearest vehicle ahead in its lane. */
   leader: Vehicle | null;
@@ -58,7 +64,13 @@ export interface TrafficVehicle extends Vehicle {
   isOncoming: boolean;
   /** Its preferred share of the speed limit. */
   cruiseRatio: number;
+  /** The speed that it would hold on an empty road. */
+  cruiseSpeedKmh: number;
   targetSpeedKmh: number;
+  /** Negative, as a pedal's rate is. */
+  brakingKmhPerSec: number;
+  /** Where it must have left its lane; infinite while the lane goes on. */
+  laneEndM: number;
   /** Where its front must stop; infinite while the road is open. */
   stopM: number;
   script: ScriptedVehicle | null;
@@ -69,6 +81,12 @@ export interface TrafficVehicle extends Vehicle {
 export interface Car extends Vehicle {
   /** The turn selected for the next junction. */
   selectedTurn: ExitDirection | null;
+  /** Where the player began the latest lane change; null where the car merged by itself. */
+  laneChangeSection: Section | null;
+  /** The step on which a lane change was last refused. */
+  refusalStepCount: number;
+  /** Traffic makes room while this is set. */
+  needsLaneChange: boolean;
   /** Route distance of the front bumper one step earlier. */
   previousFrontM: number;
   hasMoved: boolean;
@@ -87,6 +105,8 @@ export interface TrafficLight {
 export interface ActiveCrossing {
   crossing: Crossing;
   placement: Placement;
+  /** In world coordinates. */
+  path: Path;
   /** `crossing` lasts until the column has left the carriageway. A railway's signal is on for that long. */
   phase: 'waiting' | 'crossing' | 'cleared';
   /** Distance of the column's head along its path. */
@@ -140,14 +160,15 @@ export type SimulationEvent =
 export interface RuleMemory {
   /** Consecutive steps for which a timed condition has held, by timer name. */
   stepCounts: Record<string, number>;
-  speedingEpisodeIndex: number;
-  speedMaxKmh: number;
+  speedingEpisode: { eventKey: string; speedMaxKmh: number } | null;
   /** The last STOP line at which the car has stopped. */
   servedLineM: number | null;
   /** The last required lane that the car has been in. */
   metLaneCheckM: number | null;
   /** The lane that the middle of the car was in one step earlier. */
   occupiedLane: number;
+  /** Where the car was last on its own side of the centre line. */
+  overtakeStartM: number;
 }
 
 export interface Simulation {
@@ -169,8 +190,15 @@ export interface Simulation {
   car: Car;
   /** The situation that the car is in. */
   situation: Situation;
-  /** Situations that start before this distance have their lights, crossings and vehicles. */
+  /** The situations before this distance have been activated. */
   activatedUntilM: number;
+  /** The checks of the activated situations, which traffic obeys. */
+  checks: Check[];
+  /** Activated, but not in the world until the car's route to them is known. */
+  pendingCrossings: Crossing[];
+  pendingVehicles: ScriptedVehicle[];
+  /** Crossings that traffic waits for, whether pending or active. */
+  closedCrossings: Crossing[];
   vehicles: TrafficVehicle[];
   crossings: ActiveCrossing[];
   lights: TrafficLight[];

@@ -1,36 +1,52 @@
 import { getLaneCenter, LANE_WIDTH_M } from '../road/crossSection';
-import { composePose, getPathPose, ORIGIN } from '../road/geometry';
 import { getNextPlacement, getSectionEnd, type RoutePosition } from '../road/placement';
+import type { SectionExit } from '../road/sectionTypes';
 import type { VehicleKind } from '../road/types';
 import { toMps } from '../road/units';
 import { DIMENSIONS } from './dimensions';
+import { findTrack, getTrackPose } from './track';
 import type { Car, Side, Vehicle } from './types';
 
 // A critically damped spring at this frequency crosses one lane in about 1.3 s.
 const LANE_CHANGE_FREQUENCY = 3.6;
 const LANE_CENTER_TOLERANCE_M = 0.2;
+const SETTLED_TOLERANCE_M = 0.002;
 // Bounds the steering angle of a lane change at walking pace.
 const MIN_STEERING_SPEED_MPS = 14;
 
-interface VehicleOptions extends RoutePosition {
+export interface VehicleOptions {
   id: number;
   kind: VehicleKind;
+  position: RoutePosition;
   distanceM: number;
   lane: number;
+  laneOffsetM?: number;
   speedKmh: number;
 }
 
-/** The vehicle has no pose until `updatePose`. */
 export function createVehicle(options: VehicleOptions): Vehicle {
+  const { id, kind, position, distanceM, lane, laneOffsetM = 0, speedKmh } = options;
+  const lateralM = getLaneCenter(lane) + laneOffsetM;
+  const track = findTrack(position, distanceM);
+  const pose = getTrackPose(track, distanceM, lateralM);
   return {
-    ...options,
-    halfLengthM: DIMENSIONS[options.kind].lengthM / 2,
-    lateralM: getLaneCenter(options.lane),
-    lateralSpeedMps: 0,
-    pose: ORIGIN,
-    previousPose: ORIGIN,
+    id,
+    kind,
+    pose,
+    previousPose: pose,
+    speedKmh,
     isBraking: false,
     indicator: null,
+    placement: position.placement,
+    exit: position.exit,
+    track,
+    distanceM,
+    halfLengthM: DIMENSIONS[kind].lengthM / 2,
+    halfWidthM: DIMENSIONS[kind].widthM / 2,
+    lane,
+    lateralM,
+    targetLateralM: lateralM,
+    lateralSpeedMps: 0,
     leader: null,
   };
 }
@@ -60,43 +76,55 @@ export function getDisplayedSpeed(car: Car): number {
 }
 
 export function getLaneChangeSide(vehicle: Vehicle): Side | null {
-  const offsetM = getLaneCenter(vehicle.lane) - vehicle.lateralM;
+  const offsetM = vehicle.targetLateralM - vehicle.lateralM;
   if (Math.abs(offsetM) < LANE_CENTER_TOLERANCE_M) return null;
   return offsetM < 0 ? 'left' : 'right';
 }
 
-export function updatePose(vehicle: Vehicle, yawOffsetRad = 0): void {
-  const { placement, exit } = vehicle;
-  const offsetM = vehicle.distanceM - placement.section.startM;
-  const pose = composePose(
-    placement.origin,
-    getPathPose(exit.path, offsetM, vehicle.lateralM - exit.pathLateralM),
-  );
-  pose.yawRad += yawOffsetRad;
-  vehicle.previousPose = vehicle.pose === ORIGIN ? pose : vehicle.pose;
-  vehicle.pose = pose;
+export function setLane(vehicle: Vehicle, lane: number): void {
+  vehicle.targetLateralM += (lane - vehicle.lane) * LANE_WIDTH_M;
+  vehicle.lane = lane;
 }
 
-function enterNextSections(vehicle: Vehicle): void {
+export function setExit(vehicle: Vehicle, exit: SectionExit): void {
+  if (vehicle.exit === exit) return;
+  vehicle.exit = exit;
+  vehicle.track = findTrack(vehicle, vehicle.distanceM);
+}
+
+function enterNextTrack(vehicle: Vehicle): void {
   while (vehicle.distanceM >= getSectionEnd(vehicle.placement.section)) {
     const placement = getNextPlacement(vehicle.placement, vehicle.exit);
-    if (!placement) return;
+    if (!placement) break;
     const { exits, laneShift } = placement.section;
     vehicle.placement = placement;
     vehicle.exit = exits[0];
-    vehicle.lane += laneShift;
     vehicle.lateralM += laneShift * LANE_WIDTH_M;
+    setLane(vehicle, vehicle.lane + laneShift);
   }
+  vehicle.track = findTrack(vehicle, vehicle.distanceM);
 }
 
-export function moveForward(vehicle: Vehicle, deltaSec: number): void {
-  const speedMps = toMps(vehicle.speedKmh);
-  vehicle.distanceM += speedMps * deltaSec;
-  enterNextSections(vehicle);
-
-  const offsetM = getLaneCenter(vehicle.lane) - vehicle.lateralM;
+/** Moves `vehicle` towards its lane, and returns its angle to the road. */
+function moveSideways(vehicle: Vehicle, deltaSec: number): number {
+  const offsetM = vehicle.targetLateralM - vehicle.lateralM;
+  if (Math.abs(offsetM) < SETTLED_TOLERANCE_M) {
+    vehicle.lateralM = vehicle.targetLateralM;
+    vehicle.lateralSpeedMps = 0;
+    return 0;
+  }
   vehicle.lateralSpeedMps +=
     LANE_CHANGE_FREQUENCY * (LANE_CHANGE_FREQUENCY * offsetM - 2 * vehicle.lateralSpeedMps) * deltaSec;
   vehicle.lateralM += vehicle.lateralSpeedMps * deltaSec;
-  updatePose(vehicle, Math.atan2(vehicle.lateralSpeedMps, speedMps + MIN_STEERING_SPEED_MPS));
+  return Math.atan2(vehicle.lateralSpeedMps, toMps(vehicle.speedKmh) + MIN_STEERING_SPEED_MPS);
+}
+
+export function moveForward(vehicle: Vehicle, travelM: number, deltaSec: number): void {
+  vehicle.distanceM += travelM;
+  if (vehicle.distanceM >= vehicle.track.endM) enterNextTrack(vehicle);
+  const steeringRad = vehicle.lateralM === vehicle.targetLateralM ? 0 : moveSideways(vehicle, deltaSec);
+  const pose = getTrackPose(vehicle.track, vehicle.distanceM, vehicle.lateralM);
+  pose.yawRad += steeringRad;
+  vehicle.previousPose = vehicle.pose;
+  vehicle.pose = pose;
 }

@@ -8,15 +8,16 @@ const CAMERA_SETBACK_M = 12;
 const VIEW_SLOPE = 0.8;
 const VIEW_MARGIN_M = 8;
 
-/** Returns false only where the player cannot see `pose`, so that traffic may appear or vanish there. */
-export function isInView(carPose: Pose, pose: Pose): boolean {
+/** Returns false only where the player sees nothing within `radiusM` of `pose`. */
+export function isInView(carPose: Pose, pose: Pose, radiusM = 0): boolean {
   const eastM = pose.x - carPose.x;
   const northM = pose.z - carPose.z;
   const sin = Math.sin(carPose.yawRad);
   const cos = Math.cos(carPose.yawRad);
   const aheadM = eastM * sin + northM * cos;
-  const rightM = eastM * cos - northM * sin;
+  const sideM = Math.abs(eastM * cos - northM * sin);
   return (
-    aheadM < VIEW_DISTANCE_M && Math.abs(rightM) < (aheadM + CAMERA_SETBACK_M) * VIEW_SLOPE + VIEW_MARGIN_M
+    aheadM - radiusM < VIEW_DISTANCE_M &&
+    sideM - radiusM < (aheadM + CAMERA_SETBACK_M) * VIEW_SLOPE + VIEW_MARGIN_M
   );
 }

@@ -16,16 +16,20 @@ import {
   type Perception,
 } from './perception';
 import { chooseExit } from './routePlan';
+import { getRegulations, getSpeedMax } from './signMemory';
 
 const LANE_CHANGE_SEC = 1;
 const MIN_GAP_M = 4;
 const CLOSING_SEC = 2.5;
+const SLOW_LEADER = { rangeM: 80, deficitKmh: 15 };
 
 /** Returns where `lane` ends, is closed or is banned to cars; infinite where no such point is in view. */
 export function getLaneEnd(perception: Perception, lane: number): number {
   const blockedSection = getSectionsAhead(perception, Infinity).find(({ startM, to, closedLanes }) => {
     const index = getLaneAt(perception, lane, startM);
-    return index >= to.lanes || closedLanes.includes(index);
+    const { passingSide } = getRegulations(perception.timeline, startM);
+    const isOnBannedSide = (closedLane: number) => passingSide === (index < closedLane ? 'right' : 'left');
+    return index >= to.lanes || closedLanes.includes(index) || closedLanes.some(isOnBannedSide);
   });
   const ban = perception.timeline.find(({ regulations }) => regulations.bannedLanes.includes(lane));
   return Math.min(blockedSection?.startM ?? Infinity, ban?.fromM ?? Infinity);
@@ -34,6 +38,17 @@ export function getLaneEnd(perception: Perception, lane: number): number {
 function isLaneFor(maneuver: Maneuver | undefined, lane: number, laneCount: number): boolean {
   if (maneuver === 'left' || maneuver === 'uturn') return lane === 0;
   return maneuver === 'right' || maneuver === 'stop' || maneuver === 'park' ? lane === laneCount - 1 : true;
+}
+
+function hasSlowLeader(perception: Perception, lane: number): boolean {
+  const { car, world, timeline } = perception;
+  const maxKmh = getSpeedMax(timeline[0].regulations, getSectionAt(world, car.distanceM), lane);
+  return getVehiclesInLane(perception, lane).some(
+    (vehicle) =>
+      vehicle.distanceM > car.distanceM &&
+      getGap(car, vehicle) < SLOW_LEADER.rangeM &&
+      vehicle.velocityKmh < maxKmh - SLOW_LEADER.deficitKmh,
+  );
 }
 
 /** Each criterion, from the most important one, narrows the lanes unless it would leave none. */
@@ -50,6 +65,7 @@ function chooseLane(perception: Perception): number {
     (lane: number) => junction?.laneArrows?.[lane]?.includes(exit) ?? true,
     (lane: number) => laneEndsM[lane] === Math.max(...laneEndsM),
     (lane: number) => isLaneFor(world.direction?.maneuver, lane, lanes.length),
+    (lane: number) => !hasSlowLeader(perception, lane),
   ];
   const bestLanes = criteria.reduce(
     (candidates, criterion) => (candidates.some(criterion) ? candidates.filter(criterion) : candidates),

@@ -30,7 +30,7 @@ function createSectionView(section: Section): SectionView {
     junction: junction && {
       ...pick(junction, 'kind', 'lineM', 'laneArrows'),
       exits: exits.map((exit) => exit.direction),
-      farSideM: Math.max(...exits.map((exit) => exit.clearM)),
+      farSideM: exits[0].clearM,
     },
     linesM: junction ? [junction.lineM] : paintedLinesM,
   };

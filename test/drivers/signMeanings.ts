@@ -1,6 +1,7 @@
 // What each sign of QCVN 41:2024 demands of a private car. It is deliberately independent of the scenarios.
 import type { ExitDirection, SignFace } from '../../src/road/sectionTypes';
 import type { Direction } from '../../src/road/types';
+import type { Side } from '../../src/simulation/types';
 
 /** Everything that signs have put in force at one point of the road. */
 export interface Regulations {
@@ -12,6 +13,8 @@ export interface Regulations {
   bannedLanes: number[];
   /** At the next junction. */
   bannedExits: ExitDirection[];
+  /** The side on which the next obstacle must be passed. */
+  passingSide: Side | null;
   kerbBan: 'stopping' | 'parking' | null;
   bansOvertaking: boolean;
   minGapM: number;
@@ -20,6 +23,8 @@ export interface Regulations {
 
 export interface SignContext {
   regulations: Regulations;
+  /** The sign at the top of the post, which its plates qualify. */
+  parentId: string;
   isNight: boolean;
   condition: Direction['condition'];
 }
@@ -31,6 +36,7 @@ export const NO_REGULATIONS: Omit<Regulations, 'isBuiltUp'> = {
   endsAtJunction: false,
   bannedLanes: [],
   bannedExits: [],
+  passingSide: null,
   kerbBan: null,
   bansOvertaking: false,
   minGapM: 0,
@@ -43,15 +49,15 @@ export const CLOSED_ROAD_SIGN_IDS =
 /** Signs that stand beyond the junction that they govern. */
 export const FAR_SIDE_SIGN_IDS = ['r301b', 'r301c', 'r301h'];
 
-function isWithinHours({ condition }: SignContext, ...ranges: [number, number][]): boolean {
+function isWithinHours(condition: Direction['condition'], ...ranges: [number, number][]): boolean {
   if (!condition || !('hour' in condition)) return true;
   return ranges.some(([fromHour, toHour]) => condition.hour >= fromHour && condition.hour < toHour);
 }
 
 /** Returns false where a plate exempts a private car from the sign above it. */
-export function isBindingPlate({ signId }: SignFace, context: SignContext): boolean {
-  if (signId === 's508a') return isWithinHours(context, [7.5, 10.5]);
-  if (signId === 's508b') return isWithinHours(context, [7.5, 10.5], [16, 18.5]);
+export function isBindingPlate({ signId }: SignFace, condition: Direction['condition']): boolean {
+  if (signId === 's508a') return isWithinHours(condition, [7.5, 10.5]);
+  if (signId === 's508b') return isWithinHours(condition, [7.5, 10.5], [16, 18.5]);
   // S.505a shows a lorry.
   return signId !== 's505a';
 }
@@ -64,6 +70,11 @@ function banExits(...exits: ExitDirection[]): Meaning {
   return (_, { regulations }) => ({ bannedExits: [...regulations.bannedExits, ...exits] });
 }
 
+function closeSideRoads(...exits: ExitDirection[]): Meaning {
+  return (_, { regulations, parentId }) =>
+    CLOSED_ROAD_SIGN_IDS.includes(parentId) ? { bannedExits: [...regulations.bannedExits, ...exits] } : {};
+}
+
 function banParkingOnDays(remainder: number): Meaning {
   return (_, { condition }) => {
     const isOtherDay = condition && 'dayOfMonth' in condition && condition.dayOfMonth % 2 !== remainder;
@@ -71,9 +82,8 @@ function banParkingOnDays(remainder: number): Meaning {
   };
 }
 
-const banLane: Meaning = ({ lane = NaN }, { regulations }) => ({
-  bannedLanes: [...regulations.bannedLanes, lane],
-});
+const banLane: Meaning = ({ lane }, { regulations }) =>
+  lane === undefined ? {} : { bannedLanes: [...regulations.bannedLanes, lane] };
 
 const openLane: Meaning = ({ lane }, { regulations }) => ({
   bannedLanes: regulations.bannedLanes.filter((bannedLane) => bannedLane !== lane),
@@ -94,8 +104,8 @@ export const SIGN_MEANINGS: Partial<Record<string, Meaning>> = {
   dp134: { postedMaxKmh: null },
   re10d: { postedMaxKmh: null },
   dp135: { postedMaxKmh: null, bansOvertaking: false, kerbBan: null, minGapM: 0 },
-  r420: { isBuiltUp: true, postedMaxKmh: null },
-  r421: { isBuiltUp: false, postedMaxKmh: null },
+  r420: { isBuiltUp: true },
+  r421: { isBuiltUp: false },
 
   p103b: banExits('right'),
   p103c: banExits('left'),
@@ -119,7 +129,27 @@ export const SIGN_MEANINGS: Partial<Record<string, Meaning>> = {
   r301f: banExits('left', 'uturn'),
   r301g: banExits('right'),
   r301h: banExits('straight'),
+  // The one-way cross street runs to the right, or to the left.
+  i407b: banExits('left'),
+  i407c: banExits('right'),
+  s503a: closeSideRoads('right'),
+  s503b: closeSideRoads('left', 'right'),
+  s503c: closeSideRoads('left'),
 
+  r302a: { passingSide: 'right' },
+  r302b: { passingSide: 'left' },
+  r403c: banLane,
+  r403e: banLane,
+  r403f: banLane,
+  r403g: banLane,
+  r403h: banLane,
+  r403k: banLane,
+  r404c: openLane,
+  r404e: openLane,
+  r404f: openLane,
+  r404g: openLane,
+  r404h: openLane,
+  r404k: openLane,
   r412a: banLane,
   r412b: openLane,
   r412c: banLane,
@@ -141,16 +171,17 @@ export const SIGN_MEANINGS: Partial<Record<string, Meaning>> = {
   p131b: banParkingOnDays(1),
   p131c: banParkingOnDays(0),
   re9a: { kerbBan: 'parking' },
-  re9b: (_, context) => ({ kerbBan: isWithinHours(context, [6, 18]) ? 'parking' : null }),
+  re9b: (_, { condition }) => ({ kerbBan: isWithinHours(condition, [6, 18]) ? 'parking' : null }),
   re9c: { kerbBan: null },
   re10a: { kerbBan: null },
   re10b: { kerbBan: null },
   i408: { kerbBan: null },
   i408a: { kerbBan: null },
+  s503d: { kerbBan: null },
 
   p125: { bansOvertaking: true },
   dp133: { bansOvertaking: false },
-  p121: { minGapM: 8 },
+  p121: ({ variant = '8' }) => ({ minGapM: Number(variant) }),
   p132: { yieldsToOncoming: true },
   i406: { yieldsToOncoming: false },
 };

@@ -12,16 +12,17 @@ import type { JunctionView, SectionView, SignView, WorldView } from './types';
 /** The regulations at the car, then each change that it can see ahead, in order. */
 export type Timeline = { fromM: number; regulations: Regulations }[];
 
-function isBinding(regulations: Regulations, { faces }: SignView, world: WorldView): boolean {
-  const context = { regulations, isNight: world.isNight, condition: world.direction?.condition };
-  return faces.every((face) => isBindingPlate(face, context));
+interface Change {
+  atM: number;
+  apply: (regulations: Regulations) => Regulations;
 }
 
-function applySign(before: Regulations, sign: SignView, world: WorldView): Regulations {
-  if (!isBinding(before, sign, world)) return before;
-  return sign.faces.reduce((regulations, face) => {
+function applySign(before: Regulations, { faces }: SignView, { isNight, direction }: WorldView): Regulations {
+  const condition = direction?.condition;
+  if (!faces.every((face) => isBindingPlate(face, condition))) return before;
+  return faces.reduce((regulations, face) => {
     const meaning = SIGN_MEANINGS[face.signId];
-    const context = { regulations, isNight: world.isNight, condition: world.direction?.condition };
+    const context = { regulations, parentId: faces[0].signId, isNight, condition };
     return { ...regulations, ...(typeof meaning === 'function' ? meaning(face, context) : meaning) };
   }, before);
 }
@@ -32,16 +33,32 @@ function applyJunction(regulations: Regulations, { kind }: JunctionView): Regula
   return { ...NO_REGULATIONS, isBuiltUp, postedMaxKmh: endsAtJunction ? null : postedMaxKmh };
 }
 
+function getSignChanges(sign: SignView, world: WorldView): Change[] {
+  const { atM, faces, arm } = sign;
+  if (arm && FAR_SIDE_SIGN_IDS.includes(faces[0].signId)) return [];
+  const start: Change = { atM, apply: (regulations) => applySign(regulations, sign, world) };
+  const extent = faces[0].signId === 'p121' && faces.find(({ signId }) => signId === 's501');
+  if (!extent) return [start];
+  return [
+    start,
+    { atM: atM + Number(extent.variant), apply: (regulations) => ({ ...regulations, minGapM: 0 }) },
+  ];
+}
+
+function getSectionChanges({ junction, closedLanes, landmark, endM }: SectionView): Change[] {
+  // A sign that stands on the line still governs its junction.
+  if (junction)
+    return [{ atM: junction.lineM + 1, apply: (regulations) => applyJunction(regulations, junction) }];
+  if (landmark === 'tollStation')
+    return [{ atM: endM, apply: (regulations) => ({ ...regulations, bannedLanes: [] }) }];
+  if (closedLanes.length === 0) return [];
+  return [{ atM: endM, apply: (regulations) => ({ ...regulations, passingSide: null }) }];
+}
+
 function extendTimeline(current: Timeline[number], world: WorldView): Timeline {
-  const changes = world.signs.map((sign) => ({
-    atM: sign.atM,
-    apply: (regulations: Regulations) => applySign(regulations, sign, world),
-  }));
-  for (const { junction } of world.sections) {
-    if (!junction) continue;
-    // A sign that stands on the line still governs its junction.
-    changes.push({ atM: junction.lineM + 1, apply: (regulations) => applyJunction(regulations, junction) });
-  }
+  const changes: Change[] = [];
+  for (const sign of world.signs) changes.push(...getSignChanges(sign, world));
+  for (const section of world.sections) changes.push(...getSectionChanges(section));
   const timeline = [current];
   for (const { atM, apply } of changes.sort((first, second) => first.atM - second.atM)) {
     if (atM > current.fromM) timeline.push({ fromM: atM, regulations: apply(getRegulations(timeline, atM)) });
@@ -67,19 +84,19 @@ export function getRegulations(timeline: Timeline, atM: number): Regulations {
   return (timeline.findLast(({ fromM }) => fromM <= atM) ?? timeline[0]).regulations;
 }
 
-/** Without a posted limit, Circular 38/2024, Article 6 applies. */
-export function getSpeedMax(regulations: Regulations, { from }: SectionView, lane: number): number {
+/** Without a posted limit, Circular 38/2024, Article 6 applies. On an expressway only a sign raises it. */
+export function getSpeedMax(regulations: Regulations, { from, setting }: SectionView, lane: number): number {
   const { postedMaxKmh, isBuiltUp } = regulations;
   if (postedMaxKmh) return postedMaxKmh[lane] ?? postedMaxKmh[0];
   const isDivided = from.medianM > 0 || (from.oncomingLanes === 0 && from.lanes > 1);
-  return (isBuiltUp ? 50 : 80) + (isDivided ? 10 : 0);
+  return (isBuiltUp ? 50 : 80) + (isDivided && setting !== 'expressway' ? 10 : 0);
 }
 
 export function getPermittedExits(timeline: Timeline, world: WorldView, junction: JunctionView) {
   let regulations = getRegulations(timeline, junction.lineM);
   const closedExits: ExitDirection[] = [];
   for (const sign of world.signs) {
-    if (sign.arm?.lineM !== junction.lineM || !isBinding(regulations, sign, world)) continue;
+    if (sign.arm?.lineM !== junction.lineM) continue;
     const { signId } = sign.faces[0];
     if (CLOSED_ROAD_SIGN_IDS.includes(signId)) closedExits.push(sign.arm.direction);
     if (FAR_SIDE_SIGN_IDS.includes(signId)) regulations = applySign(regulations, sign, world);

@@ -30,9 +30,17 @@ function getLawfulSpeed(perception: Perception): number {
   return Math.min(...speedsKmh);
 }
 
+/** Circular 38/2024, Article 11. Below 60 km/h the driver chooses the gap. */
+function getSafeGap(speedKmh: number): number {
+  if (speedKmh > 100) return 100;
+  if (speedKmh > 80) return 70;
+  if (speedKmh > 60) return 55;
+  return speedKmh === 60 ? 35 : toMps(speedKmh) * HEADWAY_SEC;
+}
+
 function getFollowingSpeed({ car, timeline }: Perception, leader: VehicleView): number {
   const signedGapM = Math.max(...timeline.map(({ regulations }) => regulations.minGapM));
-  const desiredGapM = STANDING_GAP_M + Math.max(signedGapM, toMps(leader.velocityKmh) * HEADWAY_SEC);
+  const desiredGapM = STANDING_GAP_M + Math.max(signedGapM, getSafeGap(leader.velocityKmh));
   return getApproachSpeed(getGap(car, leader) - desiredGapM, leader.velocityKmh);
 }
 

@@ -16,11 +16,12 @@ const UNMARKED_CROSSING_CLEARANCE_M = 5;
 const TURN_WAITING_OFFSET_M = 5;
 const ONCOMING_LEAD_SEC = 6;
 
-/** Returns the line of the next R.122 that the car has not stopped at. */
+/** Returns the line of the next R.122 or P.129 that the car has not stopped at. S.502 announces one. */
 function getStopSignLine({ car, world }: Perception, servedLineM: number): number {
   const linesM = world.signs
-    .filter(({ faces }) => faces.some(({ signId }) => signId === 'r122'))
-    .map(({ atM }) => findLine(world, atM, atM + SIGN_TO_LINE_RANGE_M) ?? atM);
+    .filter(({ faces }) => faces.some(({ signId }) => signId === 'r122' || signId === 'p129'))
+    .map(({ atM, faces }) => atM + Number(faces.find(({ signId }) => signId === 's502')?.variant ?? 0))
+    .map((atM) => findLine(world, atM, atM + SIGN_TO_LINE_RANGE_M) ?? atM);
   return Math.min(...linesM.filter((lineM) => lineM > servedLineM && lineM >= car.frontM));
 }
 
@@ -66,14 +67,14 @@ function getLeftTurnLine({ car, world }: Perception): number {
 }
 
 function getNarrowPassageLine({ car, world, timeline }: Perception): number {
-  const narrowing = world.sections.find(
-    ({ startM, from, to }) => startM >= car.frontM && from.oncomingLanes > 0 && to.oncomingLanes === 0,
+  const passage = world.sections.find(
+    ({ startM, landmark, to }) => startM >= car.frontM && (landmark === 'bridge' || to.oncomingLanes === 0),
   );
-  if (!narrowing || !getRegulations(timeline, narrowing.startM).yieldsToOncoming) return Infinity;
+  if (!passage || !getRegulations(timeline, passage.startM).yieldsToOncoming) return Infinity;
   const hasOncoming = world.vehicles.some(
-    ({ isOncoming, distanceM, halfLengthM }) => isOncoming && distanceM + halfLengthM > narrowing.startM,
+    ({ isOncoming, distanceM, halfLengthM }) => isOncoming && distanceM + halfLengthM > passage.startM,
   );
-  return hasOncoming ? narrowing.startM : Infinity;
+  return hasOncoming ? passage.startM : Infinity;
 }
 
 /** A car that has not reached the lane of its exit waits for a gap, except on an expressway. */

@@ -3,7 +3,7 @@ import { toMps } from '../../src/road/units';
 import { canPark } from '../../src/simulation/directions';
 import { isOnSameRoute } from '../../src/simulation/proximity';
 import { getIntendedTurn, getSteeringAction } from '../../src/simulation/steering';
-import type { ActiveCrossing, Simulation, TrafficVehicle } from '../../src/simulation/types';
+import type { ActiveCrossing, Car, Simulation, TrafficVehicle } from '../../src/simulation/types';
 import {
   getDisplayedSpeed,
   getFront,
@@ -23,6 +23,11 @@ const MAX_CORNER_PATH_M = 40;
 
 function getApparentDistance({ atM, arm }: SignView): number {
   return arm && atM - arm.lineM < MAX_CORNER_PATH_M ? Math.min(atM, arm.lineM + CORNER_OFFSET_M) : atM;
+}
+
+/** Oncoming traffic matters most to a car that is about to turn off its route. */
+function isOnRoadAhead(car: Car, vehicle: TrafficVehicle): boolean {
+  return vehicle.isOncoming ? vehicle.exit.direction === 'straight' : isOnSameRoute(car, vehicle);
 }
 
 function createVehicleView(vehicle: TrafficVehicle): VehicleView {
@@ -64,7 +69,7 @@ function createWorldView({ car, road, lights, crossings, vehicles, direction }: 
       .filter(({ crossing, phase }) => crossing.members[0] === 'locomotive' && phase === 'crossing')
       .map(({ crossing }) => crossing.lineM),
     vehicles: vehicles
-      .filter((vehicle) => isInView(car.pose, vehicle.pose) && isOnSameRoute(car, vehicle))
+      .filter((vehicle) => isInView(car.pose, vehicle.pose) && isOnRoadAhead(car, vehicle))
       .map(createVehicleView),
     crossingUsers: nearCrossings.flatMap(createCrossingUserViews),
     direction,

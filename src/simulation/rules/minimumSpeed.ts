@@ -1,4 +1,5 @@
 import { createSpeedFace } from '../../road/speedLimits';
+import { getPedalRate } from '../car';
 import { findSectionAhead } from '../lookahead';
 import type { Simulation } from '../types';
 import { getDisplayedSpeed } from '../vehicle';
@@ -11,10 +12,9 @@ const EXEMPTION_RANGE_M = 100;
 
 function isExempt(simulation: Simulation, minKmh: number): boolean {
   const { car, input } = simulation;
-  const isAccelerating = input.isAccelerating && !input.isBraking && !input.isDecelerating;
   return (
     !car.hasMoved ||
-    isAccelerating ||
+    getPedalRate(input) > 0 ||
     isHindered(simulation, EXEMPTION_RANGE_M) ||
     findSectionAhead(car, EXEMPTION_RANGE_M, ({ profile }) => profile.limit.maxKmh <= minKmh) !== null
   );

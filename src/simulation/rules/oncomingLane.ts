@@ -1,20 +1,24 @@
 import { ONCOMING_LANE } from '../../road/crossSection';
+import type { Offence } from '../../road/types';
 import type { Simulation } from '../types';
-import { getOccupiedLane } from '../vehicle';
+import { getFront, getOccupiedLane } from '../vehicle';
 import { recordOffence } from '../violations';
 import { updateTimer } from './timer';
 
-// Time to return to the right after overtaking.
-const VIOLATION_SEC = 4;
+// Time to return to the right after overtaking, or to finish it where the broken line ends.
+const VIOLATION_SEC = 5;
 const OVERTAKING_RANGE = { aheadM: 70, behindM: 30 };
 const HEAD_ON_RANGE_M = 25;
 
-/** Everything that one situation's use of the oncoming lane breaks is one event. */
-export function getOncomingLaneEventKey({ situation }: Simulation): string {
-  return `oncomingLane:${situation.startM}`;
+const OFFENCE: Offence = { fineRuleId: 'drivingInOncomingLane', sign: null };
+
+/** Everything that one trip into the oncoming lane breaks is one event. */
+export function recordOncomingLaneOffence(simulation: Simulation, offence = OFFENCE): void {
+  recordOffence(simulation, `oncomingLane:${simulation.ruleMemory.overtakeStartM}`, offence);
 }
 
-function isOvertaking({ car, vehicles }: Simulation): boolean {
+function isOvertakingLawfully({ car, vehicles }: Simulation): boolean {
+  if (car.placement.section.strips[0].hasSolidCenterLine) return false;
   return vehicles.some(({ isOncoming, distanceM }) => {
     const aheadM = distanceM - car.distanceM;
     return !isOncoming && aheadM < OVERTAKING_RANGE.aheadM && aheadM > -OVERTAKING_RANGE.behindM;
@@ -29,12 +33,12 @@ function isBlockingOncoming({ car, vehicles }: Simulation): boolean {
 }
 
 export function judgeOncomingLane(simulation: Simulation): void {
-  const isInOncomingLane = getOccupiedLane(simulation.car) === ONCOMING_LANE;
-  const durationSec = updateTimer(simulation, 'oncomingLane', isInOncomingLane && !isOvertaking(simulation));
+  const { car, ruleMemory } = simulation;
+  const isInOncomingLane = getOccupiedLane(car) === ONCOMING_LANE;
+  if (!isInOncomingLane) ruleMemory.overtakeStartM = getFront(car);
+  const isUnjustified = isInOncomingLane && !isOvertakingLawfully(simulation);
+  const durationSec = updateTimer(simulation, 'oncomingLane', isUnjustified);
   if (durationSec === VIOLATION_SEC || (isInOncomingLane && isBlockingOncoming(simulation))) {
-    recordOffence(simulation, getOncomingLaneEventKey(simulation), {
-      fineRuleId: 'drivingInOncomingLane',
-      sign: null,
-    });
+    recordOncomingLaneOffence(simulation);
   }
 }

@@ -1,4 +1,5 @@
 import { REPEATED_LIMIT_OFFSET_M } from '../../road/layout/junction';
+import type { SignFace } from '../../road/sectionTypes';
 import { getDefaultLimit, getLaneSpeedMax } from '../../road/speedLimits';
 import type { Car, Simulation } from '../types';
 import { getDisplayedSpeed, getFront, getOccupiedLane } from '../vehicle';
@@ -24,42 +25,52 @@ export function getSpeedMax(car: Car): number {
 }
 
 /** P.127 ends at a junction (QCVN 41, 26.8), so up to its repetition only the statutory limit can be broken. */
-function getEnforcedSpeedMax(car: Car): number {
+function getEnforcedLimit(car: Car): { limitKmh: number; sign: SignFace } {
   const { junction, profile } = car.placement.section;
+  const { setting, limit } = profile;
   const isLapsed =
     junction !== null &&
+    setting !== 'expressway' &&
+    limit.sign.signId === 'p127' &&
     getFront(car) > junction.lineM &&
     car.distanceM < car.exit.clearM + REPEATED_LIMIT_OFFSET_M;
-  const statutoryKmh =
-    isLapsed && profile.limit.sign.signId === 'p127' ? getDefaultLimit(profile.setting, profile).maxKmh : 0;
-  return Math.max(getSpeedMax(car), statutoryKmh);
+  const statutory = getDefaultLimit(setting, profile);
+  return isLapsed && statutory.maxKmh > limit.maxKmh
+    ? { limitKmh: statutory.maxKmh, sign: statutory.sign }
+    : { limitKmh: getSpeedMax(car), sign: limit.sign };
 }
 
 function endEpisode(simulation: Simulation): void {
-  simulation.ruleMemory.speedingEpisodeIndex++;
+  simulation.ruleMemory.speedingEpisode = null;
   for (const tier of TIERS) updateTimer(simulation, tier.fineRuleId, false);
 }
 
-export function judgeSpeeding(simulation: Simulation): void {
-  const { car, ruleMemory } = simulation;
-  const limitKmh = getEnforcedSpeedMax(car);
-  const excessKmh = getDisplayedSpeed(car) - limitKmh;
-  const isInEpisode = ruleMemory.stepCounts[TIERS[0].fineRuleId] > 0;
-  if (isInEpisode && (excessKmh <= 0 || limitKmh !== ruleMemory.speedMaxKmh)) endEpisode(simulation);
-  ruleMemory.speedMaxKmh = limitKmh;
-  if (excessKmh <= 0) return;
-
+/** Returns the highest tier that becomes due on this step. */
+function findDueTier(simulation: Simulation, excessKmh: number): (typeof TIERS)[number] | undefined {
   const durationsSec = TIERS.map((tier) =>
     updateTimer(simulation, tier.fineRuleId, excessKmh >= tier.minExcessKmh),
   );
-  const isAtTollBooth = findCrossedCheck(simulation, 'tollSpeed') !== undefined;
-  const requiredSec = durationsSec[0] === VIOLATION_SEC ? TIER_WINDOW_SEC : VIOLATION_SEC;
-  const tier = TIERS.findLast((_, index) =>
-    isAtTollBooth ? durationsSec[index] > 0 : durationsSec[index] >= requiredSec,
-  );
+  if (findCrossedCheck(simulation, 'tollSpeed')) return TIERS.findLast((_, index) => durationsSec[index] > 0);
+  return durationsSec[0] === VIOLATION_SEC
+    ? TIERS.findLast((_, index) => durationsSec[index] >= TIER_WINDOW_SEC)
+    : TIERS.findLast((_, index) => durationsSec[index] === VIOLATION_SEC);
+}
+
+/** An episode lasts while the car is above one limit on the HUD, and is one event. */
+export function judgeSpeeding(simulation: Simulation): void {
+  const { car, ruleMemory, stepCount } = simulation;
+  const speedKmh = getDisplayedSpeed(car);
+  const speedMaxKmh = getSpeedMax(car);
+  const isSpeeding = speedKmh > speedMaxKmh;
+  const episode = ruleMemory.speedingEpisode;
+  if (episode && (!isSpeeding || speedMaxKmh !== episode.speedMaxKmh)) endEpisode(simulation);
+  if (!isSpeeding) return;
+
+  ruleMemory.speedingEpisode ??= { eventKey: `speeding:${stepCount}`, speedMaxKmh };
+  const { limitKmh, sign } = getEnforcedLimit(car);
+  const tier = findDueTier(simulation, speedKmh - limitKmh);
   if (!tier) return;
-  const { sign } = car.placement.section.profile.limit;
-  recordOffence(simulation, `speeding:${ruleMemory.speedingEpisodeIndex}`, {
+  recordOffence(simulation, ruleMemory.speedingEpisode.eventKey, {
     fineRuleId: tier.fineRuleId,
     sign,
     limitKmh,

@@ -1,4 +1,4 @@
-import { isInConflict } from '../crossings';
+import { isInConflict } from '../crossingConflict';
 import type { Simulation } from '../types';
 import { hasJustCrossed } from '../vehicle';
 import { getEventKey, recordOffence } from '../violations';

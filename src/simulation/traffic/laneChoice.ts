@@ -1,92 +1,77 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import type { JunctionSection } from '../../road/layout/junction';
-import { getTurnLane } from '../../road/layout/junctionShapes';
-import type { SectionExit } from '../../road/sectionTypes';
-import type { Check } from '../../road/types';
-import { findJunctionAhead, findSectionAhead, isInJunction } from '../lookahead';
-import { isLaneClear } from '../proximity';
+import { toMps } from '../../road/units';
+import { findSectionAhead, isInJunction } from '../lookahead';
+import { changeLane, isInPath, isLaneClear } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getLaneChangeSide } from '../vehicle';
+import { getLawfulLaneEnd, getLawfulSpeed, isOwnLane, PLANNING_RANGE_M } from './lawfulRoute';
 
-export const PLANNING_RANGE_M = 140;
+const MOVING_GAP = { minGapM: 8, reactionSec: 3 };
+const CRAWLING_GAP = { minGapM: 4, reactionSec: 4 };
+const CRAWLING_SPEED_KMH = 10;
+const LANE_CHANGE_SEC = 1.5;
 
-const MOVING_GAP = { minGapM: 14, closingSec: 5 };
-const STANDING_GAP = { minGapM: 4, closingSec: 5 };
-
-/** Returns the exits that traffic takes. It turns left only where it cannot go straight, and never U-turns. */
-export function getTrafficExits({ exits, junction }: JunctionSection, checks: Check[]): SectionExit[] {
-  const isBanned = ({ direction }: SectionExit): boolean =>
-    direction === 'uturn' ||
-    checks.some(
-      (check) => check.kind === 'junctionExit' && check.atM === junction.lineM && check.offences[direction],
-    );
-  const lawfulExits = exits.filter((exit) => !isBanned(exit));
-  const canGoStraight = lawfulExits.some((exit) => exit.direction === 'straight');
-  return lawfulExits.filter((exit) => exit.direction !== 'left' || !canGoStraight);
+function getLaneCount({ placement: { section } }: TrafficVehicle): number {
+  return Math.min(section.profile.lanes, section.endCrossSection.lanes);
 }
 
-export function findLaneExit(
-  section: JunctionSection,
-  lane: number,
-  checks: Check[],
-): SectionExit | undefined {
-  return getTrafficExits(section, checks).find(({ direction }) => {
-    const isReachable = direction === 'straight' || lane === getTurnLane(direction, section.profile);
-    return isReachable && (section.junction.laneArrows?.[lane]?.includes(direction) ?? true);
-  });
+function tryLaneChange(simulation: Simulation, vehicle: TrafficVehicle, lane: number): boolean {
+  const { speedKmh } = vehicle;
+  const isPossible =
+    !findSectionAhead(
+      vehicle,
+      toMps(speedKmh) * LANE_CHANGE_SEC,
+      ({ strips, closedLanes, landmark }) =>
+        strips[0].hasSolidLaneLines || closedLanes.includes(lane) || landmark === 'tollStation',
+    ) && isLaneClear(simulation, vehicle, lane, speedKmh > CRAWLING_SPEED_KMH ? MOVING_GAP : CRAWLING_GAP);
+  if (isPossible) changeLane(simulation, vehicle, lane);
+  return isPossible;
 }
 
-function getLaneRestriction(vehicle: TrafficVehicle, lane: number, check: Check): number {
-  const isReserved =
-    check.kind === 'reservedLanes' &&
-    check.endM > vehicle.distanceM &&
-    check.lanes.includes(lane) &&
-    !check.vehicleKinds.includes(vehicle.kind);
-  const isOtherLaneRequired =
-    check.kind === 'requiredLane' && check.atM > getFront(vehicle) && check.lane !== lane;
-  return isReserved || isOtherLaneRequired ? check.atM : Infinity;
-}
-
-/** Returns how far `vehicle` may lawfully drive in `lane`; infinite where no end is within planning range. */
-export function getLawfulLaneEnd(vehicle: TrafficVehicle, lane: number, checks: Check[]): number {
-  let shiftedLane = lane - vehicle.placement.section.laneShift;
-  const blockedSection = findSectionAhead(
-    vehicle,
-    PLANNING_RANGE_M,
-    ({ laneShift, profile, endCrossSection, closedLanes }) => {
-      shiftedLane += laneShift;
-      return (
-        shiftedLane >= Math.min(profile.lanes, endCrossSection.lanes) || closedLanes.includes(shiftedLane)
-      );
-    },
-  );
-  const junctionSection = findJunctionAhead(vehicle, PLANNING_RANGE_M);
-  let endM = blockedSection?.startM ?? Infinity;
-  if (junctionSection && !findLaneExit(junctionSection, lane, checks))
-    endM = Math.min(endM, junctionSection.junction.lineM);
-  for (const check of checks) endM = Math.min(endM, getLaneRestriction(vehicle, lane, check));
-  return endM > getFront(vehicle) + PLANNING_RANGE_M ? Infinity : endM;
-}
-
-/** Moves one lane towards the nearest lane that goes on for longer than `laneEndM`, once there is a gap. */
-export function leaveEndingLane(
-  simulation: Simulation,
-  vehicle: TrafficVehicle,
-  laneEndM: number,
-  checks: Check[],
-): void {
-  if (getLaneChangeSide(vehicle) || isInJunction(vehicle)) return;
-  const { profile, endCrossSection } = vehicle.placement.section;
-  const lanes = sortBy(range(Math.min(profile.lanes, endCrossSection.lanes)), (lane) =>
-    Math.abs(lane - vehicle.lane),
-  );
+/** Moves one lane towards the nearest lane that goes on for longer. */
+function leaveEndingLane(simulation: Simulation, vehicle: TrafficVehicle): boolean {
+  const lanes = sortBy(range(getLaneCount(vehicle)), (lane) => Math.abs(lane - vehicle.lane));
   const openLane = lanes.find(
-    (lane) => lane !== vehicle.lane && getLawfulLaneEnd(vehicle, lane, checks) > laneEndM,
+    (lane) => lane !== vehicle.lane && getLawfulLaneEnd(vehicle, lane, simulation.checks) > vehicle.laneEndM,
   );
-  if (openLane === undefined) return;
-  const nextLane = vehicle.lane + Math.sign(openLane - vehicle.lane);
-  if (isLaneClear(simulation, vehicle, nextLane, vehicle.speedKmh > 0 ? MOVING_GAP : STANDING_GAP))
-    vehicle.lane = nextLane;
+  if (openLane === undefined) return false;
+  return tryLaneChange(simulation, vehicle, vehicle.lane + Math.sign(openLane - vehicle.lane));
+}
+
+function tryOptionalLane(simulation: Simulation, vehicle: TrafficVehicle, lane: number): boolean {
+  return (
+    lane >= 0 &&
+    lane < getLaneCount(vehicle) &&
+    vehicle.speedKmh <= getLawfulSpeed(vehicle.placement.section.profile, vehicle.kind, lane) &&
+    getLawfulLaneEnd(vehicle, lane, simulation.checks) === Infinity &&
+    tryLaneChange(simulation, vehicle, lane)
+  );
+}
+
+/**
+ * Slower traffic keeps right, but never moves into the player's lane by choice. Before a line it leaves that
+ * lane to either side, because a queue would do the player's stopping.
+ */
+function choosePreferredLane(simulation: Simulation, vehicle: TrafficVehicle): boolean {
+  const { car, checks } = simulation;
+  const { lane, kind } = vehicle;
+  if (vehicle.speedKmh <= CRAWLING_SPEED_KMH || vehicle.distanceM < car.distanceM) return false;
+  const isInCarPath = isInPath(car, vehicle);
+  const prefersRight =
+    isInCarPath || (kind !== 'car' && (lane + 1 !== car.lane || isOwnLane(vehicle, lane + 1, checks)));
+  if (prefersRight && tryOptionalLane(simulation, vehicle, lane + 1)) return true;
+  const wouldShield = isInCarPath && vehicle.stopM < getFront(vehicle) + PLANNING_RANGE_M;
+  return wouldShield && tryOptionalLane(simulation, vehicle, lane - 1);
+}
+
+export function chooseLane(simulation: Simulation, vehicle: TrafficVehicle): void {
+  vehicle.laneEndM = getLawfulLaneEnd(vehicle, vehicle.lane, simulation.checks);
+  if (getLaneChangeSide(vehicle) || isInJunction(vehicle)) return;
+  const hasChanged =
+    vehicle.laneEndM < Infinity
+      ? leaveEndingLane(simulation, vehicle)
+      : choosePreferredLane(simulation, vehicle);
+  if (hasChanged) vehicle.laneEndM = getLawfulLaneEnd(vehicle, vehicle.lane, simulation.checks);
 }

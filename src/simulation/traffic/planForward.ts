@@ -1,65 +1,95 @@
 // Decisions of a vehicle that drives the player's way.
-import { getLaneSpeedMax } from '../../road/speedLimits';
+import type { JunctionSection } from '../../road/layout/junction';
+import type { SectionExit } from '../../road/sectionTypes';
 import type { Check } from '../../road/types';
 import { toMps } from '../../road/units';
-import { getApproachSpeed } from '../kinematics';
-import { findJunctionAhead, findSectionAhead, getSituationsBetween, isInJunction } from '../lookahead';
+import { getApproachSpeed, TURN_SPEED_KMH } from '../kinematics';
+import { findJunctionAhead, isInJunction } from '../lookahead';
 import { hasOncomingVehicle } from '../oncomingConflict';
-import { findLeader, getLeaderGap } from '../proximity';
-import { TURN_SPEED_KMH } from '../speedAssist';
+import { findLeader } from '../proximity';
 import { getTurnSide } from '../steering';
-import type { Simulation, TrafficVehicle } from '../types';
-import { getFront, getLaneChangeSide } from '../vehicle';
-import { COMFORTABLE_DECELERATION_MPS2, getFollowingSpeed, shouldStopAtLight } from './comfort';
-import { findLaneExit, getLawfulLaneEnd, leaveEndingLane, PLANNING_RANGE_M } from './laneChoice';
+import type { Car, Simulation, TrafficVehicle } from '../types';
+import { getFront, getLaneChangeSide, setExit } from '../vehicle';
+import { GAP_BEHIND_CAR_M, yieldToCar } from './courtesy';
+import { COMFORTABLE_MPS2, followRoad, shouldStopAtLight, STANDING_GAP_M } from './following';
+import { chooseLane } from './laneChoice';
+import { getLaneExits, getLawfulSpeed, PLANNING_RANGE_M } from './lawfulRoute';
 
 const LINE_CLEARANCE_M = 1;
-const STANDING_GAP_M = 2.5;
-// A vehicle that follows the player stays behind the camera.
-const STANDING_GAP_BEHIND_CAR_M = 13;
+const LANE_END_CLEARANCE_M = 4;
 // Distant traffic drives slowly, so that a player at the limit catches up with it.
-const DISTANT_CRUISE_RATIO = 0.7;
-const NEAR_RANGE_M = 25;
+const DISTANT_CRUISE_RATIO = 0.75;
+const NEAR_RANGE_M = 20;
 const NEAR_RANGE_SEC = 3;
-// Half the deceleration of the player's decelerator, at ten plans a second.
-const MAX_CRUISE_DROP_KMH = 0.5;
+// The time until the next route plan, with a margin.
+const PLAN_LEAD_SEC = 0.8;
 const PASSAGE_VIEW_RANGE_M = 150;
 
-function getCruiseSpeed({ car }: Simulation, vehicle: TrafficVehicle): number {
-  const { script, placement } = vehicle;
-  const aheadM = vehicle.distanceM - car.distanceM;
-  if (script) return vehicle.speedKmh > 0 || aheadM <= script.triggerGapM ? script.speedKmh : 0;
-  const { limit, lanes } = placement.section.profile;
-  const maxKmh = getLaneSpeedMax(limit, vehicle.lane);
-  const isNear = aheadM < NEAR_RANGE_M + toMps(maxKmh) * NEAR_RANGE_SEC;
-  // Traffic never holds up a player who keeps to the limit.
-  if (lanes === 1 || (isNear && vehicle.lane === car.lane)) return maxKmh;
-  const cruiseKmh = Math.max(
-    limit.minKmh ?? 0,
-    maxKmh * vehicle.cruiseRatio * (isNear ? 1 : DISTANT_CRUISE_RATIO),
-  );
-  return Math.min(maxKmh, Math.max(cruiseKmh, vehicle.speedKmh - MAX_CRUISE_DROP_KMH));
+function getPreferredSpeed(car: Car, vehicle: TrafficVehicle): number {
+  const { profile } = vehicle.placement.section;
+  const maxKmh = getLawfulSpeed(profile, vehicle.kind, vehicle.lane);
+  const isNear = vehicle.distanceM - car.distanceM < NEAR_RANGE_M + toMps(maxKmh) * NEAR_RANGE_SEC;
+  // Traffic never dawdles in front of the player.
+  if (profile.lanes === 1 || vehicle.lane === car.lane) return maxKmh;
+  const cruiseKmh = maxKmh * vehicle.cruiseRatio * (isNear ? 1 : DISTANT_CRUISE_RATIO);
+  return Math.min(maxKmh, Math.max(cruiseKmh, profile.limit.minKmh ?? 0));
 }
 
-function getSpeedForNextLimit(vehicle: TrafficVehicle): number {
-  const section = findSectionAhead(
-    vehicle,
-    PLANNING_RANGE_M,
-    ({ profile }) => getLaneSpeedMax(profile.limit, vehicle.lane) < vehicle.speedKmh,
-  );
-  if (!section) return Infinity;
-  const maxKmh = getLaneSpeedMax(section.profile.limit, vehicle.lane);
-  return getApproachSpeed(section.startM - getFront(vehicle), COMFORTABLE_DECELERATION_MPS2, maxKmh);
+/** Returns the speed from which `vehicle` slows to `speedKmh` by `atM`. */
+function getSpeedBefore(vehicle: TrafficVehicle, atM: number, speedKmh: number): number {
+  const distanceM = atM - getFront(vehicle) - toMps(vehicle.speedKmh) * PLAN_LEAD_SEC;
+  return getApproachSpeed(distanceM, COMFORTABLE_MPS2, speedKmh);
 }
 
-function getTurnSpeed(vehicle: TrafficVehicle): number {
-  const { junction } = vehicle.placement.section;
-  const isTurning =
-    junction &&
-    junction.kind !== 'fork' &&
-    (junction.kind === 'roundabout' || vehicle.exit.direction !== 'straight');
-  if (!isTurning || vehicle.distanceM > vehicle.exit.clearM) return Infinity;
-  return getApproachSpeed(junction.lineM - getFront(vehicle), COMFORTABLE_DECELERATION_MPS2, TURN_SPEED_KMH);
+function getSpeedForNextLimits(vehicle: TrafficVehicle): number {
+  const horizonM = vehicle.distanceM + PLANNING_RANGE_M;
+  const { profile, next } = vehicle.placement.section;
+  let speedKmh = Infinity;
+  for (let section = next; section && section.startM < horizonM; section = section.next) {
+    if (section.profile === profile) continue;
+    const maxKmh = getLawfulSpeed(section.profile, vehicle.kind, vehicle.lane);
+    speedKmh = Math.min(speedKmh, getSpeedBefore(vehicle, section.startM, maxKmh));
+  }
+  return speedKmh;
+}
+
+/** On a single lane, a vehicle leaves the player's way, or it would lead the player to every later line. */
+function chooseExit(
+  { checks, direction }: Simulation,
+  vehicle: TrafficVehicle,
+  section: JunctionSection,
+): SectionExit | undefined {
+  const exits = getLaneExits(section, vehicle.lane, checks);
+  const turnsOff = section.profile.lanes === 1 && direction?.maneuver !== 'right';
+  return exits.find((exit) => turnsOff && exit.direction === 'right') ?? exits[0];
+}
+
+/** Selects the exit and the indicator, and returns the speed that the turn allows. */
+function planTurn(simulation: Simulation, vehicle: TrafficVehicle): number {
+  const { section: ownSection } = vehicle.placement;
+  const isCommitted = isInJunction(vehicle);
+  const section = isCommitted
+    ? (ownSection as JunctionSection)
+    : findJunctionAhead(vehicle, PLANNING_RANGE_M);
+  const exit = isCommitted ? vehicle.exit : section && chooseExit(simulation, vehicle, section);
+  vehicle.indicator = getLaneChangeSide(vehicle);
+  if (!section || !exit) return Infinity;
+  if (section === ownSection) {
+    setExit(vehicle, exit);
+    vehicle.indicator ??= getTurnSide(exit.direction);
+  }
+  const { kind, lineM } = section.junction;
+  const isTurning = kind === 'roundabout' || (kind !== 'fork' && exit.direction !== 'straight');
+  return isTurning ? getSpeedBefore(vehicle, lineM, TURN_SPEED_KMH) : Infinity;
+}
+
+export function planForwardRoute(simulation: Simulation, vehicle: TrafficVehicle): void {
+  chooseLane(simulation, vehicle);
+  vehicle.cruiseSpeedKmh = Math.min(
+    getPreferredSpeed(simulation.car, vehicle),
+    getSpeedForNextLimits(vehicle),
+    planTurn(simulation, vehicle),
+  );
 }
 
 function isClosedByCheck(simulation: Simulation, vehicle: TrafficVehicle, check: Check): boolean {
@@ -70,47 +100,31 @@ function isClosedByCheck(simulation: Simulation, vehicle: TrafficVehicle, check:
   );
 }
 
-function getClosedLine(simulation: Simulation, vehicle: TrafficVehicle, checks: Check[]): number {
+function getClosedLine(simulation: Simulation, vehicle: TrafficVehicle): number {
   const frontM = getFront(vehicle);
-  const linesM = [
-    ...checks.filter((check) => isClosedByCheck(simulation, vehicle, check)).map((check) => check.atM),
-    ...simulation.lights
-      .filter((light) => shouldStopAtLight(vehicle, light, light.lineM - frontM))
-      .map((light) => light.lineM),
-    ...simulation.crossings.filter(({ phase }) => phase !== 'cleared').map(({ crossing }) => crossing.lineM),
-  ];
-  return Math.min(...linesM.filter((lineM) => lineM >= frontM));
+  let closedM = Infinity;
+  for (const check of simulation.checks) {
+    if (check.atM >= frontM && isClosedByCheck(simulation, vehicle, check))
+      closedM = Math.min(closedM, check.atM);
+  }
+  for (const light of simulation.lights) {
+    const distanceM = light.lineM - frontM;
+    if (distanceM >= 0 && shouldStopAtLight(vehicle, light, distanceM))
+      closedM = Math.min(closedM, light.lineM);
+  }
+  for (const { lineM } of simulation.closedCrossings) {
+    if (lineM >= frontM) closedM = Math.min(closedM, lineM);
+  }
+  return closedM;
 }
 
-function chooseLaneAndExit(simulation: Simulation, vehicle: TrafficVehicle, checks: Check[]): number {
-  const laneEndM = getLawfulLaneEnd(vehicle, vehicle.lane, checks);
-  if (laneEndM < Infinity) leaveEndingLane(simulation, vehicle, laneEndM, checks);
-  const section = findJunctionAhead(vehicle, PLANNING_RANGE_M);
-  const isApproaching = section === vehicle.placement.section;
-  if (isApproaching) vehicle.exit = findLaneExit(section, vehicle.lane, checks) ?? vehicle.exit;
-  const turn = isApproaching || isInJunction(vehicle) ? vehicle.exit.direction : null;
-  vehicle.indicator = getLaneChangeSide(vehicle) ?? getTurnSide(turn);
-  return laneEndM;
-}
-
-export function planForward(simulation: Simulation, vehicle: TrafficVehicle): void {
-  const frontM = getFront(vehicle);
-  const checks = getSituationsBetween(simulation.road, vehicle.distanceM, frontM + PLANNING_RANGE_M).flatMap(
-    (situation) => situation.checks,
-  );
-  if (vehicle.distanceM > (vehicle.script?.releaseM ?? Infinity)) vehicle.script = null;
-
-  const laneEndM = chooseLaneAndExit(simulation, vehicle, checks);
-  const lineM = getClosedLine(simulation, vehicle, checks);
-  if (vehicle.speedKmh === 0 && lineM - frontM < 2 * LINE_CLEARANCE_M) vehicle.servedLineM = lineM;
-  vehicle.stopM = Math.min(laneEndM, lineM) - LINE_CLEARANCE_M;
+export function planForwardSpeed(simulation: Simulation, vehicle: TrafficVehicle): void {
+  const lineM = getClosedLine(simulation, vehicle);
+  if (vehicle.speedKmh === 0 && lineM - getFront(vehicle) < 2 * LINE_CLEARANCE_M) vehicle.servedLineM = lineM;
+  // A vehicle that is already beyond the end of its lane drives on until it can leave it.
+  const laneEndM = vehicle.laneEndM > getFront(vehicle) ? vehicle.laneEndM : Infinity;
+  vehicle.stopM = Math.min(laneEndM - LANE_END_CLEARANCE_M, lineM - LINE_CLEARANCE_M);
   vehicle.leader = findLeader(simulation, vehicle);
-  const standingGapM = vehicle.leader === simulation.car ? STANDING_GAP_BEHIND_CAR_M : STANDING_GAP_M;
-  vehicle.targetSpeedKmh = Math.min(
-    getCruiseSpeed(simulation, vehicle),
-    getSpeedForNextLimit(vehicle),
-    getTurnSpeed(vehicle),
-    getFollowingSpeed(vehicle, getLeaderGap(vehicle), standingGapM),
-    getApproachSpeed(vehicle.stopM - frontM, COMFORTABLE_DECELERATION_MPS2),
-  );
+  followRoad(vehicle, vehicle.leader === simulation.car ? GAP_BEHIND_CAR_M : STANDING_GAP_M);
+  yieldToCar(simulation, vehicle);
 }

@@ -1,100 +1,113 @@
 // Decisions of a vehicle that drives against the route, so that its front is its lowest route distance.
-import { type JunctionSection, LINE_TO_MOUTH_M } from '../../road/layout/junction';
+import type { Landmark } from '../../road/landmarks';
+import { LINE_TO_MOUTH_M } from '../../road/layout/junction';
 import { getSectionEnd, type RoutePosition } from '../../road/placement';
-import { getApproachSpeed } from '../kinematics';
-import { getSituationsBetween } from '../lookahead';
+import type { Junction, SectionExit } from '../../road/sectionTypes';
+import { toMps } from '../../road/units';
 import { findOncomingConflict, isOverCenterLine } from '../oncomingConflict';
 import { isOnSameRoute } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getRear } from '../vehicle';
-import { COMFORTABLE_DECELERATION_MPS2, getFollowingSpeed, shouldStopAtLight } from './comfort';
-import { getTrafficExits, PLANNING_RANGE_M } from './laneChoice';
+import { followRoad, shouldStopAtLight, STANDING_GAP_M } from './following';
+import { getLawfulSpeed, isExitBanned, PLANNING_RANGE_M } from './lawfulRoute';
 
 const LINE_CLEARANCE_M = 0.5;
-const STANDING_GAP_M = 2.5;
+const SERVED_RANGE_M = 2;
+/** Where traffic in both directions must stop. */
+const STOP_LANDMARKS: Landmark[] = ['openRailway', 'doubleRailway', 'obliqueRailway', 'checkpoint'];
+const LANDMARK_LINE_M = 10;
 const HEAD_ON_GAP_M = 10;
+const LIMIT_RANGE_M = 60;
+// A vehicle that pulled away any later would surprise a player who is about to cross its lane.
+const SURPRISE_RANGE = { minM: 12, durationSec: 3 };
 
 /** Oncoming vehicles keep single file, so that they need no lane changes where their lanes merge. */
 function findOncomingLeader({ vehicles }: Simulation, follower: TrafficVehicle): TrafficVehicle | null {
   let leader: TrafficVehicle | null = null;
   for (const vehicle of vehicles) {
-    const isNearer =
-      vehicle.distanceM < follower.distanceM && (!leader || vehicle.distanceM > leader.distanceM);
-    if (vehicle.isOncoming && isNearer && isOnSameRoute(vehicle, follower)) leader = vehicle;
+    if (!vehicle.isOncoming || vehicle.distanceM >= follower.distanceM) continue;
+    if ((!leader || vehicle.distanceM > leader.distanceM) && isOnSameRoute(vehicle, follower))
+      leader = vehicle;
   }
   return leader;
 }
 
-export function getOncomingGap(vehicle: TrafficVehicle): number {
-  return vehicle.leader ? getRear(vehicle) - getFront(vehicle.leader) : Infinity;
+/** Returns the positions from the vehicle's own section to `rangeM` in front of it. */
+function getPositionsInFront(vehicle: TrafficVehicle, rangeM: number): RoutePosition[] {
+  const positions: RoutePosition[] = [];
+  let position: RoutePosition | null = vehicle;
+  while (position && getSectionEnd(position.placement.section) > vehicle.distanceM - rangeM) {
+    positions.push(position);
+    position = position.placement.previous;
+  }
+  return positions;
 }
 
 /** It crosses a junction only straight on, and only where no traffic turns across it. */
 function isJunctionClosed(
+  { lights, checks }: Simulation,
+  vehicle: TrafficVehicle,
+  { kind, lineM }: Junction,
+  exit: SectionExit,
+): boolean {
+  if (kind === 'roundabout' || exit.direction !== 'straight' || isExitBanned(checks, lineM, exit))
+    return true;
+  const light = lights.find((candidate) => candidate.lineM === lineM);
+  const distanceM = getRear(vehicle) - exit.clearM - LINE_TO_MOUTH_M;
+  return light !== undefined && shouldStopAtLight(vehicle, light, distanceM);
+}
+
+/** Returns the line of the section at `position`, if `vehicle` must stop at it. */
+function findClosedLine(
   simulation: Simulation,
   vehicle: TrafficVehicle,
   { placement, exit }: RoutePosition,
-): boolean {
-  const section = placement.section as JunctionSection;
-  const { lineM, kind } = section.junction;
-  const light = simulation.lights.find((candidate) => candidate.lineM === lineM);
-  const checks = getSituationsBetween(simulation.road, lineM, lineM).flatMap((situation) => situation.checks);
-  return (
-    kind === 'roundabout' ||
-    exit.direction !== 'straight' ||
-    !getTrafficExits(section, checks).includes(exit) ||
-    simulation.crossings.some(({ crossing, phase }) => crossing.lineM === lineM && phase !== 'cleared') ||
-    (light !== undefined &&
-      shouldStopAtLight(vehicle, light, getRear(vehicle) - exit.clearM - LINE_TO_MOUTH_M))
-  );
-}
-
-function getClosedJunctionLine(simulation: Simulation, vehicle: TrafficVehicle): number {
-  const frontM = getRear(vehicle);
-  let position: RoutePosition | null = vehicle;
-  for (
-    ;
-    position && getSectionEnd(position.placement.section) > frontM - PLANNING_RANGE_M;
-    position = position.placement.previous
-  ) {
-    const lineM = position.exit.clearM + LINE_TO_MOUTH_M;
-    if (
-      position.placement.section.junction &&
-      lineM <= frontM &&
-      isJunctionClosed(simulation, vehicle, position)
-    )
-      return lineM;
-  }
-  return -Infinity;
+): number | null {
+  const { junction, landmark, startM, lengthM } = placement.section;
+  if (junction)
+    return isJunctionClosed(simulation, vehicle, junction, exit) ? exit.clearM + LINE_TO_MOUTH_M : null;
+  const lineM = startM + lengthM / 2 + LANDMARK_LINE_M;
+  return landmark && STOP_LANDMARKS.includes(landmark) && vehicle.servedLineM !== lineM ? lineM : null;
 }
 
 function getClosedLine(simulation: Simulation, vehicle: TrafficVehicle): number {
-  const { car, crossings } = simulation;
+  const frontM = getRear(vehicle);
+  let closedM = -Infinity;
+  for (const position of getPositionsInFront(vehicle, PLANNING_RANGE_M)) {
+    const lineM = findClosedLine(simulation, vehicle, position);
+    if (lineM !== null && lineM <= frontM) closedM = Math.max(closedM, lineM);
+  }
+  for (const { clearM } of simulation.closedCrossings) {
+    if (clearM + LINE_TO_MOUTH_M <= frontM) closedM = Math.max(closedM, clearM + LINE_TO_MOUTH_M);
+  }
+  return closedM;
+}
+
+/** Returns where `vehicle` waits for a car that is in its lane, or is about to cross it. */
+function getLineForCar(simulation: Simulation, vehicle: TrafficVehicle): number {
+  const { car } = simulation;
+  if (isOverCenterLine(car) && car.distanceM < vehicle.distanceM) return getFront(car) + HEAD_ON_GAP_M;
   const conflict = findOncomingConflict(simulation);
-  const linesM = crossings.filter(({ phase }) => phase !== 'cleared').map(({ crossing }) => crossing.clearM);
-  if (conflict && getFront(car) > conflict.entryM) linesM.push(conflict.farEntryM);
-  const isHeadOn = isOverCenterLine(simulation) && car.distanceM < vehicle.distanceM;
-  return Math.max(
-    getClosedJunctionLine(simulation, vehicle),
-    isHeadOn ? getFront(car) + HEAD_ON_GAP_M : -Infinity,
-    ...linesM.filter((lineM) => lineM <= getRear(vehicle)),
+  if (!conflict || conflict.farEntryM > getRear(vehicle)) return -Infinity;
+  const toEntryM = conflict.entryM - getFront(car);
+  const wouldSurprise =
+    vehicle.speedKmh === 0 &&
+    car.speedKmh > 0 &&
+    toEntryM < SURPRISE_RANGE.minM + toMps(car.speedKmh) * SURPRISE_RANGE.durationSec;
+  return toEntryM < 0 || wouldSurprise ? conflict.farEntryM : -Infinity;
+}
+
+export function planOncomingRoute(vehicle: TrafficVehicle): void {
+  const limitsKmh = getPositionsInFront(vehicle, LIMIT_RANGE_M).map(({ placement }) =>
+    getLawfulSpeed(placement.section.profile, vehicle.kind, vehicle.lane),
   );
+  vehicle.cruiseSpeedKmh = Math.min(...limitsKmh) * vehicle.cruiseRatio;
 }
 
-function getCruiseSpeed(
-  { car }: Simulation,
-  { script, placement, cruiseRatio, distanceM, speedKmh }: TrafficVehicle,
-): number {
-  if (script) return speedKmh > 0 || distanceM - car.distanceM <= script.triggerGapM ? script.speedKmh : 0;
-  return placement.section.profile.limit.maxKmh * cruiseRatio;
-}
-
-export function planOncoming(simulation: Simulation, vehicle: TrafficVehicle): void {
-  vehicle.stopM = getClosedLine(simulation, vehicle) + LINE_CLEARANCE_M;
+export function planOncomingSpeed(simulation: Simulation, vehicle: TrafficVehicle): void {
+  const lineM = getClosedLine(simulation, vehicle);
+  if (vehicle.speedKmh === 0 && getRear(vehicle) - lineM < SERVED_RANGE_M) vehicle.servedLineM = lineM;
+  vehicle.stopM = Math.max(lineM, getLineForCar(simulation, vehicle)) + LINE_CLEARANCE_M;
   vehicle.leader = findOncomingLeader(simulation, vehicle);
-  vehicle.targetSpeedKmh = Math.min(
-    getCruiseSpeed(simulation, vehicle),
-    getFollowingSpeed(vehicle, getOncomingGap(vehicle), STANDING_GAP_M),
-    getApproachSpeed(getRear(vehicle) - vehicle.stopM, COMFORTABLE_DECELERATION_MPS2),
-  );
+  followRoad(vehicle, STANDING_GAP_M);
 }

@@ -1,189 +1,169 @@
-// Traffic appears and vanishes only where the player cannot see it.
+// Traffic appears and vanishes only where the player cannot see it, and never appears in the player's lane.
 import { pickItem, pickNumber } from '../../content/random';
-import type { Setting } from '../../content/types';
 import { findRoutePosition, type RoutePosition } from '../../road/placement';
-import type { ScriptedVehicle, Situation, VehicleKind } from '../../road/types';
-import { getSituationsBetween } from '../lookahead';
+import type { RoadProfile } from '../../road/sectionTypes';
+import type { ScriptedVehicle, VehicleKind } from '../../road/types';
 import { isLaneClear, isOnSameRoute } from '../proximity';
-import type { Simulation, TrafficVehicle } from '../types';
+import type { Car, Simulation, TrafficVehicle } from '../types';
 import { isInView, VIEW_DISTANCE_M } from '../view';
-import { getLawfulLaneEnd, PLANNING_RANGE_M } from './laneChoice';
-import { planForward } from './planForward';
-import { planOncoming } from './planOncoming';
+import { canAddVehicle, isOpenRoad, predictCarLane } from './admission';
+import { getLawfulSpeed } from './lawfulRoute';
+import { planRoute, planSpeed } from './planning';
+import { isHeavy, TRAFFIC_MIXES } from './trafficMix';
 import { createTrafficVehicle } from './trafficVehicle';
 
-interface TrafficMix {
-  forwardCount: number;
-  oncomingCount: number;
-  kinds: VehicleKind[];
-}
-
-const TRAFFIC_MIXES: Record<Setting, TrafficMix> = {
-  city: {
-    forwardCount: 8,
-    oncomingCount: 4,
-    kinds: [
-      'motorbike',
-      'motorbike',
-      'motorbike',
-      'motorbike',
-      'motorbike',
-      'motorbike',
-      'motorbike',
-      'car',
-      'car',
-      'car',
-      'bus',
-    ],
-  },
-  suburb: {
-    forwardCount: 5,
-    oncomingCount: 4,
-    kinds: ['motorbike', 'motorbike', 'motorbike', 'car', 'car', 'lorry'],
-  },
-  rural: { forwardCount: 3, oncomingCount: 2, kinds: ['motorbike', 'motorbike', 'car', 'car', 'lorry'] },
-  mountain: { forwardCount: 2, oncomingCount: 2, kinds: ['motorbike', 'car', 'car', 'lorry', 'coach'] },
-  expressway: { forwardCount: 4, oncomingCount: 3, kinds: ['car', 'car', 'car', 'lorry', 'coach'] },
+const SPAWN_RANGE = {
+  behindM: 36,
+  sideRoadM: 40,
+  minAheadM: VIEW_DISTANCE_M + 10,
+  aheadM: VIEW_DISTANCE_M + 40,
 };
-const MAX_VEHICLE_COUNT = 18;
-const SPAWN_RANGE = { behindM: 38, aheadM: VIEW_DISTANCE_M + 20 };
-const REMOVAL_RANGE = { behindM: 45, aheadM: VIEW_DISTANCE_M + 60 };
-const SPAWN_GAP = { minGapM: 14, closingSec: 4 };
-const ONCOMING_SPACING_M = 28;
-const JUNCTION_CLEARANCE_M = 20;
-const CROSSING_CLEARANCE_M = 60;
-const CRUISE_RATIO = { min: 0.72, max: 0.98 };
-// Within the limit for motorbikes and heavy vehicles, which is lower outside built-up areas.
-const ONCOMING_CRUISE_RATIO = 0.72;
-const INITIAL_ATTEMPT_COUNT = 50;
+const REMOVAL_RANGE = { oncomingBehindM: 20, behindM: 42, aheadM: VIEW_DISTANCE_M + 60 };
+// Clearly below the limit, so that no vehicle lingers beside a player who drives at it.
+const CRUISE_RATIO = { min: 0.66, max: 0.84 };
+// Two motorbikes fit side by side in one lane.
+const MOTORBIKE_OFFSETS_M = [-0.7, 0.7];
+const MOTORBIKE_KERB_LANE_SHARE = 0.75;
+const ONCOMING_SHARE = 0.4;
+const FROM_BEHIND_SHARE = 0.5;
+// In a turn, the edge of the view sweeps this far in one step.
+const VIEW_MARGIN_M = 5;
+// Few enough to leave a gap for the player's left turn.
+const ONCOMING_COUNT_BEFORE_LEFT_TURN = 2;
+const SCRIPT_GAP = { minGapM: 1, reactionSec: 1 };
+/** The road beside the car is filled first. */
+const INITIAL_ATTEMPTS = [
+  { attemptCount: 14, rangeM: 55 },
+  { attemptCount: 36, rangeM: SPAWN_RANGE.aheadM },
+];
 
-function admitsOncoming({ hasTraffic, vehicles, sections }: Situation): boolean {
-  return (
-    vehicles.length === 0 &&
-    sections.every(
-      ({ profile, junction }) =>
-        profile.oncomingLanes > 0 && junction?.kind !== 'fork' && (hasTraffic || profile.lanes > 1),
-    )
-  );
+function mayBeSeen(car: Car, { pose, halfLengthM }: TrafficVehicle): boolean {
+  return isInView(car.pose, pose, halfLengthM + VIEW_MARGIN_M);
 }
 
-function isOpenRoad({ road }: Simulation, { placement, exit }: RoutePosition, atM: number): boolean {
-  const { junction } = placement.section;
-  const isAtJunction =
-    junction && atM > junction.lineM - JUNCTION_CLEARANCE_M && atM < exit.clearM + JUNCTION_CLEARANCE_M;
-  const isAtCrossing = getSituationsBetween(road, atM, atM).some(({ crossings }) =>
-    crossings.some(
-      ({ lineM, clearM }) => atM > lineM - JUNCTION_CLEARANCE_M && atM < clearM + CROSSING_CLEARANCE_M,
-    ),
-  );
-  return !isAtJunction && !isAtCrossing;
+function pickForwardLane(
+  { random, car }: Simulation,
+  kind: VehicleKind,
+  { lanes }: RoadProfile,
+  distanceM: number,
+): number | null {
+  const keepsRight = isHeavy(kind) || (kind === 'motorbike' && random() < MOTORBIKE_KERB_LANE_SHARE);
+  const lane = keepsRight ? lanes - 1 : Math.floor(random() * lanes);
+  if (lane !== predictCarLane(car, distanceM)) return lane;
+  // The lane beside the centre line is not for heavy vehicles.
+  return lane > (isHeavy(kind) ? 1 : 0) ? lane - 1 : null;
 }
 
-function canAddOncoming({ road, car, vehicles }: Simulation, { distanceM }: TrafficVehicle): boolean {
-  return (
-    distanceM > car.distanceM &&
-    getSituationsBetween(road, car.distanceM, distanceM).every(admitsOncoming) &&
-    !vehicles.some((other) => other.isOncoming && Math.abs(other.distanceM - distanceM) < ONCOMING_SPACING_M)
-  );
+function getMaxCount({ car, direction }: Simulation, isOncoming: boolean): number {
+  const { forwardCount, oncomingCount } = TRAFFIC_MIXES[car.placement.section.profile.setting];
+  if (!isOncoming) return forwardCount;
+  const isDirectedLeft = direction?.maneuver === 'left' || direction?.maneuver === 'uturn';
+  const isBeforeLeftTurn = isDirectedLeft && car.exit.direction === 'straight';
+  return isBeforeLeftTurn ? ONCOMING_COUNT_BEFORE_LEFT_TURN : oncomingCount;
 }
 
-/** With one lane, a vehicle ahead would only hold the player up. */
-function canAddForward(simulation: Simulation, vehicle: TrafficVehicle): boolean {
-  const { distanceM, lane, placement } = vehicle;
-  const situations = getSituationsBetween(simulation.road, distanceM, distanceM + PLANNING_RANGE_M);
-  const checks = situations.flatMap((situation) => situation.checks);
+function hasVacancy(simulation: Simulation, isOncoming: boolean): boolean {
+  const { car, vehicles } = simulation;
+  const maxCount = getMaxCount(simulation, isOncoming);
+  const sameWay = vehicles.filter((vehicle) => vehicle.isOncoming === isOncoming);
+  if (sameWay.length < maxCount) return true;
+  // Traffic on the road that the car turns off is about to be removed, so it counts half.
+  const isTurning = car.exit.direction !== 'straight';
   return (
-    placement.section.profile.lanes > 1 &&
-    situations[0]?.hasTraffic &&
-    situations.every((situation) => situation.vehicles.length === 0) &&
-    (distanceM > simulation.car.distanceM + SPAWN_RANGE.behindM || lane !== simulation.car.lane) &&
-    getLawfulLaneEnd(vehicle, lane, checks) === Infinity &&
-    isLaneClear(simulation, vehicle, lane, SPAWN_GAP)
+    isTurning &&
+    sameWay.length + sameWay.filter((vehicle) => isOnSameRoute(car, vehicle)).length < 2 * maxCount
   );
 }
 
 function createCandidate(simulation: Simulation, distanceM: number): TrafficVehicle | null {
-  const { car, random, vehicles } = simulation;
-  const position = findRoutePosition(car, distanceM);
-  if (!position || vehicles.length >= MAX_VEHICLE_COUNT || !isOpenRoad(simulation, position, distanceM))
-    return null;
-  const { setting, lanes, oncomingLanes, limit } = position.placement.section.profile;
-  const { forwardCount, oncomingCount, kinds } = TRAFFIC_MIXES[setting];
-  const isOncoming = random() < 0.5;
-  const count = vehicles.filter(
-    (vehicle) => vehicle.isOncoming === isOncoming && isOnSameRoute(car, vehicle),
-  ).length;
-  if (count >= (isOncoming ? oncomingCount : forwardCount)) return null;
-  const lane = isOncoming ? -1 - Math.floor(random() * oncomingLanes) : Math.floor(random() * lanes);
-  const cruiseRatio = isOncoming
-    ? ONCOMING_CRUISE_RATIO
-    : pickNumber(random, CRUISE_RATIO.min, CRUISE_RATIO.max);
-  const id = simulation.nextRoadUserId++;
-  const speedKmh = limit.maxKmh * cruiseRatio;
+  const { car, random } = simulation;
+  const isOncoming = random() < ONCOMING_SHARE;
+  const position = hasVacancy(simulation, isOncoming) && findRoutePosition(car, distanceM);
+  if (!position || !isOpenRoad(simulation, position, distanceM)) return null;
+  const { profile } = position.placement.section;
+  const kind = pickItem(random, TRAFFIC_MIXES[profile.setting].kinds);
+  const lane = isOncoming
+    ? -(kind === 'car' ? 1 : Math.max(1, profile.oncomingLanes))
+    : pickForwardLane(simulation, kind, profile, distanceM);
+  if (lane === null) return null;
+  const cruiseRatio = pickNumber(random, CRUISE_RATIO.min, CRUISE_RATIO.max);
   return createTrafficVehicle({
-    ...position,
-    id,
-    kind: pickItem(random, kinds),
+    id: simulation.nextRoadUserId,
+    kind,
+    position,
     distanceM,
     lane,
+    laneOffsetM: kind === 'motorbike' ? pickItem(random, MOTORBIKE_OFFSETS_M) : 0,
     cruiseRatio,
-    speedKmh,
+    speedKmh: getLawfulSpeed(profile, kind, lane) * cruiseRatio,
   });
 }
 
-function tryAddVehicle(simulation: Simulation, vehicle: TrafficVehicle): void {
-  if (!(vehicle.isOncoming ? canAddOncoming : canAddForward)(simulation, vehicle)) return;
-  (vehicle.isOncoming ? planOncoming : planForward)(simulation, vehicle);
-  vehicle.speedKmh = vehicle.targetSpeedKmh;
+export function addVehicle(simulation: Simulation, vehicle: TrafficVehicle): void {
   simulation.vehicles.push(vehicle);
+  planRoute(simulation, vehicle);
+  planSpeed(simulation, vehicle);
+}
+
+/** Consecutive ids spread the vehicles' planning over the steps, so only an added candidate uses one up. */
+function tryAddCandidate(simulation: Simulation, vehicle: TrafficVehicle): void {
+  if (!canAddVehicle(simulation, vehicle)) return;
+  simulation.nextRoadUserId++;
+  addVehicle(simulation, vehicle);
+  vehicle.speedKmh = Math.min(vehicle.speedKmh, vehicle.targetSpeedKmh);
 }
 
 /** Fills the road before the first frame, when nothing is in view yet. */
 export function populateRoad(simulation: Simulation): void {
-  for (let attempt = 0; attempt < INITIAL_ATTEMPT_COUNT; attempt++) {
-    const vehicle = createCandidate(simulation, pickNumber(simulation.random, 0, SPAWN_RANGE.aheadM));
-    if (vehicle) tryAddVehicle(simulation, vehicle);
+  for (const { attemptCount, rangeM } of INITIAL_ATTEMPTS) {
+    for (let attempt = 0; attempt < attemptCount; attempt++) {
+      const vehicle = createCandidate(simulation, pickNumber(simulation.random, 0, rangeM));
+      if (vehicle) tryAddCandidate(simulation, vehicle);
+    }
+  }
+  // Traffic beside the car pulls away with it, or it would be gone before the car is under way.
+  for (const vehicle of simulation.vehicles) {
+    if (!vehicle.isOncoming && vehicle.distanceM < INITIAL_ATTEMPTS[0].rangeM) {
+      vehicle.speedKmh = Math.min(vehicle.speedKmh, simulation.car.speedKmh);
+    }
   }
 }
 
-/** Tries behind the camera, beyond the fog, or down the side road that the car is about to turn into. */
-export function spawnTraffic(simulation: Simulation): void {
-  const { car, random } = simulation;
-  const { behindM, aheadM } = SPAWN_RANGE;
-  const offsetM =
-    car.exit.direction === 'straight'
-      ? pickItem(random, [-behindM, aheadM, aheadM])
-      : pickNumber(random, behindM, aheadM);
-  const vehicle = createCandidate(simulation, car.distanceM + offsetM);
-  if (vehicle && !isInView(car.pose, vehicle.pose)) tryAddVehicle(simulation, vehicle);
+/** Picks a spot down the side road that the car turns into, behind the camera, or beyond the fog. */
+function pickSpawnOffset({ car, random }: Simulation): number {
+  const { behindM, sideRoadM, minAheadM, aheadM } = SPAWN_RANGE;
+  const isTurning = car.exit.direction !== 'straight' && car.distanceM < car.exit.clearM;
+  if (isTurning) return pickNumber(random, sideRoadM, aheadM);
+  const canBePassed = car.speedKmh < car.placement.section.profile.limit.maxKmh * CRUISE_RATIO.min;
+  return canBePassed && random() < FROM_BEHIND_SHARE ? -behindM : pickNumber(random, minAheadM, aheadM);
 }
 
-/** Ordinary traffic that is already at the spot takes the scripted vehicle's place. */
+export function spawnTraffic(simulation: Simulation): void {
+  const { car } = simulation;
+  // Until a U-turn is made, its route runs over road that other traffic already uses.
+  if (car.exit.direction === 'uturn' && car.distanceM < car.exit.clearM) return;
+  const vehicle = createCandidate(simulation, car.distanceM + pickSpawnOffset(simulation));
+  if (vehicle && !mayBeSeen(car, vehicle)) tryAddCandidate(simulation, vehicle);
+}
+
+/** Ordinary traffic that is already at the spot replaces the scripted vehicle. */
 export function addScriptedVehicle(
   simulation: Simulation,
   script: ScriptedVehicle,
   position: RoutePosition,
 ): void {
   const { kind, lane, atM: distanceM } = script;
-  const vehicle = createTrafficVehicle({
-    ...position,
-    id: simulation.nextRoadUserId++,
-    kind,
-    lane,
-    distanceM,
-    speedKmh: 0,
-    script,
-  });
-  if (isLaneClear(simulation, vehicle, lane, { minGapM: 1, closingSec: 1 }))
-    simulation.vehicles.push(vehicle);
+  const id = simulation.nextRoadUserId++;
+  const vehicle = createTrafficVehicle({ id, kind, position, lane, distanceM, speedKmh: 0, script });
+  if (isLaneClear(simulation, vehicle, lane, SCRIPT_GAP)) addVehicle(simulation, vehicle);
 }
 
 export function removeDistantTraffic(simulation: Simulation): void {
   const { car } = simulation;
   simulation.vehicles = simulation.vehicles.filter((vehicle) => {
     const aheadM = vehicle.distanceM - car.distanceM;
-    const isInRange =
-      aheadM > -REMOVAL_RANGE.behindM && (aheadM < REMOVAL_RANGE.aheadM || vehicle.script !== null);
-    return (isInRange && isOnSameRoute(car, vehicle)) || isInView(car.pose, vehicle.pose);
+    const behindM = vehicle.isOncoming ? REMOVAL_RANGE.oncomingBehindM : REMOVAL_RANGE.behindM;
+    const isInRange = aheadM > -behindM && (aheadM < REMOVAL_RANGE.aheadM || vehicle.script !== null);
+    return (isInRange && isOnSameRoute(car, vehicle)) || mayBeSeen(car, vehicle);
   });
 }

@@ -1,36 +1,64 @@
-import { LANE_WIDTH_M } from '../../road/crossSection';
+import { getLaneCenter, LANE_WIDTH_M } from '../../road/crossSection';
+import type { Pose } from '../../road/geometry';
+import { PEDAL_KMH_PER_SEC } from '../kinematics';
+import { findTrack, getTrackPose } from '../track';
 import type { TrafficVehicle } from '../types';
-import { createVehicle, updatePose } from '../vehicle';
+import { createVehicle, getFront, getRear, type VehicleOptions } from '../vehicle';
 
-type TrafficVehicleOptions = Parameters<typeof createVehicle>[0] &
-  Partial<Pick<TrafficVehicle, 'cruiseRatio' | 'script'>>;
+type TrafficVehicleOptions = VehicleOptions & Partial<Pick<TrafficVehicle, 'cruiseRatio' | 'script'>>;
 
 /** An oncoming vehicle follows the median and the road's edge through a taper. */
-export function updateOncomingPose(vehicle: TrafficVehicle): void {
+function getOncomingLateral(vehicle: TrafficVehicle): number {
   const { startM, lengthM, profile: from, endCrossSection: to } = vehicle.placement.section;
   const ratio = (vehicle.distanceM - startM) / lengthM;
   const medianM = from.medianM + (to.medianM - from.medianM) * ratio;
   const laneCount = from.oncomingLanes + (to.oncomingLanes - from.oncomingLanes) * ratio;
-  vehicle.lateralM = -medianM - (Math.min(-vehicle.lane, laneCount) - 0.5) * LANE_WIDTH_M;
-  updatePose(vehicle, Math.PI);
+  const laneOffsetM = vehicle.targetLateralM - getLaneCenter(vehicle.lane);
+  return laneOffsetM - medianM - (Math.min(-vehicle.lane, laneCount) - 0.5) * LANE_WIDTH_M;
 }
 
-export function createTrafficVehicle({
-  cruiseRatio = 1,
-  script = null,
-  ...options
-}: TrafficVehicleOptions): TrafficVehicle {
-  const isOncoming = options.lane < 0;
-  const vehicle: TrafficVehicle = {
-    ...createVehicle(options),
+function getOncomingPose({ track, distanceM, lateralM }: TrafficVehicle): Pose {
+  const pose = getTrackPose(track, distanceM, lateralM);
+  pose.yawRad += Math.PI;
+  return pose;
+}
+
+export function createTrafficVehicle(options: TrafficVehicleOptions): TrafficVehicle {
+  const { lane, speedKmh, cruiseRatio = 1, script = null } = options;
+  const isOncoming = lane < 0;
+  const vehicle = Object.assign(createVehicle(options), {
     isOncoming,
     cruiseRatio,
     script,
-    targetSpeedKmh: options.speedKmh,
+    cruiseSpeedKmh: speedKmh,
+    targetSpeedKmh: speedKmh,
+    brakingKmhPerSec: PEDAL_KMH_PER_SEC.decelerator,
+    laneEndM: Infinity,
     stopM: isOncoming ? -Infinity : Infinity,
     servedLineM: null,
-  };
-  if (isOncoming) updateOncomingPose(vehicle);
-  else updatePose(vehicle);
+  });
+  if (isOncoming) {
+    vehicle.lateralM = getOncomingLateral(vehicle);
+    vehicle.pose = vehicle.previousPose = getOncomingPose(vehicle);
+  }
   return vehicle;
+}
+
+export function getStopDistance(vehicle: TrafficVehicle): number {
+  return vehicle.isOncoming ? getRear(vehicle) - vehicle.stopM : vehicle.stopM - getFront(vehicle);
+}
+
+export function moveOncoming(vehicle: TrafficVehicle, travelM: number): void {
+  vehicle.distanceM -= travelM;
+  const hasLeftTrack = vehicle.distanceM < vehicle.track.startM;
+  if (hasLeftTrack) {
+    while (vehicle.distanceM < vehicle.placement.section.startM && vehicle.placement.previous) {
+      Object.assign(vehicle, vehicle.placement.previous);
+    }
+    vehicle.track = findTrack(vehicle, vehicle.distanceM);
+  }
+  const { profile, endCrossSection } = vehicle.placement.section;
+  if (hasLeftTrack || profile !== endCrossSection) vehicle.lateralM = getOncomingLateral(vehicle);
+  vehicle.previousPose = vehicle.pose;
+  vehicle.pose = getOncomingPose(vehicle);
 }

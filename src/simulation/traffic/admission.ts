@@ -1,0 +1,104 @@
+// Whether ordinary traffic may be added at a spot.
+import type { RoutePosition } from '../../road/placement';
+import type { Section } from '../../road/sectionTypes';
+import type { Situation } from '../../road/types';
+import { findSectionAhead, getSituationsBetween } from '../lookahead';
+import { isOverCenterLine } from '../oncomingConflict';
+import { isLaneClear } from '../proximity';
+import type { Car, Simulation, TrafficVehicle } from '../types';
+import { getLawfulLaneEnd, PLANNING_RANGE_M } from './lawfulRoute';
+import { isClosedToKind } from './trafficMix';
+
+const SPAWN_GAP = { minGapM: 7, reactionSec: 3 };
+const ONCOMING_SPACING = { minM: 12, perKmhM: 0.5 };
+const LINE_CLEARANCE_M = 20;
+// About as far as a new vehicle drives before a player at the limit has passed it.
+const LIFETIME_RANGE_M = 500;
+const NARROWING_RANGE_M = 300;
+
+export function isOpenRoad(
+  { closedCrossings }: Simulation,
+  { placement, exit }: RoutePosition,
+  atM: number,
+): boolean {
+  const isNear = (lineM: number, clearM: number) =>
+    atM > lineM - LINE_CLEARANCE_M && atM < clearM + LINE_CLEARANCE_M;
+  const { junction, closedLanes, profile, endCrossSection } = placement.section;
+  return (
+    closedLanes.length === 0 &&
+    profile.lanes === endCrossSection.lanes &&
+    !(junction && isNear(junction.lineM, exit.clearM)) &&
+    !closedCrossings.some(({ lineM, clearM }) => isNear(lineM, clearM))
+  );
+}
+
+/** Returns the lane that the car will be in at `atM` unless the player changes it. */
+export function predictCarLane(car: Car, atM: number): number {
+  let { lane } = car;
+  let section: Section | null = car.placement.section.next;
+  for (; section && section.startM <= atM; section = section.next) {
+    lane = Math.min(lane + section.laneShift, section.endCrossSection.lanes - 1);
+  }
+  return lane;
+}
+
+function admitsOncoming({ hasTraffic, vehicles, sections }: Situation): boolean {
+  return (
+    vehicles.every(({ lane }) => lane >= 0) &&
+    sections.every(({ profile }) => profile.oncomingLanes > 0 && (hasTraffic || profile.lanes > 1))
+  );
+}
+
+/** A ramp has no oncoming lane, a U-turn's is the car's old lane, and a side road's may hold a crossing column. */
+function hasOncomingWay({ car, closedCrossings }: Simulation, vehicle: TrafficVehicle): boolean {
+  let position: RoutePosition | null = vehicle;
+  for (; position && position !== car.placement.previous; position = position.placement.previous) {
+    const { junction } = position.placement.section;
+    if (!junction || position.exit.direction === 'straight') continue;
+    if (junction.kind === 'fork' || junction.kind === 'medianOpening') return false;
+    if (closedCrossings.some(({ lineM }) => lineM === junction.lineM)) return false;
+  }
+  return true;
+}
+
+function canAddOncoming(simulation: Simulation, vehicle: TrafficVehicle): boolean {
+  const { road, car, vehicles } = simulation;
+  const { distanceM, speedKmh } = vehicle;
+  const spacingM = ONCOMING_SPACING.minM + speedKmh * ONCOMING_SPACING.perKmhM;
+  return (
+    distanceM > car.distanceM &&
+    !isOverCenterLine(car) &&
+    !vehicles.some((other) => other.isOncoming && Math.abs(other.distanceM - distanceM) < spacingM) &&
+    hasOncomingWay(simulation, vehicle) &&
+    getSituationsBetween(road, Math.max(0, car.distanceM - LINE_CLEARANCE_M), distanceM).every(admitsOncoming)
+  );
+}
+
+function isInForeignLane({ checks }: Simulation, { distanceM, lane, kind }: TrafficVehicle): boolean {
+  return checks.some(
+    (check) =>
+      check.kind === 'reservedLanes' &&
+      check.endM > distanceM - LINE_CLEARANCE_M &&
+      check.lanes.includes(lane) !== check.vehicleKinds.includes(kind),
+  );
+}
+
+/** On a single lane, a vehicle ahead would only hold the player up. */
+function canAddForward(simulation: Simulation, vehicle: TrafficVehicle): boolean {
+  const { road, checks } = simulation;
+  const { distanceM, lane, kind } = vehicle;
+  return (
+    !findSectionAhead(vehicle, NARROWING_RANGE_M, ({ profile }) => profile.lanes === 1) &&
+    !isInForeignLane(simulation, vehicle) &&
+    getLawfulLaneEnd(vehicle, lane, checks) === Infinity &&
+    isLaneClear(simulation, vehicle, lane, SPAWN_GAP) &&
+    getSituationsBetween(road, Math.max(0, distanceM), distanceM + PLANNING_RANGE_M).every(
+      ({ hasTraffic, vehicles }) => hasTraffic && vehicles.every((script) => script.lane !== lane),
+    ) &&
+    !findSectionAhead(vehicle, LIFETIME_RANGE_M, (section) => isClosedToKind(section, kind))
+  );
+}
+
+export function canAddVehicle(simulation: Simulation, vehicle: TrafficVehicle): boolean {
+  return vehicle.isOncoming ? canAddOncoming(simulation, vehicle) : canAddForward(simulation, vehicle);
+}

@@ -1,0 +1,93 @@
+// Watches a run for anything that a player would see as a fault of the other road users.
+import { DIMENSIONS } from '../../src/simulation/dimensions';
+import type { RoadUser, Simulation } from '../../src/simulation/types';
+import { isInView } from '../../src/simulation/view';
+import { createTrafficLawCheck } from './trafficLaw';
+
+const OVERLAP_INTERVAL_STEPS = 4;
+// More than any road user covers in one step.
+const MAX_STEP_M = 0.8;
+// Half the diagonals of the two longest road users.
+const MAX_CONTACT_RANGE_M = 15;
+
+export interface TrafficMonitor {
+  /** One description for each fault and road user. */
+  faults: string[];
+  onStep: (simulation: Simulation) => void;
+}
+
+/** Returns half the extent of the body of `user` along the axis at `axisRad`. */
+function getHalfExtent({ kind, pose }: RoadUser, axisRad: number): number {
+  const { lengthM, widthM } = DIMENSIONS[kind];
+  const angleRad = pose.yawRad - axisRad;
+  return (lengthM * Math.abs(Math.cos(angleRad)) + widthM * Math.abs(Math.sin(angleRad))) / 2;
+}
+
+/** Tests the two oriented boxes for a separating axis. */
+export function areOverlapping(first: RoadUser, second: RoadUser): boolean {
+  const eastM = second.pose.x - first.pose.x;
+  const northM = second.pose.z - first.pose.z;
+  if (eastM * eastM + northM * northM > MAX_CONTACT_RANGE_M ** 2) return false;
+  const isSeparating = (axisRad: number) =>
+    Math.abs(eastM * Math.sin(axisRad) + northM * Math.cos(axisRad)) >=
+    getHalfExtent(first, axisRad) + getHalfExtent(second, axisRad);
+  return ![first, second].some(
+    ({ pose }) => isSeparating(pose.yawRad + Math.PI / 2) || isSeparating(pose.yawRad),
+  );
+}
+
+function listRoadUsers({ car, vehicles, crossings }: Simulation): RoadUser[] {
+  const users: RoadUser[] = [car, ...vehicles];
+  for (const { members } of crossings) users.push(...members);
+  return users;
+}
+
+export function createTrafficMonitor(simulation: Simulation): TrafficMonitor {
+  const faults: string[] = [];
+  const reportedKeys = new Set<string>();
+  const findBreach = createTrafficLawCheck(simulation);
+  let previousUsers = listRoadUsers(simulation);
+
+  const reportFault = (description: string, ...users: RoadUser[]) => {
+    const key = `${description}: ${users.map(({ kind, id }) => `${kind} ${id}`).join(', ')}`;
+    if (reportedKeys.has(key)) return;
+    reportedKeys.add(key);
+    faults.push(`${key} (step ${simulation.stepCount}, ${simulation.situation.spec.request.scenario})`);
+  };
+
+  const reportVisible = (description: string, users: RoadUser[], others: RoadUser[]) => {
+    for (const user of users) {
+      const isMissing = !others.some(({ id }) => id === user.id);
+      if (isMissing && isInView(simulation.car.pose, user.pose)) reportFault(description, user);
+    }
+  };
+
+  const checkContinuity = (users: RoadUser[]) => {
+    for (const user of users) {
+      const { pose, previousPose } = user;
+      const isJump = (pose.x - previousPose.x) ** 2 + (pose.z - previousPose.z) ** 2 > MAX_STEP_M ** 2;
+      if (isJump) reportFault('jumped', user);
+    }
+    if (users.length !== previousUsers.length || users.some((user, index) => user !== previousUsers[index])) {
+      reportVisible('appeared in view', users, previousUsers);
+      reportVisible('vanished in view', previousUsers, users);
+    }
+    previousUsers = users;
+  };
+
+  const onStep = () => {
+    const users = listRoadUsers(simulation);
+    checkContinuity(users);
+    if (simulation.stepCount % OVERLAP_INTERVAL_STEPS !== 0) return;
+    users.forEach((user, index) => {
+      for (let otherIndex = 0; otherIndex < index; otherIndex++) {
+        if (areOverlapping(users[otherIndex], user)) reportFault('overlap', users[otherIndex], user);
+      }
+    });
+    for (const vehicle of simulation.vehicles) {
+      const breach = findBreach(vehicle);
+      if (breach) reportFault(breach, vehicle);
+    }
+  };
+  return { faults, onStep };
+}
