@@ -10,7 +10,7 @@ const KEY_COLOR = [0.68, 0.65, 0.59];
 const AMBIENT_COLOR = [0.6, 0.6, 0.65];
 const NORMAL_SAMPLE_OFFSET = 0.002;
 const OCCLUSION_SAMPLE_DISTANCES = [0.04, 0.1, 0.2, 0.38];
-const SHADOW = { startDistance: 0.04, maxDistance: 1.5, minStep: 0.035, sharpness: 3.2 };
+const SHADOW = { startDistance: 0.04, maxDistance: 1.7, minStep: 0.035, sharpness: 3.2 };
 const HIGHLIGHT = { exponent: 36, strength: 0.16, rimStrength: 0.07 };
 const GROUND_SHADOW_RADIUS = 2.2;
 const GROUND_OPACITY = { castShadow: 0.13, contact: 0.36 };
@@ -38,9 +38,10 @@ function getOcclusion(scene: Solid, point: Vector, normal: Vector): number {
 function getLightVisibility(scene: Solid, point: Vector, lightDirection: Vector): number {
   let visibility = 1;
   let travelled = SHADOW.startDistance;
-  while (travelled < SHADOW.maxDistance && visibility > 0) {
+  while (travelled < SHADOW.maxDistance) {
     const clearance = scene.getDistance(movePoint(point, lightDirection, travelled));
-    visibility = Math.min(visibility, clampToUnit((SHADOW.sharpness * clearance) / travelled));
+    const distanceFade = (travelled / SHADOW.maxDistance) ** 2;
+    visibility = Math.min(visibility, clampToUnit((SHADOW.sharpness * clearance) / travelled) + distanceFade);
     travelled += Math.max(clearance / 2, SHADOW.minStep);
   }
   return visibility * visibility * (3 - 2 * visibility);

@@ -15,7 +15,7 @@ const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 /** A launcher may mask everything outside the central 61% of an adaptive icon. */
 const ADAPTIVE_PADDING_PX = 196;
 
-/** The car from the front. Android tints it, so only its alpha counts. */
+/** The car from the front, beside a sign. Android tints it, so only its alpha counts. */
 const MONOCHROME_SVG = `
 <svg xmlns="http://www.w3.org/2000/svg" width="${SIZE_PX}" height="${SIZE_PX}" viewBox="-54 -54 108 108">
   <mask id="openings">
@@ -27,7 +27,9 @@ const MONOCHROME_SVG = `
       <circle id="right-headlight" cx="12.5" cy="7" r="2.5"/>
     </g>
   </mask>
-  <g mask="url(#openings)">
+  <circle id="sign" cx="15" cy="-12" r="8" fill="none" stroke="black" stroke-width="3.5"/>
+  <path id="sign-bar-and-pole" d="M12.5-12h5M15-4v25.5" stroke="black" stroke-width="3" stroke-linecap="round"/>
+  <g mask="url(#openings)" transform="translate(-6.5 5) scale(0.82)">
     <rect id="roof-plate" x="-9" y="-23" width="18" height="7.5" rx="2"/>
     <path id="cabin" d="M-10.5-10h21l4.5 12h-30z" stroke="black" stroke-width="8" stroke-linejoin="round"/>
     <rect id="body" x="-21" y="-1.5" width="42" height="18" rx="6.5"/>

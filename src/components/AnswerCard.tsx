@@ -14,12 +14,14 @@ const MARK_SIZE = 20;
 
 interface AnswerCardProps {
   state: AnswerState;
+  /** Centres the mark vertically, for an option that is one line of text. */
+  isRow?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The look of a quiz option. Its parent handles the touch. */
-export function AnswerCard({ state, style, children }: AnswerCardProps) {
+export function AnswerCard({ state, isRow, style, children }: AnswerCardProps) {
   const verdict = state === 'idle' ? null : VERDICT_STYLES[state];
 
   return (
@@ -28,7 +30,7 @@ export function AnswerCard({ state, style, children }: AnswerCardProps) {
     >
       {children}
       {verdict && (
-        <View style={styles.mark}>
+        <View style={isRow ? styles.rowMark : styles.cornerMark}>
           <Icon name={verdict.icon} size={MARK_SIZE} color={verdict.outline} />
         </View>
       )}
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.page,
   },
-  mark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  rowMark: { position: 'absolute', right: spacing.md },
+  cornerMark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -42,7 +42,6 @@ export function BottomSheet({
       onRequestClose={onDismiss}
     >
       <View style={[styles.scrim, { paddingTop: insets.top }]} onAccessibilityEscape={onDismiss}>
-        <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={styles.outside} />
         <Reveal offsetY={ENTRY_OFFSET_Y} style={styles.sheet}>
           <ScrollView
             alwaysBounceVertical={false}
@@ -58,13 +57,15 @@ export function BottomSheet({
             {children}
           </ScrollView>
         </Reveal>
+        <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={styles.outside} />
       </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  // Reversed, so that focus starts in the sheet rather than on the area above it.
+  scrim: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.scrim },
   outside: { flexGrow: 1, minHeight: spacing.page },
   sheet: {
     flexShrink: 1,

@@ -7,6 +7,8 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Reveal } from './Reveal';
 
+const MAX_MESSAGE_WIDTH = 300;
+
 interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
@@ -21,7 +23,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       <AppText role="heading" variant="section" isCentered style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="secondary" color="textSecondary" isCentered>
+      <AppText variant="secondary" color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
@@ -35,9 +37,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.page,
     paddingVertical: spacing.lg,
   },
   title: { marginTop: spacing.sm },
+  message: { maxWidth: MAX_MESSAGE_WIDTH },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.section },
 });

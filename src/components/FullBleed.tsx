@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../theme';
 
 /** Cancels the page margins, for rows whose pressed state reaches the screen's edges. */
-export function FullBleed({ children }: { children: ReactNode }) {
-  return <View style={styles.container}>{children}</View>;
+export function FullBleed({ style, ...viewProps }: ViewProps) {
+  return <View {...viewProps} style={[styles.container, style]} />;
 }
 
 const styles = StyleSheet.create({

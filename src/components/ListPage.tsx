@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { HomeBarSpacer } from './HomeBarSpacer';
 import { PageFrame } from './PageFrame';
 import { PageHeader } from './PageHeader';
 import { useIsScrolled } from './useIsScrolled';
@@ -20,7 +21,7 @@ interface ListPageProps<Item> {
   header: ReactNode;
   items: readonly Item[];
   renderItem: FlashListProps<Item>['renderItem'];
-  emptyState: ReactElement;
+  emptyState: ReactNode;
 }
 
 /** A screen of recycled full-width rows. */
@@ -29,6 +30,11 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
   const { isScrolled, onScroll } = useIsScrolled();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+
+  // The header's height changes with `isTitlePinned`, which would move its controls off the screen.
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [isTitlePinned]);
 
   return (
     <PageFrame>
@@ -40,8 +46,11 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.id}
-          ListHeaderComponent={<View style={styles.header}>{header}</View>}
-          ListEmptyComponent={emptyState}
+          ListHeaderComponent={
+            <View style={[styles.header, isTitlePinned && styles.headerUnderDivider]}>{header}</View>
+          }
+          ListFooterComponent={HomeBarSpacer}
+          ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
@@ -56,5 +65,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
 const styles = StyleSheet.create({
   list: { flex: 1 },
   header: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  headerUnderDivider: { paddingTop: spacing.md },
+  emptyState: { paddingHorizontal: spacing.page },
   content: { paddingBottom: spacing.lg },
 });

@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 
-const MAX_TITLE_LINE_COUNT = 3;
 const SINGLE_LINE_ROW_HEIGHT = 60;
 
 interface ListRowProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -26,7 +25,7 @@ export function ListRow({ title, details = [], leading, trailing, ...pressablePr
     >
       {leading}
       <View style={styles.text}>
-        <AppText numberOfLines={MAX_TITLE_LINE_COUNT}>{title}</AppText>
+        <AppText>{title}</AppText>
         {details.map((detail) => (
           <AppText key={detail} variant="secondary" color="textSecondary">
             {detail}

@@ -10,7 +10,7 @@ import { SignImage } from './SignImage';
 
 /** A snapshot is as tall as the screen; the signs and the car are just below its middle. */
 const SNAPSHOT_FOCUS = { top: '55%', left: '50%' };
-const FALLBACK_SIZE = '68%';
+const FALLBACK_SIZE = '62%';
 
 interface MistakeImageProps {
   mistake: Pick<MistakeRecord, 'snapshotPath' | 'signId' | 'signVariant'>;

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,15 +10,14 @@ interface PageFrameProps {
   children: ReactNode;
 }
 
-/** A white screen that keeps its content clear of the status bar and the home bar. */
+/** A white screen that keeps its content clear of the status bar. */
 export function PageFrame({ footer, children }: PageFrameProps) {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
+    <View style={[styles.page, { paddingTop: insets.top }]}>
       {children}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>}
     </View>
   );
 }

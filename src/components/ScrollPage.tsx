@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
+import { HomeBarSpacer } from './HomeBarSpacer';
 import { PageFrame } from './PageFrame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { useIsScrolled } from './useIsScrolled';
@@ -30,6 +31,7 @@ export function ScrollPage({ footer, children, ...headerProps }: ScrollPageProps
         contentContainerStyle={styles.content}
       >
         {children}
+        {!footer && <HomeBarSpacer />}
       </ScrollView>
     </PageFrame>
   );

@@ -18,7 +18,13 @@ export function StatPanel({ statistics }: { statistics: Statistic[] }) {
           aria-label={`${value} ${label}`}
           style={[styles.cell, index > 0 && styles.dividedCell]}
         >
-          <AppText variant="statistic" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} isCentered>
+          <AppText
+            variant="statistic"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCentered
+          >
             {value}
           </AppText>
           <AppText
@@ -43,7 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.panel,
   },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.outline },
   label: { paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,7 @@ import type { Language } from '../storage/types';
 
 // Separators are fixed here because the output of Intl.NumberFormat depends on the OS.
 const DECIMAL_SEPARATORS: Record<Language, string> = { vi: ',', en: '.' };
+const NO_BREAK_SPACE = '\u00A0';
 const METRES_PER_KM = 1000;
 const SECONDS_PER_MINUTE = 60;
 
@@ -16,7 +17,7 @@ function groupThousands(value: number): string {
 /** `4.000.000 ₫`, or `4.000.000–6.000.000 ₫` when `maxVnd` differs. */
 export function formatVnd(minVnd: number, maxVnd = minVnd): string {
   const amounts = minVnd === maxVnd ? [minVnd] : [minVnd, maxVnd];
-  return `${amounts.map(groupThousands).join('–')} ₫`;
+  return `${amounts.map(groupThousands).join('–')}${NO_BREAK_SPACE}₫`;
 }
 
 export function formatDecimal(value: number, language: Language): string {

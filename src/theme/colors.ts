@@ -10,6 +10,7 @@ export const colors = {
   divider: '#EBEBEB',
   outline: '#DDDDDD',
   scrim: 'rgba(0, 0, 0, 0.45)',
+  lightScrim: 'rgba(60, 60, 60, 0.32)',
 
   /** A fill only: as text on white its contrast is 1.3. */
   accent: '#C8F169',

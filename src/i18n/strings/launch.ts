@@ -3,14 +3,14 @@ import { defineStrings } from '../defineStrings';
 export const launch = defineStrings({
   vi: {
     openFailedTitle: 'Không mở được dữ liệu đã lưu',
-    openFailedMessage: 'Bạn kiểm tra dung lượng trống của máy rồi thử lại nhé.',
+    openFailedMessage: 'Bạn kiểm tra dung lượng máy rồi thử lại nhé.',
     newerVersionMessage: 'Dữ liệu được lưu bằng phiên bản mới hơn. Bạn hãy cập nhật Vững Lái.',
     retry: 'Thử lại',
     crashTitle: 'Ứng dụng gặp trục trặc',
     crashMessage: 'Tiến độ đã lưu của bạn vẫn còn nguyên.',
     backToStart: 'Về màn hình chính',
     saveFailed: 'Chưa lưu được thay đổi. Bạn kiểm tra dung lượng máy rồi thử lại nhé.',
-    voiceMissingTitle: 'Máy chưa có giọng tiếng Việt',
+    voiceMissingTitle: 'Chưa có giọng tiếng Việt',
     voiceMissingMessage: 'Bạn vẫn lái được bình thường: lời chỉ đường sẽ hiện bằng chữ.',
     voiceStepsTitle: 'Cách cài giọng đọc',
     voiceStepsAndroid: 'Mở Cài đặt, tìm “Chuyển văn bản sang lời nói”, rồi tải dữ liệu giọng Tiếng Việt.',

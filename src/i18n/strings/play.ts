@@ -105,7 +105,7 @@ export const play = defineStrings({
       roadTitle: 'A new road every time',
       roadDescription: 'From city to expressway, any sign can appear.',
       speedTitle: 'Further means faster',
-      speedDescription: 'The speed limit climbs to 120 km/h.',
+      speedDescription: 'The limit climbs to 120 km/h.',
       pointsTitle: 'No timer',
       pointsDescription: 'Drive until your 12 licence points run out.',
     },

@@ -21,7 +21,7 @@ export const review = defineStrings({
     done: 'Xong',
   },
   en: {
-    title: '2-min review',
+    title: 'Review',
     progress: 'Question {{questionNumber}} of {{questionCount}}',
     prompt: { pictureToName: 'What is this sign?', meaningToPicture: 'Which sign means this?' },
     verdict: { correct: 'Correct', wrong: 'Not quite' },

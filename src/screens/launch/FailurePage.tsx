@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { PageFrame } from '../../components/PageFrame';
+import { spacing } from '../../theme';
 
 /** Replaces the whole navigator, possibly before the splash screen has gone. */
 export function FailurePage(props: ComponentProps<typeof EmptyState>) {
@@ -21,5 +22,5 @@ export function FailurePage(props: ComponentProps<typeof EmptyState>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: spacing.page },
 });

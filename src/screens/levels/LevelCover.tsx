@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.lightScrim,
   },
   lock: {
     width: sizes.chip,

@@ -73,11 +73,11 @@ function MistakeDetail({ mistake }: { mistake: MistakeRecord }) {
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      <AppText variant="secondary" color="textSecondary" style={styles.caption}>
+      <AppText variant="secondary" color="textSecondary">
         {caption}
       </AppText>
       {signId !== null && (
-        <FullBleed>
+        <FullBleed style={styles.signRow}>
           <SignRow
             sign={getSign(signId)}
             variant={mistake.signVariant}
@@ -87,9 +87,7 @@ function MistakeDetail({ mistake }: { mistake: MistakeRecord }) {
         </FullBleed>
       )}
       <Section title={t('mistakes.correctHandling')}>
-        <AppText>{getLocalizedText(fineRule, 'correctHandling', language)}</AppText>
-      </Section>
-      <Section title={t('mistakes.fine')}>
+        <AppText style={styles.handling}>{getLocalizedText(fineRule, 'correctHandling', language)}</AppText>
         <FineCard fineRule={fineRule} />
       </Section>
       <Disclaimer />
@@ -99,5 +97,6 @@ function MistakeDetail({ mistake }: { mistake: MistakeRecord }) {
 
 const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
-  caption: { marginBottom: spacing.xs },
+  signRow: { marginTop: spacing.xs, marginBottom: -spacing.lg },
+  handling: { marginBottom: spacing.xs },
 });

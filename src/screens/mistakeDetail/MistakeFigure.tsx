@@ -36,7 +36,7 @@ export function MistakeFigure({ mistake }: { mistake: MistakeRecord }) {
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 1.25, borderRadius: radius.mainCard },
+  image: { aspectRatio: 4 / 3, borderRadius: radius.mainCard },
   label: {
     ...shadows.thumb,
     position: 'absolute',

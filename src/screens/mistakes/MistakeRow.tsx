@@ -48,7 +48,7 @@ function MistakeRow({ mistake }: { mistake: MistakeRecord }) {
     <Swipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
       <ListRow
@@ -57,6 +57,7 @@ function MistakeRow({ mistake }: { mistake: MistakeRecord }) {
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') deleteMistake.mutate(mistake.id);
         }}
+        disabled={isOpen}
         title={title}
         details={[caption]}
         leading={<MistakeImage mistake={mistake} />}

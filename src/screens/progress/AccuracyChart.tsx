@@ -5,12 +5,10 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { getAccuracyPercent, type DailyAccuracy } from '../../learning/accuracy';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, typography } from '../../theme';
 
 const PLOT_HEIGHT = 120;
-const PLOT_PADDING = 10;
 const AXIS_WIDTH = 44;
-const AXIS_PERCENTS = [100, 50, 0];
 const COLUMN_GAP = 4;
 
 export function AccuracyChart({ days }: { days: DailyAccuracy[] }) {
@@ -27,38 +25,32 @@ export function AccuracyChart({ days }: { days: DailyAccuracy[] }) {
     .join(', ');
 
   return (
-    <View accessible role="img" aria-label={description}>
-      <View style={styles.plotRow}>
-        <View style={styles.percentAxis}>
-          {AXIS_PERCENTS.map((percent) => (
-            <AxisLabel key={percent} text={`${percent}%`} />
-          ))}
-        </View>
-        <LineChart
-          data={points.map(({ percent }) => ({ value: percent ?? undefined, showStrip: percent !== null }))}
-          interpolateMissingValues={false}
-          width={plotWidth}
-          height={PLOT_HEIGHT}
-          spacing={dayWidth}
-          initialSpacing={dayWidth / 2}
-          endSpacing={0}
-          maxValue={100}
-          noOfSections={AXIS_PERCENTS.length - 1}
-          color={colors.onAccent}
-          dataPointsColor={colors.onAccent}
-          stripColor={colors.accent}
-          stripOpacity={0.5}
-          stripWidth={dayWidth - COLUMN_GAP}
-          rulesType="solid"
-          rulesColor={colors.divider}
-          xAxisColor={colors.outline}
-          yAxisThickness={0}
-          yAxisLabelWidth={0}
-          xAxisLabelsHeight={0}
-          hideYAxisText
-          disableScroll
-        />
-      </View>
+    <View accessible role="img" aria-label={description} style={styles.chart}>
+      <LineChart
+        data={points.map(({ percent }) => ({ value: percent ?? undefined, showStrip: percent !== null }))}
+        interpolateMissingValues={false}
+        width={plotWidth}
+        height={PLOT_HEIGHT}
+        spacing={dayWidth}
+        initialSpacing={dayWidth / 2}
+        endSpacing={0}
+        maxValue={100}
+        noOfSections={2}
+        color={colors.onAccent}
+        dataPointsColor={colors.onAccent}
+        stripColor={colors.accent}
+        stripOpacity={0.5}
+        stripWidth={dayWidth - COLUMN_GAP}
+        rulesType="solid"
+        rulesColor={colors.divider}
+        xAxisColor={colors.outline}
+        yAxisThickness={0}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisLabelSuffix="%"
+        yAxisTextStyle={styles.percentLabel}
+        xAxisLabelsHeight={0}
+        disableScroll
+      />
       <View style={styles.dateAxis}>
         <AxisLabel text={points[0].date} />
         <AxisLabel text={t('common.today')} />
@@ -76,7 +68,7 @@ function AxisLabel({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  plotRow: { flexDirection: 'row', height: PLOT_HEIGHT + 2 * PLOT_PADDING, overflow: 'hidden' },
-  percentAxis: { width: AXIS_WIDTH, justifyContent: 'space-between', paddingVertical: spacing.xxs },
+  chart: { marginTop: spacing.xs },
+  percentLabel: { ...typography.caption, color: colors.textSecondary },
   dateAxis: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
 });

@@ -13,7 +13,7 @@ const EXAMPLE_SIGN_IDS: Record<SignGroup, string> = {
   mandatory: 'r301a',
   warning: 'w205a',
   guidance: 'i408',
-  auxiliary: 's506a',
+  auxiliary: 's502',
 };
 const IMAGE_SIZE = 32;
 

@@ -4,6 +4,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { HomeBarSpacer } from '../../components/HomeBarSpacer';
 import { IconButton } from '../../components/IconButton';
 import { PageFrame } from '../../components/PageFrame';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -69,6 +70,7 @@ export function QuestionPage(props: QuestionPageProps) {
           <ReviewOptions question={question} chosenSignId={chosenSignId} onAnswer={onAnswer} />
           {isAnswered && <AnswerExplanation question={question} chosenSignId={chosenSignId} />}
         </Reveal>
+        {!isAnswered && <HomeBarSpacer />}
       </ScrollView>
     </PageFrame>
   );

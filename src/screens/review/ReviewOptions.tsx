@@ -40,7 +40,7 @@ export function ReviewOptions({ question, chosenSignId, onAnswer }: ReviewOption
         style={styles.option}
       >
         {question.kind === 'pictureToName' ? (
-          <AnswerCard state={state} style={styles.nameCard}>
+          <AnswerCard state={state} isRow style={styles.nameCard}>
             <AppText>{name}</AppText>
           </AnswerCard>
         ) : (
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   option: { flex: 1 },
-  nameCard: { paddingLeft: spacing.lg, paddingRight: spacing.section },
+  nameCard: { paddingLeft: spacing.lg, paddingRight: spacing.section + spacing.sm },
   pictureCard: { padding: spacing.xl },
 });

@@ -30,11 +30,14 @@ export function SummaryPage({ answers, onClose }: { answers: ReviewAnswer[]; onC
     answers,
     (answer) => answer.chosenSignId === answer.signId,
   );
-  const [wellKnownAnswers, otherCorrectAnswers] = partition(correctAnswers, ({ signId }) =>
-    isReadyToMarkLearned(progressById[signId]),
+  // Signs marked here stay in their section, where they gain a check mark.
+  const markedIds = setSignsLearned.variables?.signIds ?? [];
+  const [wellKnownAnswers, otherCorrectAnswers] = partition(
+    correctAnswers,
+    ({ signId }) => markedIds.includes(signId) || isReadyToMarkLearned(progressById[signId]),
   );
   const wellKnownIds = wellKnownAnswers.map(({ signId }) => signId);
-  const canMarkLearned = wellKnownIds.length > 0;
+  const canMarkLearned = wellKnownIds.length > 0 && !setSignsLearned.isSuccess;
   const score = t('review.score', { correctCount: correctAnswers.length, questionCount: answers.length });
 
   const footer = (

@@ -2,29 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { FineCard } from '../../components/FineCard';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import { SignImage } from '../../components/SignImage';
 import { SignPanel } from '../../components/SignPanel';
 import { ToggleRow } from '../../components/ToggleRow';
-import { getFineRule } from '../../content/fineRules';
 import { getLookAlikes } from '../../content/lookAlikes';
 import { getSign } from '../../content/signs';
 import { useSetSignsLearned } from '../../hooks/mutations/useSetSignsLearned';
-import { useLanguage } from '../../hooks/queries/useLanguage';
 import { useSignProgress } from '../../hooks/queries/useSignProgress';
-import { getLocalizedText } from '../../i18n/localizedContent';
 import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { LookAlikeCard } from './LookAlikeCard';
+import { RelatedFines } from './RelatedFines';
 
 /** A longer official name would take more than three lines at the title size. */
 const MAX_TITLE_SIZE_NAME_LENGTH = 60;
 
 export function SignDetailScreen({ navigation, route }: RootScreenProps<'SignDetail'>) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const sign = getSign(route.params.signId);
   const lookAlikes = getLookAlikes(sign.id);
   const progress = useSignProgress()[sign.id];
@@ -61,16 +57,7 @@ export function SignDetailScreen({ navigation, route }: RootScreenProps<'SignDet
       <Section title={t('handbook.response')}>
         <AppText>{sign.responseVi}</AppText>
       </Section>
-      <Section title={t('handbook.fines')}>
-        {sign.fineIds.length === 0 && <AppText color="textSecondary">{t('handbook.noFines')}</AppText>}
-        {sign.fineIds.map(getFineRule).map((fineRule) => (
-          <FineCard
-            key={fineRule.id}
-            fineRule={fineRule}
-            title={getLocalizedText(fineRule, 'title', language)}
-          />
-        ))}
-      </Section>
+      <RelatedFines fineIds={sign.fineIds} />
       {lookAlikes.length > 0 && (
         <Section title={t('handbook.lookAlikes')}>
           {lookAlikes.map((lookAlike) => (
