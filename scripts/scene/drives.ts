@@ -8,10 +8,11 @@ import { createRequest } from '../../src/road/scenarios/scenario';
 import type { ExitDirection } from '../../src/road/sectionTypes';
 import type { Road } from '../../src/road/types';
 import { findJunctionAhead } from '../../src/simulation/lookahead';
+import { getSpeedMax } from '../../src/simulation/rules/speeding';
 import { createSimulation, stepSimulation } from '../../src/simulation/simulation';
 import { getTurnSide } from '../../src/simulation/steering';
 import type { Simulation } from '../../src/simulation/types';
-import { createLawfulDriver } from '../../test/drivers/drivers';
+import { createConstantSpeedDriver, createLawfulDriver } from '../../test/drivers/drivers';
 import { createRun, pollDriver } from '../../test/drivers/runDriver';
 import type { Driver } from '../../test/drivers/types';
 
@@ -36,7 +37,7 @@ export interface DriveSpec {
   night?: boolean;
   /** The lane to start in. */
   lane?: number;
-  /** Overrides the driver's choice at every junction. */
+  /** Replaces the lawful driver by one that holds the limit and takes this exit at every junction. */
   exit?: ExitDirection;
   seed?: number;
 }
@@ -71,9 +72,9 @@ function createScenarioSimulation(spec: DriveSpec, seed: number): Simulation {
 }
 
 function createExitDriver(simulation: Simulation, exit: ExitDirection): Driver {
-  const driver = createLawfulDriver();
   return (view) => {
     const { car } = simulation;
+    const driver = createConstantSpeedDriver(getSpeedMax(car));
     const isSteering = car.selectedTurn !== exit && findJunctionAhead(car, EXIT_STEERING_RANGE_M);
     return { ...driver(view), press: isSteering ? getTurnSide(exit) : null };
   };
