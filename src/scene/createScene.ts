@@ -47,7 +47,8 @@ export interface Scene {
 function drawFarToNear(frame: Frame, drawList: DrawItem[]): void {
   const visibleDistanceM = getVisibleDistance(frame);
   drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
-  for (const item of drawList) {
+  for (let index = 0; index < drawList.length; index++) {
+    const item = drawList[index];
     if (item.sortDistanceM <= visibleDistanceM) item.draw(frame, item);
   }
 }

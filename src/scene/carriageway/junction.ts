@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 
-import { getHalfWidth } from '../../road/crossSection';
+import { getAxisOffset, getHalfWidth } from '../../road/crossSection';
 import {
   type Arc,
   type ArcShape,
@@ -18,6 +18,7 @@ import { paintLaneArrows } from './laneArrows';
 import { EDGE_LINE } from './laneLines';
 import { ROAD_COLORS } from './palette';
 import { addRoundaboutIsland } from './roundaboutIsland';
+import { MEDIAN_KERB_M } from './surface';
 
 const MIN_TURN_RAD = 1e-6;
 
@@ -65,6 +66,19 @@ function paintAsphalt(painter: Painter, { center }: Junction, edges: Course[]): 
   painter.fillArea([center, ...outline, outline[0]].map(toGroundPoint), ROAD_COLORS.asphalt);
 }
 
+/** Rounds off the median at the mouth of each arm. */
+function paintMedianNoses(painter: Painter, { profile }: Section, { center, arms }: Junction): void {
+  const radiusM = profile.medianM / 2;
+  for (const { yawRad, mouthRadiusM } of arms) {
+    // The approach's strip points into the junction, and every other strip out of it.
+    const lateralM = (yawRad === Math.PI ? 1 : -1) * (-radiusM - getAxisOffset(profile));
+    const tip = offsetPose({ ...center, yawRad: yawRad - Math.PI }, lateralM, -mouthRadiusM);
+    const rim = createArcCourse({ ...createTurn(Math.PI, radiusM), start: offsetPose(tip, -radiusM) });
+    fillBand(painter, rim, { fromOffsetM: 0, toOffsetM: radiusM }, ROAD_COLORS.lawn);
+    fillBand(painter, rim, { fromOffsetM: -0.03, toOffsetM: MEDIAN_KERB_M }, ROAD_COLORS.kerb);
+  }
+}
+
 export function decorateJunction(
   site: Site,
   junction: Junction,
@@ -78,5 +92,7 @@ export function decorateJunction(
       if (laneArrows) paintLaneArrows(painter, laneArrows, lineM - site.section.startM);
     }),
   );
+  if (site.section.profile.medianM > 0)
+    site.paintGround('road', (painter) => paintMedianNoses(painter, site.section, junction));
   if (kind === 'roundabout') addRoundaboutIsland(site, center);
 }

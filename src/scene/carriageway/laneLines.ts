@@ -19,6 +19,7 @@ import { hasMedian } from './surface';
 
 const DASH = { spacingM: 5.5, lengthM: 2.3 };
 const EXPRESSWAY_DASH = { spacingM: 9, lengthM: 3.6 };
+const CROSSWALK_MARGIN_M = 2.6;
 const DOUBLE_LINE_OFFSET_M = 0.15;
 const EDGE_LINE_INSET_M = 0.2;
 // On a taper, a lane line ends where the lane beside it has become this narrow.
@@ -35,14 +36,33 @@ interface LineStyle {
   isSolid: boolean;
 }
 
-function paintLine(painter: Painter, stretch: Stretch, course: Course, { color, isSolid }: LineStyle): void {
-  if (isSolid) {
-    fillBand(painter, course, LINE, color);
-    return;
+/** Returns the parts of `stretch` that no crosswalk covers. */
+function getOpenRanges({ section, strip, startM, lengthM }: Stretch) {
+  const ranges = [{ startM: 0, endM: lengthM }];
+  for (const { kind, pose } of section.markings) {
+    const { alongM, lateralM } = getArcCoordinates(strip, pose);
+    if (kind !== 'crosswalk' || Math.abs(lateralM) > LINE_WIDTH_M) continue;
+    const last = ranges[ranges.length - 1];
+    ranges.push({ startM: Math.max(last.startM, alongM - startM + CROSSWALK_MARGIN_M), endM: lengthM });
+    last.endM = Math.min(lengthM, alongM - startM - CROSSWALK_MARGIN_M);
   }
-  const { spacingM, lengthM } = stretch.section.profile.setting === 'expressway' ? EXPRESSWAY_DASH : DASH;
-  for (const alongM of getEvenPositions(course, spacingM)) {
-    fillBand(painter, course, { ...LINE, startM: alongM - lengthM / 2, endM: alongM + lengthM / 2 }, color);
+  return ranges.filter((range) => range.endM > range.startM);
+}
+
+function paintLine(painter: Painter, stretch: Stretch, course: Course, { color, isSolid }: LineStyle): void {
+  const dash = stretch.section.profile.setting === 'expressway' ? EXPRESSWAY_DASH : DASH;
+  for (const { startM, endM } of getOpenRanges(stretch)) {
+    const halfLengthM = (isSolid ? endM - startM : dash.lengthM) / 2;
+    const offsetsM = isSolid ? [halfLengthM] : getEvenPositions({ lengthM: endM - startM }, dash.spacingM);
+    for (const offsetM of offsetsM) {
+      const middleM = startM + offsetM;
+      fillBand(
+        painter,
+        course,
+        { ...LINE, startM: middleM - halfLengthM, endM: middleM + halfLengthM },
+        color,
+      );
+    }
   }
 }
 

@@ -9,7 +9,7 @@ import { ROAD_COLORS } from './palette';
 
 // Sections have separate matrices, whose rounding could open a crack between them.
 const END_OVERLAP_M = 0.05;
-const MEDIAN_KERB_M = 0.25;
+export const MEDIAN_KERB_M = 0.25;
 const PATCH = { probability: 0.45, colors: ['#5f6379', '#676b81'], halfWidthM: 0.9 };
 
 type GetOffset = (alongM: number) => number;
@@ -20,13 +20,13 @@ function fillBetween(
   [getLeft, getRight]: GetOffset[],
   color: Color,
 ): void {
-  const lengthM = stretch.lengthM + END_OVERLAP_M;
+  const lengthM = stretch.lengthM + 2 * END_OVERLAP_M;
   const segmentCount = getSegmentCount(stretch, stretch.lengthM);
   const getPoint = (alongM: number, getOffset: GetOffset) =>
     toGroundPoint(stretch.getPose(alongM, getOffset(alongM)));
   for (let index = 0; index < segmentCount; index++) {
-    const nearM = (index * lengthM) / segmentCount;
-    const farM = ((index + 1) * lengthM) / segmentCount;
+    const nearM = (index * lengthM) / segmentCount - END_OVERLAP_M;
+    const farM = ((index + 1) * lengthM) / segmentCount - END_OVERLAP_M;
     painter.fillArea(
       [
         getPoint(nearM, getLeft),

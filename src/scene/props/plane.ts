@@ -43,7 +43,7 @@ export interface PlaneOptions extends PlaneBasis, PlaneVisibility {
 }
 
 /** Flat artwork at a position in a model. The vectors are unpacked because every frame reads them. */
-export interface Plane extends Required<PlaneVisibility> {
+export interface Plane extends Required<Omit<PlaneVisibility, 'isTwoSided'>> {
   artwork: Artwork;
   originX: number;
   originY: number;
@@ -55,8 +55,9 @@ export interface Plane extends Required<PlaneVisibility> {
   yAxisY: number;
   yAxisZ: number;
   normalX: number;
-  normalY: number;
   normalZ: number;
+  /** The camera sees the plane where `normalX * x + normalZ * z` exceeds this. */
+  minFacingM: number;
 }
 
 /** Positions existing artwork without recording it again, so an animation may call it every frame. */
@@ -65,7 +66,7 @@ export function placeArtwork(artwork: Artwork, options: PlaneBasis & PlaneVisibi
   const normal = getCrossProduct(yAxis, xAxis);
   return {
     artwork,
-    isTwoSided: options.isTwoSided ?? false,
+
     minDepthM: options.minDepthM ?? -Infinity,
     maxDepthM: options.maxDepthM ?? Infinity,
     isDecoration: options.isDecoration ?? false,
@@ -79,8 +80,8 @@ export function placeArtwork(artwork: Artwork, options: PlaneBasis & PlaneVisibi
     yAxisY: yAxis[1],
     yAxisZ: yAxis[2],
     normalX: normal[0],
-    normalY: normal[1],
     normalZ: normal[2],
+    minFacingM: options.isTwoSided ? -Infinity : getDotProduct(normal, origin) - normal[1] * CAMERA_HEIGHT_M,
   };
 }
 
@@ -143,12 +144,12 @@ export function drawPlanes(frame: Frame, planes: Plane[], { rightM, depthM, yawR
   const focalLength = FOCAL_LENGTH * clipScale;
   for (let index = 0; index < planes.length; index++) {
     const plane = planes[index];
+    if (plane.normalX * cameraX + plane.normalZ * cameraZ <= plane.minFacingM) continue;
     if (depthM > plane.maxDepthM || depthM <= plane.minDepthM) continue;
+    if (!hasDecorations && plane.isDecoration) continue;
     const x = plane.originX - cameraX;
     const y = plane.originY - CAMERA_HEIGHT_M;
     const z = plane.originZ - cameraZ;
-    const isFacingAway = x * plane.normalX + y * plane.normalY + z * plane.normalZ >= 0;
-    if ((isFacingAway && !plane.isTwoSided) || (plane.isDecoration && !hasDecorations)) continue;
     const { xAxisX, xAxisZ, yAxisX, yAxisZ } = plane;
     matrix[0] = focalLength * (xAxisX * cos + xAxisZ * sin);
     matrix[1] = focalLength * (yAxisX * cos + yAxisZ * sin);

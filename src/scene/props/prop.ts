@@ -46,12 +46,16 @@ export function collectProps(drawList: DrawItem[], props: Prop[], viewpoint: Vie
   const { slope } = frame.view;
   for (let index = 0; index < props.length; index++) {
     const prop = props[index];
-    const { pose, radiusM } = prop;
-    const depthM = (pose.x - x) * sin + (pose.z - z) * cos;
-    if (depthM > prop.maxDepthM || depthM + radiusM < NEAR_DEPTH_M) continue;
-    const rightM = (pose.x - x) * cos - (pose.z - z) * sin;
+    const { pose } = prop;
+    const offsetX = pose.x - x;
+    const offsetZ = pose.z - z;
+    const depthM = offsetX * sin + offsetZ * cos;
+    if (depthM > prop.maxDepthM) continue;
+    const { radiusM } = prop;
+    const rightM = offsetX * cos - offsetZ * sin;
     const maxRightM = depthM * slope + radiusM * EDGE_MARGIN_RATIO;
-    if (rightM > maxRightM || rightM < -maxRightM || (prop.isDecoration && !hasDecorations)) continue;
+    if (rightM > maxRightM || rightM < -maxRightM || depthM + radiusM < NEAR_DEPTH_M) continue;
+    if (!hasDecorations && prop.isDecoration) continue;
     const item = {
       rightM,
       depthM,

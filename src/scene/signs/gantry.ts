@@ -16,7 +16,7 @@ const MIN_FACE_M = 2.3;
 const LEG = { setbackM: 0.8, widthM: 0.34 };
 /** In sign sizes. */
 const TRUSS = { bottom: 0.16, height: 0.3 };
-const STACK_GAP = 0.08;
+const STACK_GAP = 0.12;
 
 export function createGantry(section: Section, mount: SignMount) {
   const crossSection = section.endCrossSection;

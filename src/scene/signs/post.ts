@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { toRadians } from '../../road/geometry';
 import type { Section, SignMount } from '../../road/sectionTypes';
 import { ROAD_SPRITES } from '../assets.generated';
-import type { Frame } from '../frame';
+
 import { drawSpriteInBox } from '../graphics/sprite';
 import { normalizeAngle } from '../interpolation';
 import type { Projection } from '../props/prop';
@@ -13,9 +13,10 @@ import type { DrawSignalPart } from './signalProps';
 import { getReadingDepth, getSignSize, isMouthSign, layOutStack } from './signLayout';
 
 const POST = { heightM: 2.7, minHeightRatio: 0.9, widthRatio: 0.085 };
-const MOUTH_TURN = { ratio: 0.45, maxRad: toRadians(40) };
+const MOUTH_TURN = { ratio: 0.5, maxRad: toRadians(44) };
+const BACK_SIZE_RATIO = 0.55;
 // In sign sizes. A close viewpoint exaggerates the perspective that shows which way a sign is turned.
-const TURN_VIEW_DISTANCE = 2.4;
+const TURN_VIEW_DISTANCE = 1.7;
 const QUARTER_TURN_RAD = Math.PI / 2;
 
 /** A sign is turned less than it really is, so that it stays readable around a bend or from the main road. */
@@ -30,47 +31,29 @@ export function createPost(section: Section, mount: SignMount) {
   const readingDepthM = getReadingDepth(section, mount);
   const isAtMouth = isMouthSign(section, mount);
 
-  const getMetrics = ({ view }: Frame, { rightM, depthM }: Projection) => {
-    const size = getSignSize(view, depthM, readingDepthM);
+  const drawFaces: DrawSignalPart = (frame, projection, opacity) => {
+    const { canvas, view } = frame;
+    const { rightM, depthM } = projection;
+    const yawRad = getDisplayedYaw(projection, isAtMouth);
+    const cos = Math.cos(yawRad);
+    const size = getSignSize(view, depthM, readingDepthM) * (cos > 0 ? 1 : BACK_SIZE_RATIO);
+    const halfHeight = (stack.height * size) / 2;
     const groundY = getScreenY(0, depthM);
-    const stackY = Math.min(getScreenY(POST.heightM, depthM), groundY - size * POST.minHeightRatio);
-    return {
-      size,
-      x: (FOCAL_LENGTH * rightM) / depthM,
-      groundY,
-      centerY: stackY - (stack.height * size) / 2,
-    };
-  };
-
-  const drawSupport: DrawSignalPart = (frame, projection, opacity) => {
-    const { size, x, groundY, centerY } = getMetrics(frame, projection);
+    const centerY =
+      Math.min(getScreenY(POST.heightM, depthM), groundY - size * POST.minHeightRatio) - halfHeight;
     const width = size * POST.widthRatio;
+    canvas.save();
+    canvas.translate((FOCAL_LENGTH * rightM) / depthM, centerY);
     drawSpriteInBox(
       frame,
       ROAD_SPRITES.signPost,
-      { x: x - width / 2, y: centerY, width, height: groundY - centerY },
+      { x: -width / 2, y: 0, width, height: groundY - centerY },
       opacity,
     );
-  };
-
-  const drawFaces: DrawSignalPart = (frame, projection, opacity) => {
-    const { canvas } = frame;
-    const { size, x, centerY } = getMetrics(frame, projection);
-    const yawRad = getDisplayedYaw(projection, isAtMouth);
-    const cos = Math.cos(yawRad);
-    const perspective = -Math.sin(yawRad) / (TURN_VIEW_DISTANCE * stack.width * size);
-    canvas.save();
-    canvas.translate(x, centerY);
-    canvas.concat([cos, 0, 0, 0, 1, 0, perspective, 0, 1]);
-    drawFaceStack(frame, stack, {
-      x: 0,
-      y: (stack.height * size) / 2,
-      size,
-      opacity,
-      isFrontVisible: cos > 0,
-    });
+    canvas.concat([cos, 0, 0, 0, 1, 0, -Math.sin(yawRad) / (TURN_VIEW_DISTANCE * stack.width * size), 0, 1]);
+    drawFaceStack(frame, stack, { x: 0, y: halfHeight, size, opacity, isFrontVisible: cos > 0 });
     canvas.restore();
   };
 
-  return { pose: mount.pose, readingDepthM, drawSupport, drawFaces };
+  return { pose: mount.pose, readingDepthM, drawFaces };
 }

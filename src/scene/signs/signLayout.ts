@@ -13,7 +13,7 @@ const READING_SEC = 3.4;
 const MIN_READING_DEPTH_M = 56;
 const GROWTH = { exponent: 0.4, maxRatio: 1.65 };
 const PLATE_SIZE_RATIO = 1.05;
-const FACE_GAP_RATIO = 0.04;
+const FACE_GAP_RATIO = 0.1;
 
 /** One face, in multiples of the sign size. `bottom` is measured up from the bottom of its stack. */
 export interface FaceLayout {

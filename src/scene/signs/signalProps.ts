@@ -5,15 +5,17 @@ import { HEADLIGHT } from '../graphics/lighting';
 import type { Box } from '../graphics/shapes';
 import { getRampRatio, interpolate } from '../interpolation';
 import { getCenterDistance, type Projection, type Prop } from '../props/prop';
-import { FAR_DEPTH_M, FOLLOW_DISTANCE_M } from '../viewport';
+import { FAR_DEPTH_M } from '../viewport';
 
 /** Includes the enlarged faces. */
 const RADIUS_M = 16;
 const FADE_OUT = { startDepthM: 10, endDepthM: 6 };
 /** Between these multiples of the reading depth, the faces move in front of the fog and the scenery. */
 const PROMOTION = { startRatio: 1.5, endRatio: 1.1 };
-// Keeps promoted faces in order among themselves, and behind the learner's car.
+// Keeps promoted faces in order among themselves.
 const PROMOTED_DISTANCE_RATIO = 0.01;
+
+const SUPPORT_SORT_BIAS_M = 0.1;
 
 export const STEEL_COLORS = { light: '#8793a6', dark: '#566274' };
 
@@ -22,7 +24,8 @@ export type DrawSignalPart = (frame: Frame, projection: Projection, opacity: num
 interface SignalOptions {
   pose: Pose;
   readingDepthM: number;
-  drawSupport: DrawSignalPart;
+  /** A structure that spans the road, which traffic passes in front of. */
+  drawSupport?: DrawSignalPart;
   drawFaces: DrawSignalPart;
   isVisible?(frame: Frame): boolean;
 }
@@ -50,14 +53,13 @@ export function createSignalProps({
     const distanceM = getCenterDistance(projection);
     const startM = Math.min(FAR_DEPTH_M, readingDepthM * PROMOTION.startRatio);
     const ratio = getRampRatio(distanceM, startM, readingDepthM * PROMOTION.endRatio);
-    return Math.min(
-      distanceM,
-      interpolate(distanceM, FOLLOW_DISTANCE_M + distanceM * PROMOTED_DISTANCE_RATIO, ratio),
-    );
+    return distanceM * interpolate(1, PROMOTED_DISTANCE_RATIO, ratio);
   };
+  const faces = createPart(drawFaces, getPromotedDistance);
+  if (!drawSupport) return [faces];
   return [
-    createPart(drawSupport, (projection) => getCenterDistance(projection) + 0.1),
-    createPart(drawFaces, getPromotedDistance),
+    createPart(drawSupport, (projection) => getCenterDistance(projection) + SUPPORT_SORT_BIAS_M),
+    faces,
   ];
 }
 

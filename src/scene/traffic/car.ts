@@ -12,6 +12,7 @@ import {
   createGroundPlane,
   createSignalLamps,
   DETAIL_DEPTH_M,
+  paintBrakeLamp,
   paintHeadlamps,
   paintPair,
   paintTailLamps,
@@ -141,6 +142,11 @@ function createRoofSign({ color, label }: NonNullable<CarOptions['roofSign']>): 
   );
 }
 
+/** It shows against the dark rear window, also on a red car. */
+const HIGH_BRAKE_LAMP = createPlane({ origin: [0, 1.17, -1.46], maxDepthM: DETAIL_DEPTH_M }, (painter) =>
+  paintBrakeLamp(painter, { x: -0.26, y: 0, width: 0.52, height: 0.09 }),
+);
+
 export function createCarModel({ color, roofSign, beamM = 9 }: CarOptions): VehicleModel {
   const lightColor = mixColors(color, '#ffffff', 0.2);
   const darkColor = mixColors(color, '#301830', 0.24);
@@ -172,8 +178,10 @@ export function createCarModel({ color, roofSign, beamM = 9 }: CarOptions): Vehi
     }),
     ...(roofSign ? [createRoofSign(roofSign)] : []),
   ];
-  return {
-    body,
-    ...createSignalLamps({ halfLengthM: HALF_LENGTH_M, tailLamp: TAIL_LAMP, headlamp: HEADLAMP }),
-  };
+  const { brakeLamps, indicators } = createSignalLamps({
+    halfLengthM: HALF_LENGTH_M,
+    tailLamp: TAIL_LAMP,
+    headlamp: HEADLAMP,
+  });
+  return { body, brakeLamps: [...brakeLamps, HIGH_BRAKE_LAMP], indicators };
 }

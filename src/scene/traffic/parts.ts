@@ -15,14 +15,14 @@ export const VEHICLE_COLORS = {
   trim: '#33303f',
   white: '#fffaf0',
   headlamp: '#fffbe6',
-  tailLamp: '#a3182a',
-  tailLampCore: '#f0554a',
+  tailLamp: '#6e1222',
+  tailLampCore: '#c22a34',
 };
 const LAMP_COLORS = {
-  brake: { lamp: '#ff3b30', core: '#ffe3d6', glow: '#ff2a20b0' },
+  brake: { lamp: '#ff1f2d', core: '#fff4ec', glow: '#ff8478d8' },
   indicator: { lamp: '#ffab1a', core: '#fff6c8', glow: '#ffb020d0' },
 };
-const LAMP_GLOW_RADIUS_M = 0.62;
+const LAMP_GLOW_M = 0.32;
 
 /** Beyond this depth a vehicle omits its small planes. */
 export const DETAIL_DEPTH_M = 42;
@@ -61,7 +61,15 @@ export function paintPair(box: Box, paint: (box: Box) => void): void {
 }
 
 function paintLampGlow(painter: Painter, { x, y, width, height }: Box, color: string): void {
-  painter.fillGlow({ x: x + width / 2, y: y + height / 2, radius: LAMP_GLOW_RADIUS_M }, color);
+  painter.fillGlow(
+    {
+      x: x + width / 2,
+      y: y + height / 2,
+      radius: width / 2 + LAMP_GLOW_M,
+      radiusY: height / 2 + LAMP_GLOW_M,
+    },
+    color,
+  );
 }
 
 function paintLamp(painter: Painter, box: Box, colors: { lamp: string; core: string; glow?: string }): void {
@@ -74,6 +82,10 @@ function paintLamp(painter: Painter, box: Box, colors: { lamp: string; core: str
       colors.core,
     );
   });
+}
+
+export function paintBrakeLamp(painter: Painter, box: Box): void {
+  paintLamp(painter, box, LAMP_COLORS.brake);
 }
 
 export function paintTailLamps(painter: Painter, rightLamp: Box): void {
@@ -123,11 +135,7 @@ export function createSignalLamps({
     createIndicator(front, headlamp, -getSideSign(side)),
   ];
   return {
-    brakeLamps: [
-      createPlane(rear, (painter) =>
-        paintPair(tailLamp, (box) => paintLamp(painter, box, LAMP_COLORS.brake)),
-      ),
-    ],
+    brakeLamps: [createPlane(rear, (painter) => paintPair(tailLamp, (box) => paintBrakeLamp(painter, box)))],
     indicators: { left: createIndicators('left'), right: createIndicators('right') },
   };
 }

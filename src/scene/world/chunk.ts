@@ -1,6 +1,7 @@
 import { createRandom } from '../../content/random';
 import type { Pose } from '../../road/geometry';
 import type { Section } from '../../road/sectionTypes';
+import { getRelativePose } from '../camera';
 import type { Frame } from '../frame';
 import type { Painter } from '../graphics/painter';
 import type { Artwork } from '../graphics/resources';
@@ -9,7 +10,8 @@ import type { Prop } from '../props/prop';
 import { getZoneDistance, type Surroundings } from './surroundings';
 import { GROUND_LAYERS, type GroundLayer, type GroundPaint, type Site } from './types';
 
-const SIGN_CLEARANCE_M = 11;
+/** A driver sees a sign along the roadside before it. */
+const SIGHT_LINE = { beforeM: 24, beyondM: 5, halfWidthM: 8 };
 
 export interface ChunkContent {
   props: Prop[];
@@ -27,6 +29,8 @@ export interface Chunk {
   halfWidthM: number;
   build(): ChunkContent;
   content: ChunkContent | null;
+  /** How far the props of `content` reach beyond `halfWidthM`. */
+  propOverhangM: number;
 }
 
 export interface SectionContext {
@@ -48,6 +52,18 @@ function createGroundArtwork(section: Section, paints: GroundPaint[], seed: numb
   };
 }
 
+function isInSightLine(pose: Pose, signPose: Pose): boolean {
+  const { x, z } = getRelativePose(pose, signPose);
+  return Math.abs(x) < SIGHT_LINE.halfWidthM && z > -SIGHT_LINE.beyondM && z < SIGHT_LINE.beforeM;
+}
+
+export function getPropOverhang({ center, halfWidthM }: Chunk, props: Prop[]): number {
+  return (
+    Math.max(0, ...props.map(({ pose, radiusM }) => Math.abs(getRelativePose(center, pose).x) + radiusM)) -
+    halfWidthM
+  );
+}
+
 /** Runs `decorate` on a new site and returns what it has added. */
 export function buildChunkContent(
   context: SectionContext,
@@ -66,8 +82,7 @@ export function buildChunkContent(
     addAnimation: (getProps) => animations.push(getProps),
     paintGround: (layer, paint) => paints[layer].push(paint),
     getClearance: (pose) => getZoneDistance(surroundings.zones, pose),
-    isNearSign: ({ x, z }) =>
-      surroundings.signPoses.some((sign) => Math.hypot(sign.x - x, sign.z - z) < SIGN_CLEARANCE_M),
+    isNearSign: (pose) => surroundings.signPoses.some((signPose) => isInSightLine(pose, signPose)),
   });
   const ground = GROUND_LAYERS.map((layer, index) =>
     createGroundArtwork(section, paints[layer], seed + index + 1),

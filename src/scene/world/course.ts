@@ -5,7 +5,7 @@ import type { Color } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
 import type { Point } from '../graphics/shapes';
 
-const MAX_CHORD_ERROR_M = 0.03;
+const MAX_CHORD_ERROR_M = 0.025;
 // The GPU backend draws a wider anti-aliased quad wrongly where the near plane cuts it.
 const MAX_SMOOTH_BAND_WIDTH_M = 0.65;
 // Hides the seam between two anti-aliased quads.

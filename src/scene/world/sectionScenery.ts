@@ -131,7 +131,7 @@ export function createSectionScenery(placement: Placement, { road, seed }: Simul
     chunks: plans.map(({ center, halfLengthM, halfWidthM, decorate }) => {
       const chunkSeed = createSeed(random);
       const build = () => buildChunkContent(context, chunkSeed, decorate);
-      return { center, halfLengthM, halfWidthM, build, content: null };
+      return { center, halfLengthM, halfWidthM, build, content: null, propOverhangM: 0 };
     }),
   };
 }

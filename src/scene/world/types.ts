@@ -28,7 +28,7 @@ export interface Site {
   paintGround(layer: GroundLayer, paint: GroundPaint): void;
   /** Returns the distance to the nearest carriageway or landmark plot, of this section or its neighbours. */
   getClearance(pose: Pose): number;
-  /** Returns true where something tall would crowd a sign, a traffic light or the finish gate. */
+  /** Returns true where something tall would crowd a sign or a signal. `pose` points along the road. */
   isNearSign(pose: Pose): boolean;
 }
 

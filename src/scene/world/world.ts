@@ -6,7 +6,7 @@ import type { Frame } from '../frame';
 import { type Artwork, PICTURE_OFFSET_M } from '../graphics/resources';
 import { collectProps, type DrawItem } from '../props/prop';
 import { CAMERA_HEIGHT_M, FAR_DEPTH_M, FOCAL_LENGTH } from '../viewport';
-import type { Chunk, ChunkContent } from './chunk';
+import { type Chunk, type ChunkContent, getPropOverhang } from './chunk';
 import { createSectionScenery, type SectionScenery } from './sectionScenery';
 import { GROUND_LAYERS } from './types';
 
@@ -27,26 +27,18 @@ interface VisibleGround {
   layers: Artwork[][];
 }
 
-type ChunkVisibility = 'hidden' | 'sceneryOnly' | 'visible';
-
-function getChunkVisibility(chunk: Chunk, viewpoint: Viewpoint, slope: number): ChunkVisibility {
-  const { center, halfLengthM, halfWidthM } = chunk;
+/** Returns the smallest reach to either side of the road at which any part of `chunk` is in view. */
+function getMinVisibleReach({ center, halfLengthM }: Chunk, viewpoint: Viewpoint, slope: number): number {
   const x = center.x - viewpoint.x;
   const z = center.z - viewpoint.z;
   const depthM = x * viewpoint.sin + z * viewpoint.cos;
   const sideM = Math.abs(x * viewpoint.cos - z * viewpoint.sin);
   const sin = Math.abs(Math.sin(center.yawRad - viewpoint.yawRad));
   const cos = Math.sqrt(1 - sin * sin);
-  const isInView = (reachM: number) => {
-    const depthExtentM = cos * halfLengthM + sin * reachM;
-    return (
-      depthM + depthExtentM > NEAREST_GROUND_DEPTH_M &&
-      depthM - depthExtentM < FAR_DEPTH_M &&
-      sideM - sin * halfLengthM - cos * reachM < (depthM + depthExtentM) * slope
-    );
-  };
-  if (!isInView(halfWidthM + SCENERY_REACH_M)) return 'hidden';
-  return isInView(halfWidthM) ? 'visible' : 'sceneryOnly';
+  const farEndM = depthM + cos * halfLengthM;
+  const depthGapM = Math.max(NEAREST_GROUND_DEPTH_M - farEndM, depthM - cos * halfLengthM - FAR_DEPTH_M);
+  const sideGapM = sideM - sin * halfLengthM - farEndM * slope;
+  return Math.max(depthGapM > 0 ? depthGapM / sin : 0, sideGapM / (cos + sin * slope));
 }
 
 function getScenery(world: World, placement: Placement, { simulation }: Frame): SectionScenery {
@@ -62,6 +54,7 @@ function getContent(world: World, chunk: Chunk): ChunkContent | null {
   if (!chunk.content && world.buildBudget > 0) {
     world.buildBudget--;
     chunk.content = chunk.build();
+    chunk.propOverhangM = getPropOverhang(chunk, chunk.content.props);
   }
   return chunk.content;
 }
@@ -76,15 +69,21 @@ export function collectPlacement(
   const { chunks, signals } = getScenery(world, placement, frame);
   const viewpoint = getViewpoint(frame.camera, placement.origin);
   const layers = GROUND_LAYERS.map((): Artwork[] => []);
-  for (const chunk of chunks) {
-    const visibility = getChunkVisibility(chunk, viewpoint, frame.view.slope);
-    const content = visibility === 'hidden' ? null : getContent(world, chunk);
+  for (let chunkIndex = 0; chunkIndex < chunks.length; chunkIndex++) {
+    const chunk = chunks[chunkIndex];
+    const gapM = getMinVisibleReach(chunk, viewpoint, frame.view.slope) - chunk.halfWidthM;
+    const content = gapM < SCENERY_REACH_M && getContent(world, chunk);
     if (!content) continue;
-    collectProps(drawList, content.props, viewpoint, frame);
-    for (const getProps of content.animations) collectProps(drawList, getProps(frame), viewpoint, frame);
-    content.ground.forEach((artwork, index) => {
-      if (artwork && (visibility === 'visible' || index === TERRAIN_LAYER_INDEX)) layers[index].push(artwork);
-    });
+    const { props, animations, ground } = content;
+    if (gapM < chunk.propOverhangM) collectProps(drawList, props, viewpoint, frame);
+    for (let index = 0; index < animations.length; index++) {
+      collectProps(drawList, animations[index](frame), viewpoint, frame);
+    }
+    const layerCount = gapM < 0 ? ground.length : TERRAIN_LAYER_INDEX + 1;
+    for (let index = 0; index < layerCount; index++) {
+      const artwork = ground[index];
+      if (artwork) layers[index].push(artwork);
+    }
   }
   collectProps(drawList, signals, viewpoint, frame);
   return { viewpoint, layers };

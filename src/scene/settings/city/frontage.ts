@@ -96,6 +96,7 @@ function addHangingSigns(roadside: Roadside, facadePose: Pose, houses: House[]):
     const isFlag = random() < HANGING_SIGN.flagProbability;
     const pose = offsetPose(facadePose, x + 0.2, -1.05);
     pose.yawRad -= (getSideSign(side) * Math.PI) / 2;
+    if (roadside.isNearSign(pose)) continue;
     const flag = side === 'left' ? CITY_SPRITES.leftFlag : CITY_SPRITES.rightFlag;
     const options = { hasTwoFronts: !isFlag, maxDepthM: HANGING_SIGN.maxDepthM, isDecoration: true };
     roadside.addProp(createPanel(isFlag ? flag : CITY_SPRITES.hangingSigns[shopIndex], pose, options));

@@ -14,6 +14,7 @@ const STREET_LIFE = { setbackM: 1.9, maxDepthM: 75, bikeSpacingM: 0.95 };
 const STREET_TREES = [
   ...TREES_SPRITES.greenTrees,
   ...TREES_SPRITES.greenTrees,
+  ...TREES_SPRITES.greenTrees,
   TREES_SPRITES.flameTree,
   TREES_SPRITES.flameTree,
   TREES_SPRITES.blossomTree,
