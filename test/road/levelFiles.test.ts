@@ -10,7 +10,7 @@ import { SETTINGS } from '../../src/content/types';
 import { getRoadFit } from '../../src/road/generators/signPlan';
 import { createLevelRoad, getSegmentConditions } from '../../src/road/levelRoad';
 import type { Situation } from '../../src/road/types';
-import { buildEverySign, describeMounts, findInvalid, getEnforcedSignIds, getSections } from './inspect';
+import { buildEverySign, describeMounts, findInvalid, getEnforcedSignIds } from './inspect';
 
 const getEvents = (level: Level) => level.segments.flatMap((segment) => segment.events);
 const events = LEVELS.flatMap(getEvents);

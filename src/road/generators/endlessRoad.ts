@@ -10,7 +10,8 @@ import type { Road, RoadConditions } from '../types';
 import { getStage } from './endlessStages';
 import { createSignRequest, fitConditions, getRoadFit, getSignFit } from './signPlan';
 
-const QUESTION_SHARE = 0.3;
+const QUESTION_SHARE = 0.4;
+const LIMITED_SHARE = 0.5;
 const INTERLUDE_SHARE = 0.2;
 // What gives each setting its character between the signs.
 const INTERLUDES: Record<Setting, string> = {
@@ -44,7 +45,8 @@ function takeSignRequest(queue: QueuedSign[], setting: Setting, random: Random):
   queue.push(sign);
   const request = createSignRequest(sign.signId, random);
   const { decoySignId } = getScenario(request.scenario).signs[sign.signId];
-  return { ...request, decoySignId, quiz: random() < QUESTION_SHARE };
+  const variant = request.requiredAction === 'slow' && random() < LIMITED_SHARE ? 'limited' : undefined;
+  return { ...request, decoySignId, variant, quiz: random() < QUESTION_SHARE };
 }
 
 function createPlan(road: Road, queue: QueuedSign[], random: Random): Plan {
@@ -54,7 +56,7 @@ function createPlan(road: Road, queue: QueuedSign[], random: Random): Plan {
   const request = isInterlude
     ? createRequest(INTERLUDES[stage.setting])
     : takeSignRequest(queue, stage.setting, random);
-  const lanes = endProfile.setting === stage.setting ? endProfile.lanes : stage.lanes;
+  const lanes = isInterlude || endProfile.setting !== stage.setting ? stage.lanes : endProfile.lanes;
   return { request, conditions: fitConditions(getRoadFit(request), { ...stage, lanes }) };
 }
 

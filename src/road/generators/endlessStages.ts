@@ -7,7 +7,7 @@ export interface Stage extends Omit<RoadConditions, 'speedMin'> {
 }
 
 const OPENING_STAGES: Stage[] = [
-  { setting: 'city', lanes: 3, speedMax: 40, lengthM: 700 },
+  { setting: 'city', lanes: 3, speedMax: 40, lengthM: 900 },
   { setting: 'suburb', lanes: 2, speedMax: 50, lengthM: 1100 },
   { setting: 'rural', lanes: 1, speedMax: 60, lengthM: 1200 },
   { setting: 'mountain', lanes: 1, speedMax: 70, lengthM: 1200 },

@@ -6,16 +6,20 @@ import sumBy from 'lodash/sumBy';
 import { createRandom, createSeed } from '../../content/random';
 import type { Setting } from '../../content/types';
 import { appendScenario, createRoad, finishRoad, getLastSituation } from '../road';
+import { getSignScenarioName } from '../scenarios';
 import { createRequest } from '../scenarios/scenario';
 import type { RoadProfile } from '../sectionTypes';
 import { isBuiltUp } from '../speedLimits';
 import { appendTransition } from '../transition';
-import type { Road, RoadConditions } from '../types';
+import type { Road, RoadConditions, Situation } from '../types';
 import { estimateDrivingSec } from './drivingTime';
 import { createSignRequest, fitConditions, getSignFit } from './signPlan';
 
 // Signs are reordered only within a batch, so that the least seen still come first.
 const BATCH_SIZE = 12;
+const REPETITION_COST = 0.5;
+// The finish, and half of the situation that would otherwise run over the duration.
+const CLOSING_SEC = 20;
 const START = { setting: 'city', lanes: 2 } as const;
 // The default limits need no P.127, which would be one more question after every junction.
 const LIMITS_KMH: Record<Setting, number> = {
@@ -26,8 +30,15 @@ const LIMITS_KMH: Record<Setting, number> = {
   expressway: 100,
 };
 
+/** Ranks a change of setting by the supporting signs that it needs. A change of one lane counts 1. */
+function getSettingCost(from: Setting, to: Setting): number {
+  if (from === to) return 0;
+  if (from === 'expressway' || to === 'expressway') return 8;
+  return isBuiltUp(from) === isBuiltUp(to) ? 1 : 4;
+}
+
 /** Returns the conditions for `signId` that are nearest to the current road. */
-export function getPracticeConditions(
+function getPracticeConditions(
   signId: string,
   current: Pick<RoadProfile, 'setting' | 'lanes'> = START,
 ): RoadConditions {
@@ -38,17 +49,12 @@ export function getPracticeConditions(
   return fitConditions(fit, { setting, lanes: current.lanes, speedMax: LIMITS_KMH[setting] });
 }
 
-/** Ranks a change of setting by the supporting signs that it needs. A change of one lane counts 1. */
-function getSettingCost(from: Setting, to: Setting): number {
-  if (from === to) return 0;
-  if (from === 'expressway' || to === 'expressway') return 8;
-  return isBuiltUp(from) === isBuiltUp(to) ? 1 : 4;
-}
-
-function pickNearestSign(signIds: string[], profile: RoadProfile): string {
+/** Picks the sign that needs the least change of road, and a new scenario rather than the last one again. */
+function pickNextSign(signIds: string[], { endProfile, spec }: Situation): string {
   const getCost = (signId: string) => {
-    const { setting, lanes } = getPracticeConditions(signId, profile);
-    return getSettingCost(profile.setting, setting) + Math.abs(lanes - profile.lanes);
+    const { setting, lanes } = getPracticeConditions(signId, endProfile);
+    const repetitionCost = getSignScenarioName(signId) === spec.request.scenario ? REPETITION_COST : 0;
+    return getSettingCost(endProfile.setting, setting) + Math.abs(lanes - endProfile.lanes) + repetitionCost;
   };
   return minBy(signIds, getCost) ?? signIds[0];
 }
@@ -65,12 +71,12 @@ export function createPracticeRoad(
     durationMin * 60 - estimateDrivingSec(appendScenario(road, createRequest('start'), seed));
   let batches: string[][] = [];
 
-  while (remainingSec > 0) {
+  while (remainingSec > CLOSING_SEC) {
     if (batches.length === 0) batches = chunk(signIds, BATCH_SIZE);
     const firstIndex = road.situations.length;
-    const { endProfile } = getLastSituation(road);
-    const signId = pickNearestSign(batches[0], endProfile);
-    appendTransition(road, getPracticeConditions(signId, endProfile));
+    const previous = getLastSituation(road);
+    const signId = pickNextSign(batches[0], previous);
+    appendTransition(road, getPracticeConditions(signId, previous.endProfile));
     appendScenario(road, createSignRequest(signId, random), createSeed(random));
 
     const added = road.situations.slice(firstIndex);

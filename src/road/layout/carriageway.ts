@@ -70,7 +70,7 @@ export function addApproach(layout: Layout): Section {
   return addRoad(layout, { lengthM: getApproachLength(layout) });
 }
 
-/** Ends a situation whose last sign or line would otherwise lie on its boundary. */
+/** Adds a short straight, so that a sign stands neither on a bend nor on the boundary of its situation. */
 export function addRunOut(layout: Layout): void {
   addRoad(layout, { lengthM: RUN_OUT_M });
 }

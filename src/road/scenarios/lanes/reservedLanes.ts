@@ -7,7 +7,7 @@ import type { CheckOfKind, VehicleKind } from '../../types';
 const GRACE_SEC = 3;
 const RESERVED_SEC = 5;
 
-export interface Reservation {
+interface Reservation {
   sign: SignFace;
   lanes: number[];
   vehicleKinds: VehicleKind[];
@@ -15,8 +15,8 @@ export interface Reservation {
   requiredLane?: number | null;
 }
 
-export function hangAboveLanes(faces: SignFace[], lanes: number[]): SignFace[] {
-  return lanes.flatMap((lane) => faces.map((face) => ({ ...face, lane })));
+export function hangAboveLanes(signIds: string[], lanes: number[]): SignFace[] {
+  return lanes.flatMap((lane) => signIds.map((signId) => ({ signId, lane })));
 }
 
 /** Closes `lanes` to the player's car from `atM` to `endM`. */
@@ -38,7 +38,7 @@ export function reserveLanes(
     lanes.length < layout.profile.lanes - 1
   ) {
     throw new RangeError(
-      `requiredLane must be the only lane beside lanes (${lanes}), received ${requiredLane}`,
+      `requiredLane must be the only lane that is not in lanes (${lanes}), received ${requiredLane}`,
     );
   }
   layout.checks.push({ kind: 'requiredLane', atM, lane: requiredLane, offence });

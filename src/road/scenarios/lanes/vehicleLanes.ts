@@ -5,7 +5,7 @@ import type { ScenarioRequest } from '../../../content/levelTypes';
 import { pickItem } from '../../../content/random';
 import { addRunOut } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
-import { addSign, createFaces, postSign } from '../../layout/signs';
+import { addSign, postSign } from '../../layout/signs';
 import type { VehicleKind } from '../../types';
 import { BUILT_UP, getSignRow, LOWLAND, type Scenario, type SignRow } from '../scenario';
 import { addReservedStretch, hangAboveLanes } from './reservedLanes';
@@ -53,6 +53,11 @@ const SIGNS: Record<string, LaneUse> = {
   s504: MOTORBIKE_CARRIAGEWAY,
 };
 
+/** Returns the usual use of a right lane that is not for cars. Motorbikes may not use an expressway. */
+export function getKerbLaneUse({ profile }: Layout): LaneUse {
+  return profile.setting === 'expressway' ? LORRY_LANE : MOTORBIKE_LANE;
+}
+
 function pickReservedLanes(
   layout: Layout,
   { requiredLane, variant }: ScenarioRequest,
@@ -77,13 +82,12 @@ export const vehicleLanes: Scenario = {
   build(layout, request) {
     const use = getSignRow(SIGNS, request.signId);
     const isForCars = use.vehicleKinds.includes('car');
-    const neighbourUse = layout.profile.setting === 'expressway' ? LORRY_LANE : MOTORBIKE_LANE;
-    const reservedUse = isForCars ? neighbourUse : use;
+    const reservedUse = isForCars ? getKerbLaneUse(layout) : use;
     const lanes = pickReservedLanes(layout, request, reservedUse);
     const carLanes = isForCars ? difference(range(layout.profile.lanes), lanes) : [];
     const createGantryFaces = (key: 'startIds' | 'endIds') => [
-      ...hangAboveLanes(createFaces(...use[key]), carLanes),
-      ...hangAboveLanes(createFaces(...reservedUse[key]), lanes),
+      ...hangAboveLanes(use[key], carLanes),
+      ...hangAboveLanes(reservedUse[key], lanes),
     ];
 
     addSign(layout, createGantryFaces('startIds'));

@@ -17,16 +17,17 @@ export interface Announcement extends SignRow {
   lengthM?: number;
 }
 
-/** Adds a sign and then the landmark that it announces, and returns where the sign stands. */
-export function addAnnouncement(
-  layout: Layout,
-  { faces, landmark, gapM, lengthM }: Announcement & { faces: SignFace[] },
-): number {
-  const signM = addSign(layout, faces);
+/** Adds the road from a sign to the end of its landmark. */
+export function addLandmark(layout: Layout, { landmark, gapM, lengthM }: Announcement): void {
   addRoad(layout, { lengthM: gapM ?? getTravelDistance(layout, GAP_SEC) });
-  if (landmark) {
-    const defaultLengthM = Math.max(MIN_LANDMARK_M, getTravelDistance(layout, LANDMARK_SEC));
-    addRoad(layout, { lengthM: lengthM ?? defaultLengthM, landmark });
-  }
+  if (!landmark) return;
+  const defaultLengthM = Math.max(MIN_LANDMARK_M, getTravelDistance(layout, LANDMARK_SEC));
+  addRoad(layout, { lengthM: lengthM ?? defaultLengthM, landmark });
+}
+
+/** Adds a sign and then the landmark that it announces, and returns where the sign stands. */
+export function addAnnouncement(layout: Layout, row: Announcement & { faces: SignFace[] }): number {
+  const signM = addSign(layout, row.faces);
+  addLandmark(layout, row);
   return signM;
 }

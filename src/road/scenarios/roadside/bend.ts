@@ -2,9 +2,10 @@ import { getRightEdge } from '../../crossSection';
 import type { Landmark } from '../../landmarks';
 import { addTimedRoad } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
-import { addSign, createFaces, POST_SETBACK_M, postMarker } from '../../layout/signs';
+import { createFaces, POST_SETBACK_M, postMarker } from '../../layout/signs';
 import type { Section } from '../../sectionTypes';
 import { COUNTRY, getSignRow, type Scenario, type SignRow } from '../scenario';
+import { addWarnedStretch } from './warnedStretch';
 
 const WARNING_SEC = 1.5;
 const BEND_SEC = 4.5;
@@ -40,7 +41,6 @@ const SIGNS: Record<string, Bend> = {
     faces: createFaces('ie473'),
     chevronId: 'ie469',
     settings: ['expressway'],
-    maxKmh: 80,
   },
   ie473: { turnsDeg: [-20], settings: ['expressway'], lanes: [2, 3] },
 };
@@ -53,20 +53,22 @@ function postChevrons(layout: Layout, section: Section, signId: string): void {
   }
 }
 
-/** A warning and then its bends. */
+function addBends(layout: Layout, { turnsDeg, landmark, chevronId }: Bend): void {
+  addTimedRoad(layout, WARNING_SEC, { hasSolidCenterLine: true });
+  for (const turnDeg of turnsDeg) {
+    const section = addTimedRoad(layout, BEND_SEC, { turnDeg, landmark });
+    if (chevronId) postChevrons(layout, section, chevronId);
+  }
+}
+
+/** A warning and then its bends. The variant `limited` posts a lower maximum for them. */
 export const bend: Scenario = {
   eventType: 'sign',
   fit: { settings: COUNTRY, lanes: [1, 2] },
   signs: SIGNS,
   actions: ['slow'],
-  build(layout, { signId }) {
-    const { faces, turnsDeg, landmark, chevronId } = getSignRow(SIGNS, signId);
-    const signM = addSign(layout, faces);
-    addTimedRoad(layout, WARNING_SEC, { hasSolidCenterLine: true });
-    for (const turnDeg of turnsDeg) {
-      const section = addTimedRoad(layout, BEND_SEC, { turnDeg, landmark });
-      if (chevronId) postChevrons(layout, section, chevronId);
-    }
-    return signM;
+  build(layout, { signId, variant }) {
+    const row = getSignRow(SIGNS, signId);
+    return addWarnedStretch(layout, { faces: row.faces, variant, addStretch: () => addBends(layout, row) });
   },
 };

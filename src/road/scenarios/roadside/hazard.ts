@@ -1,6 +1,7 @@
 import { createDistancePlate, createExtentPlate, createFaces } from '../../layout/signs';
 import { BUILT_UP, COUNTRY, getSignRow, OUTSKIRTS, type Scenario } from '../scenario';
-import { addAnnouncement, type Announcement } from './announcement';
+import { addLandmark, type Announcement } from './announcement';
+import { addWarnedStretch } from './warnedStretch';
 
 const POWER_LINE: Announcement = {
   landmark: 'powerLine',
@@ -58,11 +59,18 @@ const SIGNS: Record<string, Announcement> = {
   s510a: { landmark: 'wetSurface', faces: createFaces('w222a', 's510a'), settings: ['mountain'] },
 };
 
-/** A warning and then its hazard. The law sets no speed for it, so `slow` only coaches. */
+/** A warning and then its hazard. The law sets no speed for it, so only the variant `limited` is judged. */
 export const hazard: Scenario = {
   eventType: 'sign',
   fit: { settings: COUNTRY, lanes: [1, 2] },
   signs: SIGNS,
   actions: ['slow'],
-  build: (layout, { signId }) => addAnnouncement(layout, getSignRow(SIGNS, signId)),
+  build(layout, { signId, variant }) {
+    const row = getSignRow(SIGNS, signId);
+    return addWarnedStretch(layout, {
+      faces: row.faces,
+      variant,
+      addStretch: () => addLandmark(layout, row),
+    });
+  },
 };

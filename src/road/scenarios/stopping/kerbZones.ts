@@ -10,7 +10,8 @@ import type { Direction } from '../../types';
 import { getSignRow, orderPlaces, type SignRow } from '../scenario';
 
 const ZONE_M = 72;
-const GAP_M = 36;
+// Keeps one zone's end sign from hiding the next zone's sign.
+const GAP_M = 45;
 
 type Task = 'stop' | 'park';
 

@@ -1,18 +1,15 @@
-import { addApproach, addRoad } from '../../layout/carriageway';
+import { addApproach, addRoad, addRunOut } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
 import { addSpeedLimit } from '../../layout/limits';
-import { addSign } from '../../layout/signs';
+import { addSign, postSign } from '../../layout/signs';
 import type { SignFace } from '../../sectionTypes';
-import { hangAboveLanes, type Reservation, reserveLanes } from '../lanes/reservedLanes';
+import { hangAboveLanes, reserveLanes } from '../lanes/reservedLanes';
+import { getKerbLaneUse } from '../lanes/vehicleLanes';
 import { getSignRow, type Scenario, type SignRow } from '../scenario';
 
 const LANE_CHOICE_KMH = 50;
 const BOOTH_KMH = 30;
 const STATION_M = 54;
-
-const MOTORBIKE_LANE: Omit<Reservation, 'lanes'> = { sign: { signId: 'r412d' }, vehicleKinds: ['motorbike'] };
-// Motorbikes may not use an expressway.
-const LORRY_LANE: Omit<Reservation, 'lanes'> = { sign: { signId: 'r412c' }, vehicleKinds: ['lorry'] };
 
 const SIGNS: Record<string, SignRow & { distanceM?: number }> = {
   ie472a: { settings: ['expressway'], distanceM: 750 },
@@ -34,9 +31,9 @@ export const toll: Scenario = {
   fit: { settings: ['expressway', 'rural', 'suburb'], lanes: [2, 3] },
   signs: SIGNS,
   build(layout, { signId, requiredLane }) {
-    const reservation = layout.profile.setting === 'expressway' ? LORRY_LANE : MOTORBIKE_LANE;
+    const { startIds, endIds, vehicleKinds } = getKerbLaneUse(layout);
     const lanes = [layout.profile.lanes - 1];
-    const laneFaces = hangAboveLanes([reservation.sign], lanes);
+    const laneFaces = hangAboveLanes(startIds, lanes);
     if (signId !== null) {
       const { faces, distanceM } = getSignRow(SIGNS, signId);
       const signM = addSign(layout, faces);
@@ -45,8 +42,12 @@ export const toll: Scenario = {
       if (distanceM) addRoad(layout, { lengthM: distanceM - stepsM });
     }
     const boothM = addStation(layout, laneFaces);
-    reserveLanes(layout, { ...reservation, lanes, requiredLane, atM: boothM, endM: layout.endM });
+    addRunOut(layout);
+    postSign(layout, hangAboveLanes(endIds, lanes));
+    const sign = { signId: startIds[0] };
+    reserveLanes(layout, { sign, vehicleKinds, lanes, requiredLane, atM: boothM, endM: layout.endM });
     layout.checks.push({ kind: 'tollSpeed', atM: boothM });
+    addRunOut(layout);
     return boothM;
   },
 };
