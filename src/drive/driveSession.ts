@@ -22,7 +22,7 @@ interface DriveSessionOptions extends Omit<RunRecorderOptions, 'captureScene'> {
   snapshotSize: ImageSize;
   quizHistory: QuizHistory;
   hapticsOn: boolean;
-  /** Called once the ending has been shown. It is not called after `quit`. */
+  /** Called once the ending has been shown. It is not called for a run that was quit. */
   onEnded(summary: RunSummary): void;
 }
 
@@ -60,10 +60,8 @@ export function createDriveSession(options: DriveSessionOptions) {
   }
 
   function endRun(): RunSummary {
-    isPaused = false;
     services.speech.stop();
     summary ??= recorder.endRun(simulation);
-    refreshHud();
     return summary;
   }
 
@@ -96,7 +94,8 @@ export function createDriveSession(options: DriveSessionOptions) {
     setVoice: voiceGuide.setVoice,
     isPaused: () => isPaused,
     hasEnded: () => summary !== null,
-    quit: endRun,
+    /** Saves the run, as quit unless it has an outcome. Only the first call saves. */
+    endRun,
     /** The height at the bottom of the screen that the car must stay above. */
     getCoveredHeight: () => (simulation.quiz ? quizCardHeightPt : 0),
 

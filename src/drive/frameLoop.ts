@@ -9,6 +9,8 @@ import { createFrameRateMonitor } from './frameRateMonitor';
 import { createPictureBuffer } from './pictureBuffer';
 
 const SHIFT_TIME_CONSTANT_MS = 90;
+/** The UI thread can be several frames behind when the loop stops. */
+const DISPOSAL_DELAY_MS = 500;
 
 interface FrameLoopOptions {
   session: DriveSession;
@@ -37,7 +39,7 @@ export function startFrameLoop({
 
   function failLoop(error: unknown): void {
     stopLoop();
-    session.quit();
+    session.endRun();
     onError(error);
   }
 
@@ -93,7 +95,7 @@ function createFrameRenderer(scene: Scene, viewport: Viewport) {
     },
 
     dispose(): void {
-      pictures.disposeOldPictures();
+      setTimeout(pictures.disposeOldPictures, DISPOSAL_DELAY_MS);
       recorder.dispose();
       scene.dispose();
     },

@@ -1,13 +1,18 @@
 import type { ControlHint } from '../content/levelTypes';
+import { findExit } from '../road/placement';
+import { findJunctionAhead, findLaneEnd } from '../simulation/lookahead';
+import { getIntendedTurn } from '../simulation/steering';
 import { toStepCount } from '../simulation/timing';
-import type { Simulation, SimulationEvent, Violation } from '../simulation/types';
+import type { Car, Simulation, SimulationEvent, Violation } from '../simulation/types';
 
 const BANNER_DURATION_SEC = 4;
-const HINT_DURATION_SEC = 6;
-const NOTICE_DURATION_SEC = 3;
+const DEFAULT_NOTICE_DURATION_SEC = 5;
+/** A blocked lane can be free a moment later; the turn hint must last until its arrow appears. */
+const NOTICE_DURATIONS_SEC: Partial<Record<Notice['name'], number>> = { laneBlocked: 1.5, turn: 9 };
+const DEAD_END_RANGE_M = 10;
 
 export type Notice =
-  | { name: ControlHint | 'slow' | 'laneBlocked' | 'driveOn' | 'rerouted' }
+  | { name: ControlHint | 'slow' | 'laneBlocked' | 'laneClosed' | 'turnRequired' | 'driveOn' | 'rerouted' }
   | { name: 'timePenalty'; penaltySec: number };
 
 interface Message<Content> {
@@ -35,15 +40,23 @@ export function createHudMessages(simulation: Simulation) {
     handleEvent(event: SimulationEvent): void {
       if ('violation' in event) banner = createMessage(event.violation, BANNER_DURATION_SEC);
       const content = findNotice(event);
-      if (content)
-        notice = createMessage(
-          content,
-          event.type === 'hintIssued' ? HINT_DURATION_SEC : NOTICE_DURATION_SEC,
-        );
+      if (!content) return;
+      notice = createMessage(content, NOTICE_DURATIONS_SEC[content.name] ?? DEFAULT_NOTICE_DURATION_SEC);
     },
 
-    readMessages: () => ({ violation: getContent(banner), notice: getContent(notice) }),
+    readMessages: () => ({
+      violation: getContent(banner),
+      notice: getContent(notice) ?? findDeadEndNotice(simulation.car),
+    }),
   };
+}
+
+/** Explains why a car that has stopped by itself does not answer the accelerator. */
+function findDeadEndNotice(car: Car): Notice | null {
+  if (car.stoppedStepCount === 0) return null;
+  const section = findJunctionAhead(car, DEAD_END_RANGE_M);
+  if (section && !findExit(section, 'straight') && !getIntendedTurn(car)) return { name: 'turnRequired' };
+  return findLaneEnd(car, car.lane, DEAD_END_RANGE_M) && { name: 'laneClosed' };
 }
 
 function findNotice(event: SimulationEvent): Notice | null {

@@ -37,13 +37,15 @@ function Run({ request, onRestart }: { request: RunRequest; onRestart: () => voi
   useAutoPause(session);
 
   function restartRun() {
-    session.quit();
+    session.endRun();
     onRestart();
   }
 
   function quitRun() {
     if (session.hasEnded()) return;
-    const summary = session.quit();
+    const summary = session.endRun();
+    // Closes the menu, which as a modal would otherwise stay above the transition.
+    session.resume();
     // Quitting is the usual way to leave an open-ended drive, which still has a distance and answers to show.
     const hasResult = (request.mode === 'endless' || request.mode === 'practice') && summary.distanceM > 0;
     if (hasResult) navigation.replace('Result', { summary });

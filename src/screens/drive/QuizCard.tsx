@@ -118,6 +118,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
-  option: { alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  option: { alignItems: 'center', justifyContent: 'flex-start', gap: spacing.xs, padding: spacing.sm },
   optionName: { alignSelf: 'stretch' },
 });

@@ -1,18 +1,19 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { Reveal } from '../../components/Reveal';
 import { getLevel } from '../../content/levels';
 import { hasSuspension } from '../../drive/runSummary';
 import { useLanguage } from '../../hooks/queries/useLanguage';
 import { getLocalizedText } from '../../i18n/localizedContent';
 import { colors, radius, shadows, spacing } from '../../theme';
+import { cardStyles } from './cardStyles';
 import { HudText } from './HudText';
 import { useHud, useHudColors, useSession } from './sessionContext';
 
-const DISC_SIZE = 80;
+const DISC_SIZE = 88;
+const ICON_SIZE = 30;
 const OUTCOME_ICONS = { finished: 'flag', timeout: 'time', pointsLost: 'card' } as const;
 
 export function Countdown() {
@@ -26,89 +27,77 @@ export function Countdown() {
   const modeName = request.mode === 'retry' ? t('drive.retryTitle') : t(`common.mode.${request.mode}`);
 
   return (
-    <Announcement
-      title={
-        level
-          ? `${t('common.levelNumber', { levelId: level.id })} · ${getLocalizedText(level, 'title', language)}`
-          : modeName
-      }
-      message={level ? getLocalizedText(level, 'theme', language) : undefined}
-      fill={colors.accent}
-    >
-      <Reveal key={countdown}>
+    <>
+      <Announcement
+        icon="car-sport"
+        title={
+          level
+            ? `${t('common.levelNumber', { levelId: level.id })} · ${getLocalizedText(level, 'title', language)}`
+            : modeName
+        }
+        message={level ? getLocalizedText(level, 'theme', language) : undefined}
+      />
+      <Reveal style={styles.disc}>
         <HudText variant="largeTitle" color={colors.onAccent} maxFontSizeMultiplier={1} style={styles.digit}>
           {countdown}
         </HudText>
       </Reveal>
-    </Announcement>
+    </>
   );
 }
 
 export function Ending() {
   const { t } = useTranslation();
-  const { simulation } = useSession();
+  const { violations } = useSession().simulation;
   const outcome = useHud('outcome');
   if (!outcome) return null;
-  const isFinished = outcome === 'finished';
 
   return (
     <Announcement
-      title={t(`result.title.${hasSuspension(simulation.violations) ? 'suspended' : outcome}`)}
-      fill={isFinished ? colors.accent : colors.dangerSoft}
-    >
-      <Icon
-        name={OUTCOME_ICONS[outcome]}
-        size={DISC_SIZE / 2}
-        color={isFinished ? colors.onAccent : colors.danger}
-      />
-    </Announcement>
+      icon={OUTCOME_ICONS[outcome]}
+      title={t(`result.title.${hasSuspension(violations) ? 'suspended' : outcome}`)}
+    />
   );
 }
 
-interface AnnouncementProps {
-  title: string;
-  message?: string;
-  /** The colour of the disc that holds `children`. */
-  fill: string;
-  children: ReactNode;
-}
-
-function Announcement({ title, message, fill, children }: AnnouncementProps) {
-  const { surface, textSecondary } = useHudColors();
+function Announcement({ icon, title, message }: { icon: IconName; title: string; message?: string }) {
+  const { surface, text, textSecondary } = useHudColors();
 
   return (
-    <Reveal accessible aria-live="polite" style={[styles.card, { backgroundColor: surface }]}>
-      <View style={[styles.disc, { backgroundColor: fill }]}>{children}</View>
-      <HudText variant="statistic" isCentered>
-        {title}
-      </HudText>
-      {message !== undefined && (
-        <HudText variant="secondary" color={textSecondary} isCentered>
-          {message}
-        </HudText>
-      )}
+    <Reveal
+      accessible
+      aria-live="polite"
+      offsetY={-spacing.md}
+      style={[cardStyles.card, { backgroundColor: surface }]}
+    >
+      <View style={[cardStyles.tile, { backgroundColor: text }]}>
+        <Icon name={icon} size={ICON_SIZE} color={surface} />
+      </View>
+      <View style={cardStyles.text}>
+        <HudText variant="statistic">{title}</HudText>
+        {message !== undefined && (
+          <HudText variant="secondary" color={textSecondary}>
+            {message}
+          </HudText>
+        )}
+      </View>
     </Reveal>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...shadows.floating,
-    alignSelf: 'center',
-    alignItems: 'center',
-    minWidth: '55%',
-    maxWidth: '85%',
-    marginTop: spacing.page,
-    padding: spacing.xl,
-    borderRadius: radius.mainCard,
-  },
+  // Between the horizon and the car, so that it hides no sign.
   disc: {
+    ...shadows.floating,
+    position: 'absolute',
+    top: '43%',
+    alignSelf: 'center',
     width: DISC_SIZE,
     height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.sm,
     borderRadius: radius.round,
+    backgroundColor: colors.accent,
   },
-  digit: { fontSize: 44, lineHeight: 60 },
+  digit: { fontSize: 48, lineHeight: 65 },
 });

@@ -28,8 +28,8 @@ function FadingVignette() {
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id="vignette" gradientUnits="userSpaceOnUse" cx={50} cy={50} r={70}>
-            <Stop offset={0.5} stopColor={colors.danger} stopOpacity={0} />
-            <Stop offset={1} stopColor={colors.danger} stopOpacity={0.8} />
+            <Stop offset={0.58} stopColor={colors.danger} stopOpacity={0} />
+            <Stop offset={1} stopColor={colors.danger} stopOpacity={0.7} />
           </RadialGradient>
         </Defs>
         <Rect width={100} height={100} fill="url(#vignette)" />
