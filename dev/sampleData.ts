@@ -5,6 +5,7 @@ import { createRandom, pickItem, shuffleItems } from '../src/content/random';
 import { SIGNS } from '../src/content/signs';
 import type { Storage } from '../src/storage/openStorage';
 import { addSampleMistakes } from './sampleMistakes';
+import { addSampleSnapshots } from './sampleSnapshots';
 
 const LEVEL_RESULTS = [
   { stars: 3, pointsLeft: 12 },
@@ -43,6 +44,7 @@ export async function addSampleData(storage: Storage, nowMs: number): Promise<vo
 
   await addRuns(storage, { clearedLevelCount: 3, nowMs });
   await addSampleMistakes(storage, nowMs);
+  await addSampleSnapshots(storage);
 }
 
 /** A learner who has cleared every level, and has learned and just reviewed every sign. */

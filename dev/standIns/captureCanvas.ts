@@ -22,7 +22,10 @@ export async function captureCanvas(view: View, { widthPx, heightPx }: ImageSize
   throw new Error(`The canvas was not drawn in ${MAX_FRAME_COUNT} frames`);
 }
 
-/** A callback that is requested between frames runs after the callbacks of continuous loops, such as Skia's. */
-function waitForEndOfNextFrame(): Promise<unknown> {
-  return new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve)));
+/** A resize observer first reports after all of a frame's animation callbacks, Skia's included, and before its paint. */
+async function waitForEndOfNextFrame(): Promise<void> {
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) =>
+    new ResizeObserver((_entries, observer) => resolve(observer.disconnect())).observe(document.body),
+  );
 }

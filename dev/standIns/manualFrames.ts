@@ -9,6 +9,8 @@ export function createManualFrames() {
   let notifySubscription = noop;
 
   return {
+    getTimestampMs: () => timestampMs,
+
     subscribeToFrames(onFrame: (timestampMs: number) => void) {
       listeners.add(onFrame);
       onFrame(timestampMs);

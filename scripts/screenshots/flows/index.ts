@@ -1,4 +1,12 @@
 import type { Flow } from '../previewDriver';
+import {
+  captureDrive,
+  captureEndings,
+  captureModes,
+  captureRetry,
+  captureSituations,
+  captureViolations,
+} from './drive';
 import { captureFailures } from './failures';
 import { captureHandbook, captureSignDetail } from './handbook';
 import { captureMistakes } from './mistakes';
@@ -15,4 +23,10 @@ export const FLOWS: Record<string, Flow> = {
   mistakes: captureMistakes,
   progress: captureProgress,
   failures: captureFailures,
+  drive: captureDrive,
+  violations: captureViolations,
+  situations: captureSituations,
+  endings: captureEndings,
+  modes: captureModes,
+  retry: captureRetry,
 };

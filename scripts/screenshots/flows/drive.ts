@@ -1,0 +1,168 @@
+import { SPEEDING } from '../../../dev/sampleMistakes';
+import { getFineRule } from '../../../src/content/fineRules';
+import { getSign, getSignsInGroup } from '../../../src/content/signs';
+import { canPark } from '../../../src/simulation/directions';
+import { getApproachingSigns } from '../../../src/simulation/signs';
+import type { Simulation } from '../../../src/simulation/types';
+import { waitForDrive } from '../../../test/browser/browserAutopilot';
+import {
+  createConstantSpeedDriver,
+  createLawfulDriver,
+  createSignIgnoringDriver,
+} from '../../../test/drivers/drivers';
+import { createPedalDriver, hasQuiz, hasViolation, overrideDriver } from '../../../test/support/autopilot';
+import type { Flow, PreviewDriver } from '../previewDriver';
+
+const LEVEL_IDS = { parking: 7, railway: 8, expressway: 10, night: 14 };
+/** Long enough for the HUD to show the simulation's state. */
+const HUD_DELAY = { durationSec: 0.3 };
+const LAYOUT_DELAY_MS = 300;
+const RESULT_ANIMATION_MS = 1500;
+const coastingDriver = createPedalDriver(null);
+
+async function startLevel({ page, t, openPreview, pressControl }: PreviewDriver, levelId: number) {
+  await openPreview(`frames=manual&data=${levelId === 1 ? 'empty' : 'complete'}`);
+  await pressControl(t('common.mode.level'));
+  await pressControl(t('common.levelNumber', { levelId }));
+  return waitForDrive(page, t, { mode: 'level', levelId });
+}
+
+async function saveResult({ page, saveScreenshot }: PreviewDriver, name: string) {
+  await page.waitForTimeout(RESULT_ANIMATION_MS);
+  await saveScreenshot(`result-${name}`);
+}
+
+export const captureDrive: Flow = async (preview) => {
+  const { t, saveScreenshot, pressControl } = preview;
+  const { driveWith, driveToResult, tapButton } = await startLevel(preview, 1);
+  const driver = createLawfulDriver();
+  const states: Record<string, (twin: Simulation) => boolean> = {
+    hint: ({ car }) => car.hasMoved,
+    quiz: hasQuiz,
+    'quiz-correct': ({ answers }) => answers.length > 0,
+    turn: ({ car }) => car.selectedTurn !== null,
+  };
+
+  await saveScreenshot('drive-countdown');
+  for (const [name, until] of Object.entries(states)) {
+    await driveWith(driver, { until });
+    await preview.page.waitForTimeout(LAYOUT_DELAY_MS);
+    await driveWith(driver, HUD_DELAY);
+    await saveScreenshot(`drive-${name}`);
+  }
+  // Pausing releases the pedals, which the autopilot would not notice.
+  await driveWith(coastingDriver, HUD_DELAY);
+  await tapButton(t('drive.pause'));
+  await saveScreenshot('drive-paused');
+  await pressControl(t('drive.pauseMenu.resume'));
+  await preview.findControl(t('drive.pauseMenu.resume')).waitFor({ state: 'detached' });
+  await driveWith(driver);
+  await saveScreenshot('drive-finish');
+  await driveToResult(driver);
+  await saveResult(preview, 'three-stars');
+};
+
+export const captureViolations: Flow = async (preview) => {
+  const { t, page, saveScreenshot, pressControl, scrollToHeading } = preview;
+  const { twin, driveWith, driveToResult } = await startLevel(preview, 1);
+  const driver = createLawfulDriver();
+
+  await driveWith(createPedalDriver('accelerator'), { until: hasViolation });
+  await saveScreenshot('drive-violation');
+  await driveWith(createPedalDriver('brake'), { durationSec: 1 });
+  await driveWith(driver, { until: hasQuiz });
+  const answerSignId = twin.quiz?.optionSignIds.find((signId) => signId !== twin.quiz?.signId);
+  await driveWith(overrideDriver(driver, { answerSignId }), { durationSec: 1 });
+  await saveScreenshot('drive-quiz-wrong');
+  const signIgnoringDriver = createSignIgnoringDriver();
+  await driveWith(signIgnoringDriver, {
+    until: ({ violations }) =>
+      violations.some(({ fineRuleId }) => getFineRule(fineRuleId).pointsDeducted === 0),
+  });
+  await saveScreenshot('drive-violation-no-points');
+  await driveToResult(signIgnoringDriver);
+  await saveResult(preview, 'violations');
+  await scrollToHeading(t('result.signsMet'));
+  await saveScreenshot('result-signs');
+  await pressControl(t('result.reviewMistakes'));
+  await saveScreenshot('run-mistakes');
+  await page.getByRole('button', { name: /km\/h/ }).click();
+  await saveScreenshot('mistake-detail-snapshot');
+};
+
+export const captureSituations: Flow = async (preview) => {
+  const night = await startLevel(preview, LEVEL_IDS.night);
+  await night.driveWith(createPedalDriver('accelerator'), { until: hasViolation });
+  await preview.saveScreenshot('drive-night-violation');
+  await night.driveWith(createLawfulDriver(), { until: hasQuiz });
+  await night.driveWith(coastingDriver, { durationSec: 8 });
+  await preview.page.waitForTimeout(LAYOUT_DELAY_MS);
+  await night.driveWith(coastingDriver, HUD_DELAY);
+  await preview.saveScreenshot('drive-night-quiz-timeout');
+
+  const parking = await startLevel(preview, LEVEL_IDS.parking);
+  await parking.driveWith(createLawfulDriver(), { until: canPark });
+  await parking.driveWith(coastingDriver, HUD_DELAY);
+  await preview.saveScreenshot('drive-park');
+
+  const expressway = await startLevel(preview, LEVEL_IDS.expressway);
+  const isNearExpresswaySign = ({ car }: Simulation) =>
+    car.placement.section.profile.limit.minKmh !== null &&
+    getApproachingSigns(car).some(({ faces }) => getSign(faces[0].signId).code.startsWith('IE.'));
+  await expressway.driveWith(createLawfulDriver(), { until: isNearExpresswaySign });
+  await expressway.driveWith(coastingDriver, { durationSec: 1.5 });
+  await preview.saveScreenshot('drive-enlarged-sign');
+};
+
+export const captureEndings: Flow = async (preview) => {
+  const railway = await startLevel(preview, LEVEL_IDS.railway);
+  await railway.driveWith(createConstantSpeedDriver(50));
+  await preview.saveScreenshot('drive-suspended');
+  await railway.driveToResult(coastingDriver);
+  await saveResult(preview, 'suspended');
+
+  await startLevel(preview, 1);
+  await preview.page.evaluate(() => window.manualFrames.advanceFrames(4000, 100));
+  await saveResult(preview, 'timeout');
+};
+
+export const captureModes: Flow = async (preview) => {
+  const { t, page, openPreview, pressControl, saveScreenshot } = preview;
+
+  await openPreview('frames=manual&data=empty');
+  await pressControl(t('common.mode.endless'));
+  await pressControl(t('common.start'));
+  const endless = await waitForDrive(page, t, { mode: 'endless' });
+  await endless.driveWith(createLawfulDriver(), { durationSec: 12 });
+  await saveScreenshot('drive-endless');
+  await endless.driveToResult(overrideDriver(createLawfulDriver(), { pedal: 'accelerator' }));
+  await saveResult(preview, 'endless-record');
+
+  await openPreview('frames=manual&data=empty');
+  await pressControl(t('common.mode.practice'));
+  await pressControl(t('play.practice.filter.warning'), 'radio');
+  await pressControl(t('common.minuteCount', { count: 3 }), 'radio');
+  await pressControl(t('common.start'));
+  const signIds = getSignsInGroup('warning').map(({ id }) => id);
+  const practice = await waitForDrive(page, t, { mode: 'practice', signIds, durationMin: 3 });
+  const driver = createLawfulDriver();
+  await practice.driveWith(driver, { until: ({ elapsedSec, quiz }) => elapsedSec > 45 && !quiz });
+  await saveScreenshot('drive-practice');
+  await practice.driveToResult(driver);
+  await saveResult(preview, 'practice');
+};
+
+export const captureRetry: Flow = async (preview) => {
+  const { t, page, openPreview, pressControl } = preview;
+  const request = { mode: 'retry', mistakeId: 'sample-0', situation: SPEEDING.situation } as const;
+
+  await openPreview('frames=manual&data=sample');
+  await pressControl(t('common.tab.mistakes'), 'tab');
+  await page.getByRole('button', { name: /km\/h/ }).click();
+  await pressControl(t('mistakes.retry'));
+  await (await waitForDrive(page, t, request)).driveToResult(createConstantSpeedDriver(65));
+  await saveResult(preview, 'retry-failed');
+  await pressControl(t('result.retry'));
+  await (await waitForDrive(page, t, request)).driveToResult(createLawfulDriver());
+  await saveResult(preview, 'retry-passed');
+};
