@@ -2,6 +2,7 @@
 type ExtendedLandmark =
   | 'tunnel'
   | 'bridge'
+  | 'narrowBridge'
   | 'temporaryBridge'
   | 'drawbridge'
   | 'archBridge'

@@ -142,12 +142,11 @@ test('the level files name every sign that a violation can name', () => {
 describe('the first level', () => {
   const opening = createLevelRoad(getLevel(1), 1).situations[1];
 
-  test('opens with 300 m of three lanes, without traffic, checks or questions', () => {
+  test('opens with 300 m of three lanes, without checks or questions', () => {
     expect(opening).toMatchObject({
       startM: 0,
       endM: 300,
       spec: { lanes: 3 },
-      hasTraffic: false,
       checks: [],
       askedSignIds: [],
     });

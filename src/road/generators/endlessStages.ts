@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { RoadConditions } from '../types';
 
-export interface Stage extends Omit<RoadConditions, 'speedMin'> {
+interface Stage extends Omit<RoadConditions, 'speedMin'> {
   lengthM: number;
 }
 

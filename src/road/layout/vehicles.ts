@@ -5,8 +5,8 @@ import { ONCOMING_LANE } from '../crossSection';
 import type { VehicleKind } from '../types';
 import type { Layout } from './layout';
 
-/** A vehicle that starts at this gap is already moving when it comes into view. */
-export const OUT_OF_VIEW_GAP_M = 180;
+// A vehicle that starts at this gap is already moving when it comes into view.
+const OUT_OF_VIEW_GAP_M = 180;
 
 const COLUMN = { spacingM: 16, speedKmh: 30 };
 const COLUMN_KINDS: VehicleKind[] = ['car', 'car', 'motorbike'];

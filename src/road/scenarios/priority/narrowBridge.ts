@@ -25,7 +25,7 @@ export const narrowBridge: Scenario = {
     layout.hasTraffic = false;
     addSign(layout, faces);
     addTimedRoad(layout, WARNING_SEC, { hasSolidCenterLine: true });
-    const atM = addRoad(layout, { lengthM: BRIDGE_M, landmark: 'bridge' }).startM;
+    const atM = addRoad(layout, { lengthM: BRIDGE_M, landmark: 'narrowBridge' }).startM;
     addRoad(layout, { lengthM: RUN_OUT_M, hasSolidCenterLine: true });
     if (mustYield) {
       paintMarking(layout, 'yieldLine', atM);

@@ -8,7 +8,7 @@ const SIGN_DISTANCE_M = 30;
 const DEFAULT_LENGTH_M = 48;
 
 /**
- * `value` metres of empty straight, with the speed signs in force. P.127 as `signId` posts a default maximum
+ * `value` metres of straight, with the speed signs in force. P.127 as `signId` posts a default maximum
  * too; the variant `areaSign` posts the R.420 or R.421 that imposes it.
  */
 export const start: Scenario = {
@@ -16,7 +16,6 @@ export const start: Scenario = {
   fit: {},
   signs: {},
   build(layout, { signId, variant, value = DEFAULT_LENGTH_M }) {
-    layout.hasTraffic = false;
     if (signId === 'p127')
       updateLimit(layout, { sign: createSpeedFace(signId, layout.profile.limit.maxKmh) });
     addRoad(layout, { lengthM: value });
