@@ -9,7 +9,7 @@ import { createCamera, followCar } from './camera';
 import type { Frame } from './frame';
 import { type ImageLoader, loadResources, type SkiaApi } from './graphics/resources';
 import { getNearbyImageSources } from './nearbyImages';
-import type { DrawItem } from './props/prop';
+import { BELOW_GROUND_BIAS_M, type DrawItem } from './props/prop';
 import { collectRoadUsers } from './traffic/roadUsers';
 import { createView, type Viewport } from './viewport';
 import { getNearbyPlacements } from './world/nearbyPlacements';
@@ -44,9 +44,15 @@ export interface Scene {
   dispose(): void;
 }
 
+function drawBelowGround(frame: Frame, drawList: DrawItem[]): void {
+  for (const item of drawList) {
+    if (item.sortDistanceM < BELOW_GROUND_BIAS_M) return;
+    item.draw(frame, item);
+  }
+}
+
 function drawFarToNear(frame: Frame, drawList: DrawItem[]): void {
   const visibleDistanceM = getVisibleDistance(frame);
-  drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
   for (let index = 0; index < drawList.length; index++) {
     const item = drawList[index];
     if (item.sortDistanceM <= visibleDistanceM) item.draw(frame, item);
@@ -61,11 +67,13 @@ function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   );
   collectRoadUsers(drawList, frame);
   collectFog(drawList, frame, backdrop);
+  drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
 
   canvas.save();
   canvas.scale(view.pointsPerUnit, view.pointsPerUnit);
   canvas.translate(view.halfWidth, -view.top);
   drawBackdrop(frame, backdrop);
+  drawBelowGround(frame, drawList);
   drawGround(frame, grounds);
   drawGroundHaze(frame);
   drawFarToNear(frame, drawList);

@@ -27,6 +27,9 @@ export interface DrawItem extends Projection {
   draw: Prop['draw'];
 }
 
+/** The sort bias of a prop below the level of the road. Such a prop is drawn before the ground, without fog. */
+export const BELOW_GROUND_BIAS_M = 1000;
+
 // Converts a radius into a lateral distance from the slanted edge of the view.
 const EDGE_MARGIN_RATIO = 1.1;
 

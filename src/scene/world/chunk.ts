@@ -76,6 +76,7 @@ export function buildChunkContent(
   const paints: Record<GroundLayer, GroundPaint[]> = { terrain: [], verge: [], road: [], overlay: [] };
   decorate({
     section,
+    routeSpans: surroundings.routeSpans,
     isNight,
     random: createRandom(seed),
     addProp: (prop) => props.push(prop),

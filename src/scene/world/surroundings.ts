@@ -8,6 +8,7 @@ import type { Side } from '../../simulation/types';
 import { getRelativePose } from '../camera';
 import { getLandmarkScenery } from '../landmarks';
 import { getTrafficLightPose } from '../signs/trafficLight';
+import { getRouteSpans, type RouteSpan } from './routeSpans';
 import { getArcCoordinates, getSideSign, getStripEdge } from './stripGeometry';
 import type { Plot } from './types';
 
@@ -22,6 +23,7 @@ export interface Zone {
 export interface Surroundings {
   zones: Zone[];
   signPoses: Pose[];
+  routeSpans: RouteSpan[];
 }
 
 function createStripZone(strip: Strip): Zone {
@@ -43,9 +45,12 @@ function createJunctionZones({ profile }: Section, { kind, center, arms }: Junct
   return [...zones, { arc: rim, getEdge: (side) => (side === 'left' ? 0 : radiusM) }];
 }
 
-function createPlotZone(strip: Strip, { lengthM = strip.lengthM, leftM = 0, rightM = 0 }: Plot): Zone {
+function createPlotZone(strip: Strip, plot: Plot): Zone {
+  const { lengthM = strip.lengthM, leftM = 0, rightM = 0, yawRad = 0 } = plot;
+  const middle = composePose(getArcPose(strip, strip.lengthM / 2), { ...ORIGIN, yawRad });
+  const shape = { lengthM, curvature: strip.curvature };
   return {
-    arc: { start: getArcPose(strip, (strip.lengthM - lengthM) / 2), lengthM, curvature: strip.curvature },
+    arc: { ...shape, start: getArcPose({ ...shape, start: middle }, -lengthM / 2) },
     getEdge: (side) => getStripEdge(strip, side, 0) + (side === 'left' ? -leftM : rightM),
   };
 }
@@ -89,7 +94,7 @@ function addSectionsAhead(surroundings: Surroundings, section: Section, origin: 
 
 export function getSurroundings(placement: Placement): Surroundings {
   const { section, origin, previous } = placement;
-  const surroundings: Surroundings = { zones: [], signPoses: [] };
+  const surroundings: Surroundings = { zones: [], signPoses: [], routeSpans: getRouteSpans(placement) };
   addSection(surroundings, section, ORIGIN);
   addSectionsAhead(surroundings, section, ORIGIN, NEIGHBOR_RANGE_M);
   if (previous)

@@ -9,6 +9,7 @@ import type { Color, Light } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
 import type { Prop } from '../props/prop';
 import type { Course } from './course';
+import type { RouteSpan } from './routeSpans';
 
 /** From the lowest to the highest. Each layer is drawn for the whole view before the next. */
 export const GROUND_LAYERS = ['terrain', 'verge', 'road', 'overlay'] as const;
@@ -20,6 +21,8 @@ export type GroundPaint = (painter: Painter, random: Random) => void;
 /** A small part of a section that is being decorated. */
 export interface Site {
   section: Section;
+  /** This section and those within the view distance of it, for scenery that continues across sections. */
+  routeSpans: RouteSpan[];
   isNight: boolean;
   random: Random;
   addProp(prop: Prop): void;
@@ -82,6 +85,8 @@ export interface Plot {
   /** How far it reaches from each edge of the asphalt. Both default to 0. */
   leftM?: number;
   rightM?: number;
+  /** Turns it clockwise about its middle. */
+  yawRad?: number;
 }
 
 /** The middle of a landmark's section. `alongM` counts from there, so it is negative on the near side. */

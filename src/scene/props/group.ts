@@ -1,0 +1,28 @@
+import { collectProps, type DrawItem, type Prop } from './prop';
+
+/**
+ * Returns a prop that is sorted like `base` and draws `children` straight after it, for things that stand on a
+ * large model. The poses of `children` are relative to the pose of `base`.
+ */
+export function createGroupProp(base: Prop, children: Prop[]): Prop {
+  return {
+    ...base,
+    draw(frame, projection) {
+      const { rightM, depthM, yawRad } = projection;
+      const sin = Math.sin(yawRad);
+      const cos = Math.cos(yawRad);
+      const viewpoint = {
+        x: depthM * sin - rightM * cos,
+        z: -rightM * sin - depthM * cos,
+        yawRad: -yawRad,
+        sin: -sin,
+        cos,
+      };
+      const drawList: DrawItem[] = [];
+      collectProps(drawList, children, viewpoint, frame);
+      drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
+      base.draw(frame, projection);
+      for (const item of drawList) item.draw(frame, item);
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import { createRandom, pickNumber } from '../../../content/random';
+import type { Pose } from '../../../road/geometry';
+import { getRelativePose } from '../../camera';
+import { mixColors } from '../../graphics/color';
+import { SHADOW_COLOR } from '../../graphics/lighting';
+import { getRampRatio, interpolate } from '../../interpolation';
+import { createGroupProp } from '../../props/group';
+import { createModelProp } from '../../props/model';
+import type { Prop } from '../../props/prop';
+import { createBillboard } from '../../props/spriteProps';
+import type { Vector } from '../../props/vector';
+import { toGroundPoint } from '../../world/course';
+import type { Roadside } from '../../world/types';
+import { MOUNTAIN_COLORS } from './palette';
+import { getWave, RIM_M } from './relief';
+import type { Station } from './stations';
+import { createTerrainFacets, type RockColors } from './terrainFacets';
+import { pickTree } from './trees';
+
+const FOOT_SETBACK_M = 1.7;
+/** From the foot to the crest. Each pair is for a wooded slope and for a cliff. */
+const CONTOURS = [
+  { setbacksM: [4.4, 2.4], heightsM: [1.6, 3.2] },
+  { setbacksM: [8, 3.9], heightsM: [4.6, 7.6] },
+  { setbacksM: [13, 7.4], heightsM: [9, 12.4] },
+  { setbacksM: [20, 15], heightsM: [14.5, 19] },
+];
+const JITTER = { setback: 0.26, height: 0.17 };
+const SWELL = { wavelengthM: 97, ratio: 0.16 };
+const ROCK_TYPE_WAVELENGTH_M = 1700;
+const TREES = { probability: 0.62, minScale: 0.5, maxScale: 0.85, maxDepthM: 150 };
+
+/** Returns the section of the hill at `station`, from its foot over its crest, relative to `origin`. */
+function getHillProfile(roadside: Roadside, origin: Pose, station: Station): Vector[] {
+  const { alongM, atM, hillRatio, rockRatio } = station;
+  const random = createRandom(Math.round(atM * Math.PI));
+  const jitter = (ratio: number) => pickNumber(random, 1 - ratio, 1 + ratio);
+  const heightRatio = hillRatio * (2 - hillRatio) * (1 + SWELL.ratio * getWave(atM, SWELL.wavelengthM));
+  const getPoint = (setbackM: number, heightM: number): Vector => {
+    const { x, z } = getRelativePose(origin, roadside.getPose(alongM, setbackM));
+    return [x, heightM, z];
+  };
+  const contours = CONTOURS.map(({ setbacksM, heightsM }) =>
+    getPoint(
+      interpolate(setbacksM[0], setbacksM[1], rockRatio) * jitter(JITTER.setback),
+      interpolate(heightsM[0], heightsM[1], rockRatio) * jitter(JITTER.height) * heightRatio,
+    ),
+  );
+  return [getPoint(FOOT_SETBACK_M, 0), ...contours, getPoint(RIM_M.hill, 0)];
+}
+
+function getRockColors(atM: number): RockColors {
+  const { sandstone, limestone } = MOUNTAIN_COLORS;
+  const ratio = getRampRatio(getWave(atM, ROCK_TYPE_WAVELENGTH_M), -0.2, -0.6);
+  return {
+    dark: mixColors(sandstone.dark, limestone.dark, ratio),
+    light: mixColors(sandstone.light, limestone.light, ratio),
+  };
+}
+
+function createTrees({ random }: Roadside, profile: Vector[], { atM, rockRatio }: Station): Prop[] {
+  return profile
+    .slice(rockRatio > 0.5 ? 2 : 1, -1)
+    .filter(() => random() < TREES.probability)
+    .map(([x, y, z], index) =>
+      createBillboard(
+        pickTree(random, atM),
+        { x, z, yawRad: 0 },
+        {
+          elevationM: y - 0.2,
+          scale: pickNumber(random, TREES.minScale, TREES.maxScale),
+          maxDepthM: TREES.maxDepthM,
+          isDecoration: index > 0,
+        },
+      ),
+    );
+}
+
+/** The sun stands on the left, so only a cliff on that side shades the road. */
+function addCliffShadow(roadside: Roadside, stations: Station[]): void {
+  const getPoint = (alongM: number, setbackM: number) => toGroundPoint(roadside.getPose(alongM, setbackM));
+  const edges = stations.map(({ alongM, atM, hillRatio, rockRatio }) => {
+    const reachM = hillRatio * rockRatio * (3.6 + getWave(atM, 23) + 0.7 * getWave(atM, 59));
+    return [getPoint(alongM, FOOT_SETBACK_M), getPoint(alongM, FOOT_SETBACK_M - reachM)];
+  });
+  roadside.paintGround('overlay', (painter) =>
+    edges
+      .slice(1)
+      .forEach(([foot, tip], index) => painter.fillArea([...edges[index], tip, foot], SHADOW_COLOR)),
+  );
+}
+
+export function addHillside(roadside: Roadside, stations: Station[]): void {
+  const { side, lengthM, random, isNight } = roadside;
+  const origin = roadside.getPose(lengthM / 2, RIM_M.hill / 2);
+  const profiles = stations.map((station) => getHillProfile(roadside, origin, station));
+  const rockColors = getRockColors(stations[0].atM);
+  const columns = profiles.slice(1).map((far, index) => {
+    const near = profiles[index];
+    return createTerrainFacets(side === 'left' ? [near, far] : [far, near], rockColors, random);
+  });
+  const model = { widthM: RIM_M.hill, lengthM, sortBiasM: lengthM, facets: columns.reverse().flat() };
+  const trees = stations
+    .slice(1)
+    .flatMap((station, index) => createTrees(roadside, profiles[index + 1], station));
+  roadside.addProp(createGroupProp(createModelProp(model, origin), trees));
+  if (side === 'left' && !isNight) addCliffShadow(roadside, stations);
+}

@@ -1,0 +1,27 @@
+import times from 'lodash/times';
+
+import type { Roadside, Stretch } from '../../world/types';
+import { createReliefSampler, type Relief } from './relief';
+
+const MAX_SPACING_M = 9;
+
+/** The relief at one position of a roadside. */
+export interface Station extends Relief {
+  alongM: number;
+  atM: number;
+}
+
+export function getRouteDistance({ section, startM }: Stretch, alongM = 0): number {
+  return section.startM + startM + alongM;
+}
+
+/** Returns stations from the start to the end of `roadside`. Its neighbours share the first and the last. */
+export function getStations({ routeSpans, section, side, stretch, lengthM }: Roadside): Station[] {
+  const getRelief = createReliefSampler(routeSpans, side);
+  const segmentCount = Math.ceil(lengthM / MAX_SPACING_M);
+  return times(segmentCount + 1, (index) => {
+    const alongM = (index * lengthM) / segmentCount;
+    const atM = stretch ? getRouteDistance(stretch, alongM) : section.startM;
+    return { ...getRelief(atM), alongM, atM };
+  });
+}
