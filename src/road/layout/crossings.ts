@@ -11,7 +11,7 @@ import { getSectionAt, type Layout } from './layout';
 const VEHICLE_COLUMN = { leadM: 22, spacingM: 12, speedKmh: 28 };
 const VEHICLE_KINDS: VehicleKind[] = ['car', 'car', 'motorbike'];
 const PEDESTRIANS = { kerbDistanceM: 1.6, lineDistanceM: 5, spacingM: 0.8, speedKmh: 4.6 };
-const TRAIN = { leadM: 110, lineDistanceM: 9, spacingM: 15, speedKmh: 60 };
+const TRAIN = { leadM: 110, lineDistanceM: 9, boomClearanceM: 4.5, spacingM: 15, speedKmh: 60 };
 const OBSTACLE_CLEARANCE_M = 2.5;
 // The entry curve meets the circulating lane this far beyond the middle of a straight passage.
 const ROUNDABOUT_MERGE_OFFSET_M = 4;
@@ -103,10 +103,11 @@ export function addPedestrians(layout: Layout, atM: number): number {
 
 /** Adds a train that crosses at `atM`, and returns the line at which vehicles wait for it. */
 export function addTrain(layout: Layout, atM: number): number {
-  const { leadM, lineDistanceM, spacingM, speedKmh } = TRAIN;
+  const { leadM, lineDistanceM, boomClearanceM, spacingM, speedKmh } = TRAIN;
   const geometry = crossStraightRoad(layout, atM, { leadM, runOutM: 2 * leadM, lineDistanceM });
   layout.crossings.push({
     ...geometry,
+    obstacleM: atM - boomClearanceM,
     members: ['locomotive', 'carriage', 'carriage', 'carriage', 'carriage'],
     spacingM,
     speedKmh,

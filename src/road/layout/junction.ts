@@ -27,7 +27,7 @@ export const LINE_TO_MOUTH_M = 5;
 /** Every junction's section runs on for at least this distance after its line. */
 export const MIN_LINE_TO_END_M = 85;
 /** P.127 and R.306 end at a junction (QCVN 41, 26.8 and 34.3), so they are repeated this far beyond it. */
-export const REPEATED_LIMIT_OFFSET_M = 42;
+export const REPEATED_LIMIT_OFFSET_M = 47;
 
 export const START_TO_LINE_M = { crossroads: 40, roundabout: 40, medianOpening: 80 };
 const LINE_TO_END_M = {
@@ -77,11 +77,11 @@ function createArmStrip({ path, pathLateralM }: SectionExit, crossSection: Cross
   return createStrip({ ...arc, start: offsetPose(arc.start, -pathLateralM) }, crossSection);
 }
 
-export function repeatSpeedLimit(section: Section): void {
+export function repeatSpeedLimit(section: Section, offsetM = REPEATED_LIMIT_OFFSET_M): void {
   const faces = getLimitFaces(section.profile.limit);
   if (faces.length === 0) return;
   for (const exit of section.exits) {
-    const atM = Math.min(exit.clearM + REPEATED_LIMIT_OFFSET_M, getSectionEnd(section) - 1);
+    const atM = Math.min(exit.clearM + offsetM, getSectionEnd(section) - 1);
     mountSign(section, exit, { atM, faces, exit: exit.direction });
   }
 }

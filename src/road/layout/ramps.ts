@@ -10,7 +10,7 @@ import {
   toRadians,
 } from '../geometry';
 import type { CrossSection, Junction, Section } from '../sectionTypes';
-import { addRoad, createStrip, createThroughExit } from './carriageway';
+import { addRoad, createStrip, createThroughExit, getApproachLength } from './carriageway';
 import { type JunctionSection, repeatSpeedLimit } from './junction';
 import { appendSection, type Layout } from './layout';
 
@@ -98,6 +98,7 @@ export function addFork(layout: Layout): JunctionSection {
       },
     ],
   }) as JunctionSection;
-  repeatSpeedLimit(section);
+  // The exit's own gantry hides any gantry that is nearer behind it.
+  repeatSpeedLimit(section, getApproachLength(layout));
   return section;
 }

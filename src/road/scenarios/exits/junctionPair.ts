@@ -9,7 +9,7 @@ import { getLimitFaces } from '../../speedLimits';
 import { orderPlaces } from '../scenario';
 
 // Without it, the P.127 that is repeated after the first junction hides the second one's sign.
-const SIGHT_GAP_M = 27;
+const SIGHT_GAP_M = 32;
 
 interface JunctionPairOptions extends JunctionOptions {
   maneuver: ExitDirection;

@@ -8,8 +8,10 @@ import { COUNTRY, getSignRow, type Scenario, type SignRow } from '../scenario';
 import { addWarnedStretch } from './warnedStretch';
 
 const WARNING_SEC = 1.5;
+// The warning hides a chevron that is nearer behind it.
+const CHEVRON_WARNING_SEC = 4;
 const BEND_SEC = 4.5;
-const CHEVRON_SHARES = [0.1, 0.35, 0.6];
+const CHEVRON_SHARES = [0, 0.2];
 
 interface Bend extends SignRow {
   /** Positive bends right. A dangerous bend turns by at least 45 degrees (QCVN 41, C.1). */
@@ -54,7 +56,7 @@ function postChevrons(layout: Layout, section: Section, signId: string): void {
 }
 
 function addBends(layout: Layout, { turnsDeg, landmark, chevronId }: Bend): void {
-  addTimedRoad(layout, WARNING_SEC, { hasSolidCenterLine: true });
+  addTimedRoad(layout, chevronId ? CHEVRON_WARNING_SEC : WARNING_SEC, { hasSolidCenterLine: true });
   for (const turnDeg of turnsDeg) {
     const section = addTimedRoad(layout, BEND_SEC, { turnDeg, landmark });
     if (chevronId) postChevrons(layout, section, chevronId);
