@@ -1,0 +1,16 @@
+export const LANDMARK_COLORS = {
+  white: '#fffaf0',
+  red: '#e2382f',
+  gold: '#ffcf3f',
+  black: '#2a2d3d',
+  blue: '#1f62b8',
+  green: '#1f8f5f',
+  teal: '#128a82',
+  orange: '#f5823a',
+  steel: '#8793a6',
+  darkSteel: '#566274',
+  concrete: '#c9c3bf',
+  wood: '#86604a',
+  wire: '#3d4157',
+  lightPool: '#ffe2a878',
+};
