@@ -1,5 +1,6 @@
 // Builds the drives that the contact sheets, the benchmarks and the scene's tests look at.
 import type { Setting } from '../../src/content/types';
+import { createRunSimulation } from '../../src/drive/runSimulation';
 import type { Landmark } from '../../src/road/landmarks';
 import { addRoad } from '../../src/road/layout/carriageway';
 import { appendScenario, createRoad, finishRoad } from '../../src/road/road';
@@ -13,7 +14,7 @@ import { createSimulation, stepSimulation } from '../../src/simulation/simulatio
 import { getTurnSide } from '../../src/simulation/steering';
 import type { Simulation } from '../../src/simulation/types';
 import { createConstantSpeedDriver, createLawfulDriver } from '../../test/drivers/drivers';
-import { createRun, pollDriver } from '../../test/drivers/runDriver';
+import { pollDriver } from '../../test/drivers/runDriver';
 import type { Driver } from '../../test/drivers/types';
 
 const LEAD_M = 200;
@@ -82,8 +83,8 @@ function createExitDriver(simulation: Simulation, exit: ExitDirection): Driver {
 
 function createSpecSimulation(spec: DriveSpec): Simulation {
   const { level, endless, seed = 1 } = spec;
-  if (level) return createRun({ mode: 'level', levelId: level }, seed);
-  return endless ? createRun({ mode: 'endless' }, seed) : createScenarioSimulation(spec, seed);
+  if (level) return createRunSimulation({ mode: 'level', levelId: level }, seed);
+  return endless ? createRunSimulation({ mode: 'endless' }, seed) : createScenarioSimulation(spec, seed);
 }
 
 export function createDrive(spec: DriveSpec): Drive {

@@ -1,25 +1,24 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
 import noop from 'lodash/noop';
 
+import type { Frame } from '../../src/scene/frame';
 import { type Box, getBoxCorners } from '../../src/scene/graphics/shapes';
 
 type Matrix = number[];
 
-/** An image of 1 x 1 pixel. */
-export interface FakeImage {
-  source: number;
-  width(): number;
-  height(): number;
-}
-
-export interface DrawnImage {
-  image: FakeImage;
+interface DrawnImage {
+  /** False for a sign's image. */
+  isSprite: boolean;
   box: Box;
 }
 
-export function createFakeImage(source: number): FakeImage {
-  return { source, width: () => 1, height: () => 1 };
-}
+const UNIT_IMAGE = { width: () => 1, height: () => 1 };
+const RESOURCES = {
+  sheetImages: { road: UNIT_IMAGE },
+  opacityPaints: [],
+  colorPaint: { setColor: noop },
+  getImage: () => UNIT_IMAGE,
+  getPaint: () => ({ setAlphaf: noop }),
+};
 
 function multiplyMatrices(first: Matrix, second: Matrix): Matrix {
   return first.map((_value, index) => {
@@ -43,13 +42,13 @@ function transformBox(matrix: Matrix, box: Box): Box {
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
 
-/** Returns a canvas that records where on the screen each image is drawn, in order. */
-export function createImageCanvas(): { canvas: SkCanvas; drawnImages: DrawnImage[] } {
+/** Returns a frame whose canvas records where on the screen each image is drawn, in order. */
+export function createImageFrame(state: Pick<Frame, 'simulation' | 'camera' | 'view'>) {
   const drawnImages: DrawnImage[] = [];
   const matrices: Matrix[] = [[1, 0, 0, 0, 1, 0, 0, 0, 1]];
   const concat = (matrix: Matrix) => (matrices[0] = multiplyMatrices(matrices[0], matrix));
-  const recordImage = (image: FakeImage, box: Box) =>
-    drawnImages.push({ image, box: transformBox(matrices[0], box) });
+  const recordImage = (box: Box, isSprite: boolean) =>
+    drawnImages.push({ isSprite, box: transformBox(matrices[0], box) });
   const canvas = {
     save: () => matrices.unshift(matrices[0]),
     restore: () => matrices.shift(),
@@ -57,10 +56,9 @@ export function createImageCanvas(): { canvas: SkCanvas; drawnImages: DrawnImage
     scale: (x: number, y: number) => concat([x, 0, 0, 0, y, 0, 0, 0, 1]),
     translate: (x: number, y: number) => concat([1, 0, x, 0, 1, y, 0, 0, 1]),
     drawRect: noop,
-    drawImageOptions: (image: FakeImage, x: number, y: number) =>
-      recordImage(image, { x, y, width: 1, height: 1 }),
-    drawImageRectOptions: (image: FakeImage, _source: Box, destination: Box) =>
-      recordImage(image, destination),
+    drawImageOptions: (_image: unknown, x: number, y: number) =>
+      recordImage({ x, y, width: 1, height: 1 }, false),
+    drawImageRectOptions: (_image: unknown, _source: Box, destination: Box) => recordImage(destination, true),
   };
-  return { canvas: canvas as unknown as SkCanvas, drawnImages };
+  return { frame: { ...state, canvas, resources: RESOURCES, clipScale: 1 } as unknown as Frame, drawnImages };
 }

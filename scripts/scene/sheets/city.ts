@@ -1,10 +1,8 @@
-import times from 'lodash/times';
-
 import { pickItem, pickNumber } from '../../../src/content/random';
 import { type Color, setOpacity } from '../../../src/scene/graphics/color';
-import type { Point } from '../../../src/scene/graphics/shapes';
 import { SHOPS } from '../../../src/scene/settings/city/shops';
 import { createFigure } from '../artwork/capsules';
+import { FLAG_STAR } from '../artwork/flag';
 import { GARLANDS } from '../artwork/garlands';
 import { createLabel } from '../artwork/label';
 import { createScooter, MOTORBIKE_FOOTPRINT } from '../artwork/motorbike';
@@ -14,10 +12,6 @@ import type { SheetArtwork, SpriteArtwork } from '../types';
 const CREAM = '#fff6e4';
 const LETTERING_COLOR = '#fff8dc';
 const LEAF_COLORS = ['#3f9d58', '#6dbb58'];
-const STAR = times(10, (index): Point => {
-  const radius = index % 2 ? 0.125 : 0.32;
-  return [radius * Math.sin((index * Math.PI) / 5), radius * Math.cos((index * Math.PI) / 5)];
-});
 
 function createHangingSign({ name, color }: (typeof SHOPS)[number]): SpriteArtwork {
   return {
@@ -53,7 +47,7 @@ function createFlag(reachSign: number): SpriteArtwork {
           painter.fillPath('M-0.55 6.12L0.98 6.72L1.02 5.72Q0.6 5.4 0.2 5.38T-0.52 5.1Z', '#e0251f');
           painter.fillLine({ from: [-1.08, 5.92], to: [1.04, 6.76], width: 0.05 }, CREAM);
           painter.paintTransformed({ x: 0.23, y: 5.9, rotationRad: 0.3 }, () =>
-            painter.fillPolygon(STAR, '#ffe11f'),
+            painter.fillPolygon(FLAG_STAR, '#ffe11f'),
           );
         }),
       ),

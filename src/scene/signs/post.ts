@@ -1,20 +1,27 @@
 import clamp from 'lodash/clamp';
+import once from 'lodash/once';
 
 import { toRadians } from '../../road/geometry';
 import type { Section, SignMount } from '../../road/sectionTypes';
 import { ROAD_SPRITES } from '../assets.generated';
 
 import { drawSpriteInBox } from '../graphics/sprite';
-import { normalizeAngle } from '../interpolation';
+import { getRampRatio, normalizeAngle } from '../interpolation';
 import type { Projection } from '../props/prop';
-import { FOCAL_LENGTH, getScreenY } from '../viewport';
+import { FOCAL_LENGTH, getScreenY, type View } from '../viewport';
 import { drawFaceStack } from './faceStack';
 import type { DrawSignalPart } from './signalProps';
-import { getReadingDepth, getSignSize, isMouthSign, layOutStack } from './signLayout';
+import { getReadingDepth, getSignSize, isMouthSign, layOutStack, MIN_READING_DEPTH_M } from './signLayout';
 
 const POST = { heightM: 2.7, minHeightRatio: 0.9, widthRatio: 0.085 };
 const MOUTH_TURN = { ratio: 0.5, maxRad: toRadians(44) };
 const BACK_SIZE_RATIO = 0.55;
+/** In sign sizes. */
+const LIFT_GAP = 0.14;
+/** A raised sign has sunk to its usual height by this depth. */
+const LIFT_END_DEPTH_M = 32;
+/** A nearer sign is too low on the screen to hide another. */
+const MIN_HIDING_DEPTH_M = 12;
 // In sign sizes. A close viewpoint exaggerates the perspective that shows which way a sign is turned.
 const TURN_VIEW_DISTANCE = 1.7;
 const QUARTER_TURN_RAD = Math.PI / 2;
@@ -26,10 +33,29 @@ function getDisplayedYaw({ yawRad }: Projection, isAtMouth: boolean): number {
   return angleRad * Math.min(1, (angleRad / QUARTER_TURN_RAD) ** 2);
 }
 
-export function createPost(section: Section, mount: SignMount) {
+function getStackBottom(depthM: number, size: number): number {
+  return Math.min(getScreenY(POST.heightM, depthM), getScreenY(0, depthM) - size * POST.minHeightRatio);
+}
+
+/** Returns how far a sign must be raised to show above `previous` when its own reading begins. */
+function getLift(section: Section, mount: SignMount, previous: SignMount, view: View): number {
+  const readingDepthM = getReadingDepth(section, mount);
+  const previousDepthM =
+    Math.min(readingDepthM, getReadingDepth(section, previous)) - (mount.atM - previous.atM);
+  if (previousDepthM < MIN_HIDING_DEPTH_M) return 0;
+  const previousSize = getSignSize(view, previousDepthM, getReadingDepth(section, previous));
+  const previousTop =
+    getStackBottom(previousDepthM, previousSize) -
+    previousSize * (layOutStack(previous.faces).height + LIFT_GAP);
+  const depthM = previousDepthM + mount.atM - previous.atM;
+  return Math.max(0, getStackBottom(depthM, getSignSize(view, depthM, readingDepthM)) - previousTop);
+}
+
+export function createPost(section: Section, mount: SignMount, previous?: SignMount) {
   const stack = layOutStack(mount.faces);
   const readingDepthM = getReadingDepth(section, mount);
   const isAtMouth = isMouthSign(section, mount);
+  const getFullLift = once((view: View) => (previous ? getLift(section, mount, previous, view) : 0));
 
   const drawFaces: DrawSignalPart = (frame, projection, opacity) => {
     const { canvas, view } = frame;
@@ -39,8 +65,11 @@ export function createPost(section: Section, mount: SignMount) {
     const size = getSignSize(view, depthM, readingDepthM) * (cos > 0 ? 1 : BACK_SIZE_RATIO);
     const halfHeight = (stack.height * size) / 2;
     const groundY = getScreenY(0, depthM);
-    const centerY =
-      Math.min(getScreenY(POST.heightM, depthM), groundY - size * POST.minHeightRatio) - halfHeight;
+    const liftRatio = Math.min(
+      readingDepthM / depthM,
+      getRampRatio(depthM, LIFT_END_DEPTH_M, MIN_READING_DEPTH_M),
+    );
+    const centerY = getStackBottom(depthM, size) - getFullLift(view) * liftRatio - halfHeight;
     const width = size * POST.widthRatio;
     canvas.save();
     canvas.translate((FOCAL_LENGTH * rightM) / depthM, centerY);

@@ -1,15 +1,35 @@
-import type { Section, SignMount } from '../../road/sectionTypes';
+import maxBy from 'lodash/maxBy';
+
+import type { Placement } from '../../road/placement';
+import type { SignMount } from '../../road/sectionTypes';
 import type { Frame } from '../frame';
 import type { Prop } from '../props/prop';
 import { createGantry } from './gantry';
 import { createPost } from './post';
 import { createSignalProps } from './signalProps';
+import { isMouthSign } from './signLayout';
 
-export function createSignProps(section: Section, mount: SignMount): Prop[] {
+/** Returns the last post that a driver passes on the way to `mount`. */
+function findPreviousPost({ section, previous }: Placement, mount: SignMount): SignMount | undefined {
+  const posts = section.signs.filter(
+    (other) =>
+      other.kind === 'post' &&
+      other.atM < mount.atM &&
+      !isMouthSign(section, other) &&
+      !(other.exit && mount.exit),
+  );
+  return maxBy(posts, 'atM') ?? (previous ? findPreviousPost(previous.placement, mount) : undefined);
+}
+
+export function createSignProps(placement: Placement, mount: SignMount): Prop[] {
+  const { section } = placement;
   const isVisible = ({ simulation: { car } }: Frame) => {
     const exit = car.placement.section === section ? car.exit : section.exits[0];
     return !mount.exit || mount.exit === exit.direction;
   };
-  const createMount = mount.kind === 'post' ? createPost : createGantry;
-  return createSignalProps({ ...createMount(section, mount), isVisible });
+  const parts =
+    mount.kind === 'post'
+      ? createPost(section, mount, findPreviousPost(placement, mount))
+      : createGantry(section, mount);
+  return createSignalProps({ ...parts, isVisible });
 }

@@ -124,7 +124,7 @@ export function createSectionScenery(placement: Placement, { road, seed }: Simul
     ...planMarkings(section),
     ...planLandmark(section),
   ];
-  const signals = section.signs.flatMap((mount) => createSignProps(section, mount));
+  const signals = section.signs.flatMap((mount) => createSignProps(placement, mount));
   if (junction?.hasTrafficLight) signals.push(...createTrafficLightProps(section, junction));
   return {
     signals,

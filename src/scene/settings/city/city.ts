@@ -29,7 +29,7 @@ function addGarland(stretch: Stretch): void {
   );
 }
 
-function addMedianShrubs(stretch: Stretch): void {
+export function addMedianShrubs(stretch: Stretch): void {
   const { minMedianM, spacingM, maxDepthM } = MEDIAN_SHRUBS;
   for (const alongM of getEvenPositions(stretch, spacingM)) {
     const { medianM } = stretch.getCrossSection(alongM);

@@ -1,0 +1,35 @@
+import { LEVELS } from '../../src/content/levels';
+import { createLevelRoad } from '../../src/road/levelRoad';
+import { createSignalProps } from '../../src/scene/signs/signalProps';
+import { NEAR_DEPTH_M } from '../../src/scene/viewport';
+import { ORIGIN } from '../../src/road/geometry';
+import { listUnreadableSigns } from './signReadings';
+
+const SMALL_PHONE = { width: 360, height: 640, pixelRatio: 2 };
+const LARGE_PHONE = { width: 430, height: 932, pixelRatio: 3 };
+const RIGHTMOST_LANE = 3;
+
+describe.each(LEVELS)('level $id', (level) => {
+  // The tall phone has the narrowest view, and the short one the largest signs in proportion.
+  test('every sign is readable from the left lane on a 430 x 932 screen', () => {
+    expect(listUnreadableSigns(createLevelRoad(level, 1), { lane: 0, viewport: LARGE_PHONE })).toEqual([]);
+  });
+
+  test('every sign is readable from the right lane on a 360 x 640 screen', () => {
+    expect(
+      listUnreadableSigns(createLevelRoad(level, 1), { lane: RIGHTMOST_LANE, viewport: SMALL_PHONE }),
+    ).toEqual([]);
+  });
+});
+
+describe('a face with a reading depth of 60 m', () => {
+  const [faces] = createSignalProps({ pose: ORIGIN, readingDepthM: 60, drawFaces: jest.fn() });
+
+  test('is sorted in front of all scenery at 60 m', () => {
+    expect(faces.getSortDistance({ rightM: 12, depthM: 60, yawRad: 0 })).toBeLessThan(NEAR_DEPTH_M);
+  });
+
+  test('is sorted among the scenery at 100 m', () => {
+    expect(faces.getSortDistance({ rightM: 0, depthM: 100, yawRad: 0 })).toBe(100);
+  });
+});
