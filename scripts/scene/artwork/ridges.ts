@@ -35,6 +35,27 @@ export const MOUNTAIN_SHAPES: PeakShape[] = [
   },
 ];
 
+export const KARST_SHAPES: PeakShape[] = [
+  {
+    outline: 'M-1 0L-.62 .42L-.46 .8L-.2 .98L.1 1L.38 .84L.58 .46L1 0Z',
+    litFacets: 'M-1 0L-.62 .42L-.46 .8L-.2 .98L.1 1L-.1 .55L.05 0Z',
+    brightFacets: 'M-.46 .8L-.2 .98L-.32 .55L-.6 .2Z',
+    darkFacets: 'M.38 .84L.58 .46L1 0H.4L.28 .45Z',
+  },
+  {
+    outline: 'M-1 0L-.78 .46L-.6 .62L-.38 .58L-.2 .88L.06 1L.3 .93L.5 .6L1 0Z',
+    litFacets: 'M-1 0L-.78 .46L-.6 .62L-.55 0ZM-.38 .58L-.2 .88L.06 1L.1 .5L-.05 0H-.4Z',
+    brightFacets: 'M-.2 .88L.06 1L-.14 .5L-.3 .3Z',
+    darkFacets: 'M.3 .93L.5 .6L1 0H.45Z',
+  },
+  {
+    outline: 'M-1 0L-.6 .55L-.42 .9L-.2 1L.02 .92L.24 .66L.46 .72L.68 .54L1 0Z',
+    litFacets: 'M-1 0L-.6 .55L-.42 .9L-.2 1L-.22 .5L-.1 0ZM.24 .66L.46 .72L.42 0H.15Z',
+    brightFacets: 'M-.6 .55L-.42 .9L-.4 .5L-.65 .1Z',
+    darkFacets: 'M.02 .92L.24 .66L.15 0L0 .45Z',
+  },
+];
+
 export type DayNightColors = Record<'day' | 'night', Color>;
 
 export interface Range {

@@ -44,6 +44,15 @@ export function shiftCourse(course: Course, getOffset: (alongM: number) => numbe
   };
 }
 
+/** Returns the middle of the straight line between two poses, pointing along it, and its length. */
+export function getChord(start: Pose, end: Pose): { pose: Pose; lengthM: number } {
+  const yawRad = Math.atan2(end.x - start.x, end.z - start.z);
+  return {
+    pose: { x: (start.x + end.x) / 2, z: (start.z + end.z) / 2, yawRad },
+    lengthM: Math.hypot(end.x - start.x, end.z - start.z),
+  };
+}
+
 export function toGroundPoint({ x, z }: Pose): Point {
   return [x, z];
 }

@@ -3,6 +3,7 @@ import type { Landmark } from '../../road/landmarks';
 import { getSectionEnd, type Placement } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
 import { VIEW_DISTANCE_M } from '../../simulation/view';
+import { getRampRatio } from '../interpolation';
 
 /** A copy of a section's facts. A reference to the section would keep the whole driven route in memory. */
 export interface RouteSpan {
@@ -10,7 +11,8 @@ export interface RouteSpan {
   endM: number;
   setting: Setting;
   landmark: Landmark | null;
-  hasJunction: boolean;
+  /** True for a junction or a ramp. */
+  hasSideRoads: boolean;
 }
 
 /** Returns the sections within `VIEW_DISTANCE_M` of the section of `placement`, in route order. */
@@ -26,22 +28,31 @@ export function getRouteSpans(placement: Placement): RouteSpan[] {
     section && section.startM < maxStartM;
     section = section.next
   ) {
-    const { startM, profile, landmark, junction } = section;
+    const { startM, profile, landmark, strips } = section;
     spans.push({
       startM,
       endM: getSectionEnd(section),
       setting: profile.setting,
       landmark,
-      hasJunction: junction !== null,
+      hasSideRoads: strips.length > 1,
     });
   }
   return spans;
 }
 
 /** Returns the route distance from `atM` to the nearest of `spans`: 0 inside one, Infinity without any. */
-export function getSpanDistance(spans: RouteSpan[], atM: number): number {
+function getSpanDistance(spans: RouteSpan[], atM: number): number {
   return spans.reduce(
     (minM, { startM, endM }) => Math.min(minM, Math.max(0, startM - atM, atM - endM)),
     Infinity,
   );
+}
+
+/** Returns 1 within `fullM` of any of `spans`, falling to 0 at `noneM`. */
+export function getSpanInfluence(
+  spans: RouteSpan[],
+  atM: number,
+  { fullM, noneM }: { fullM: number; noneM: number },
+): number {
+  return getRampRatio(getSpanDistance(spans, atM), noneM, fullM);
 }

@@ -1,9 +1,8 @@
 import { createRandom, pickNumber } from '../../../content/random';
 import type { Pose } from '../../../road/geometry';
 import { getRelativePose } from '../../camera';
-import { mixColors } from '../../graphics/color';
 import { SHADOW_COLOR } from '../../graphics/lighting';
-import { getRampRatio, interpolate } from '../../interpolation';
+import { interpolate } from '../../interpolation';
 import { createGroupProp } from '../../props/group';
 import { createModelProp } from '../../props/model';
 import type { Prop } from '../../props/prop';
@@ -11,10 +10,9 @@ import { createBillboard } from '../../props/spriteProps';
 import type { Vector } from '../../props/vector';
 import { toGroundPoint } from '../../world/course';
 import type { Roadside } from '../../world/types';
-import { MOUNTAIN_COLORS } from './palette';
 import { getWave, RIM_M } from './relief';
 import type { Station } from './stations';
-import { createTerrainFacets, type RockColors } from './terrainFacets';
+import { createTerrainFacets, getRockColors } from './terrainFacets';
 import { pickTree } from './trees';
 
 const FOOT_SETBACK_M = 1.7;
@@ -27,7 +25,6 @@ const CONTOURS = [
 ];
 const JITTER = { setback: 0.26, height: 0.17 };
 const SWELL = { wavelengthM: 97, ratio: 0.16 };
-const ROCK_TYPE_WAVELENGTH_M = 1700;
 const TREES = { probability: 0.62, minScale: 0.5, maxScale: 0.85, maxDepthM: 150 };
 
 /** Returns the section of the hill at `station`, from its foot over its crest, relative to `origin`. */
@@ -47,15 +44,6 @@ function getHillProfile(roadside: Roadside, origin: Pose, station: Station): Vec
     ),
   );
   return [getPoint(FOOT_SETBACK_M, 0), ...contours, getPoint(RIM_M.hill, 0)];
-}
-
-function getRockColors(atM: number): RockColors {
-  const { sandstone, limestone } = MOUNTAIN_COLORS;
-  const ratio = getRampRatio(getWave(atM, ROCK_TYPE_WAVELENGTH_M), -0.2, -0.6);
-  return {
-    dark: mixColors(sandstone.dark, limestone.dark, ratio),
-    light: mixColors(sandstone.light, limestone.light, ratio),
-  };
 }
 
 function createTrees({ random }: Roadside, profile: Vector[], { atM, rockRatio }: Station): Prop[] {

@@ -8,7 +8,7 @@ import { addEscarpment, addMarkerPosts, addValleySlope } from './drop';
 import { addHillside } from './hillside';
 import { furnishMeadow } from './meadow';
 import { MOUNTAIN_COLORS } from './palette';
-import { RIM_M } from './relief';
+import { createReliefSampler, RIM_M } from './relief';
 import { getStations, type Station } from './stations';
 import { paintTerraces } from './terraces';
 
@@ -63,7 +63,7 @@ export const mountain: SettingScenery = {
     { widthM: RIM_M.ledge - GRAVEL_M, color: MOUNTAIN_COLORS.grass },
   ],
   decorateRoadside(roadside) {
-    const stations = getStations(roadside);
+    const stations = getStations(roadside, createReliefSampler(roadside.routeSpans, roadside.side));
     const ends = [stations[0], stations[stations.length - 1]];
     stations.slice(1).forEach((station, index) => {
       addShelf(roadside, stations[index], station);

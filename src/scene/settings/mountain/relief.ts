@@ -5,7 +5,7 @@ import clamp from 'lodash/clamp';
 import type { Landmark } from '../../../road/landmarks';
 import type { Side } from '../../../simulation/types';
 import { getRampRatio, interpolate } from '../../interpolation';
-import { getSpanDistance, type RouteSpan } from '../../world/routeSpans';
+import { getSpanInfluence, type RouteSpan } from '../../world/routeSpans';
 import { getSideSign } from '../../world/stripGeometry';
 
 /** The setback at which the level ground ends. */
@@ -19,7 +19,6 @@ const HILL_SIDES: Partial<Record<Landmark, Side>> = {
 };
 const LANDMARKS_WITHOUT_MEADOW: Landmark[] = ['tunnel', 'potholes', 'wetSurface', 'gravel', 'speedHump'];
 
-/** A span has its full effect within `fullM` of it, and none beyond `noneM`. */
 const RANGES = {
   landmark: { fullM: 30, noneM: 85 },
   flatLand: { fullM: 0, noneM: 36 },
@@ -46,13 +45,9 @@ function getHillSide({ landmark }: RouteSpan): Side | undefined {
 }
 
 function needsFlatLand(span: RouteSpan): boolean {
-  const { setting, hasJunction, landmark } = span;
-  if (setting !== 'mountain' || hasJunction) return true;
+  const { setting, hasSideRoads, landmark } = span;
+  if (setting !== 'mountain' || hasSideRoads) return true;
   return landmark !== null && !getHillSide(span) && !LANDMARKS_WITHOUT_MEADOW.includes(landmark);
-}
-
-function getInfluence(spans: RouteSpan[], atM: number, { fullM, noneM }: typeof RANGES.landmark): number {
-  return getRampRatio(getSpanDistance(spans, atM), noneM, fullM);
 }
 
 export function getWave(atM: number, wavelengthM: number): number {
@@ -67,11 +62,11 @@ export function createReliefSampler(routeSpans: RouteSpan[], side: Side): (atM: 
   const lowlandSpans = routeSpans.filter(({ setting }) => setting !== 'mountain');
 
   return (atM) => {
-    const cliffRatio = getInfluence(hillSpans, atM, RANGES.landmark);
-    const dropRatio = getInfluence(dropSpans, atM, RANGES.landmark);
+    const cliffRatio = getSpanInfluence(hillSpans, atM, RANGES.landmark);
+    const dropRatio = getSpanInfluence(dropSpans, atM, RANGES.landmark);
     const meadowRatio = Math.max(
-      getInfluence(wideSpans, atM, RANGES.wideLand),
-      getInfluence(lowlandSpans, atM, RANGES.foothills),
+      getSpanInfluence(wideSpans, atM, RANGES.wideLand),
+      getSpanInfluence(lowlandSpans, atM, RANGES.foothills),
     );
     const wave =
       HILL_SIDE_WAVE.offset - HILL_SIDE_WAVE.gain * getSideSign(side) * getWave(atM, WAVELENGTHS_M.hillSide);
@@ -79,7 +74,7 @@ export function createReliefSampler(routeSpans: RouteSpan[], side: Side): (atM: 
     const slope = clamp(clamp(wave, -1, 1) + 2 * (cliffRatio - dropRatio), -1, 1);
     const terraceZoneRatio = getRampRatio(getWave(atM, WAVELENGTHS_M.terraces), 0.45, 0);
     return {
-      hillRatio: Math.max(0, slope) * (1 - getInfluence(flatSpans, atM, RANGES.flatLand)),
+      hillRatio: Math.max(0, slope) * (1 - getSpanInfluence(flatSpans, atM, RANGES.flatLand)),
       rockRatio: Math.max(cliffRatio, getRampRatio(getWave(atM, WAVELENGTHS_M.rock), -0.4, 0.2)),
       terraceRatio: Math.max(0, -slope) * terraceZoneRatio * (1 - Math.max(dropRatio, meadowRatio)),
       rimM: Math.max(

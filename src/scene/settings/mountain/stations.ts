@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import type { Roadside, Stretch } from '../../world/types';
-import { createReliefSampler, type Relief } from './relief';
+import type { Relief } from './relief';
 
 const MAX_SPACING_M = 9;
 
@@ -16,8 +16,10 @@ export function getRouteDistance({ section, startM }: Stretch, alongM = 0): numb
 }
 
 /** Returns stations from the start to the end of `roadside`. Its neighbours share the first and the last. */
-export function getStations({ routeSpans, section, side, stretch, lengthM }: Roadside): Station[] {
-  const getRelief = createReliefSampler(routeSpans, side);
+export function getStations(
+  { section, stretch, lengthM }: Roadside,
+  getRelief: (atM: number) => Relief,
+): Station[] {
   const segmentCount = Math.ceil(lengthM / MAX_SPACING_M);
   return times(segmentCount + 1, (index) => {
     const alongM = (index * lengthM) / segmentCount;

@@ -2,15 +2,27 @@ import clamp from 'lodash/clamp';
 
 import { pickNumber, type Random } from '../../../content/random';
 import { type Color, mixColors } from '../../graphics/color';
+import { getRampRatio } from '../../interpolation';
 import { createFacet, type Facet } from '../../props/mesh';
 import { getFaceNormal, type Vector } from '../../props/vector';
 import { MOUNTAIN_COLORS } from './palette';
+import { getWave } from './relief';
 
 // Nothing grows on a facet whose normal rises less than this.
 const MAX_ROCK_NORMAL_Y = 0.5;
+const ROCK_TYPE_WAVELENGTH_M = 1700;
 const BRIGHTNESS_JITTER = 0.16;
 
-export type RockColors = Record<'dark' | 'light', Color>;
+type RockColors = Record<'dark' | 'light', Color>;
+
+export function getRockColors(atM: number): RockColors {
+  const { sandstone, limestone } = MOUNTAIN_COLORS;
+  const ratio = getRampRatio(getWave(atM, ROCK_TYPE_WAVELENGTH_M), -0.2, -0.6);
+  return {
+    dark: mixColors(sandstone.dark, limestone.dark, ratio),
+    light: mixColors(sandstone.light, limestone.light, ratio),
+  };
+}
 
 function createTerrainFacet(corners: Vector[], rockColors: RockColors, random: Random): Facet {
   const [x, y, z] = getFaceNormal(corners);
