@@ -4,13 +4,12 @@ import type { Crossing } from '../road/types';
 import { toMps } from '../road/units';
 import { DIMENSIONS } from './dimensions';
 import type { ActiveCrossing, Car, Simulation } from './types';
-import { getFront, getRear } from './vehicle';
+import { getFront, getRear, LANE_CHANGE_SEC } from './vehicle';
 
 /** Half the width of the strip that the car sweeps, with a margin. */
 const PATH_HALF_WIDTH_M = 1.4;
 // A column that is closer than this to the shared area can no longer stop before it.
 const COMMITMENT_SEC = 0.5;
-const SWERVE_SEC = 1;
 
 export function getColumnLength({ members, spacingM }: Crossing): number {
   return (members.length - 1) * spacingM;
@@ -75,7 +74,7 @@ export function getCrossingObstacle({ car, crossings }: Simulation): number {
 
 /** Returns true where a lane change could swerve into a column. */
 export function isAtCrossing({ car, crossings }: Simulation): boolean {
-  const reachM = getFront(car) + toMps(car.speedKmh) * SWERVE_SEC;
+  const reachM = getFront(car) + toMps(car.speedKmh) * LANE_CHANGE_SEC;
   return crossings.some(
     ({ crossing, phase }) =>
       phase === 'crossing' && reachM > crossing.obstacleM && getRear(car) < crossing.clearM,

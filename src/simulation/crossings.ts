@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import pull from 'lodash/pull';
 
 import { getLeftEdge } from '../road/crossSection';
@@ -20,8 +21,11 @@ import { getFront } from './vehicle';
 
 // The column starts so that this share of it has passed when a car that does not slow arrives.
 const MEETING_RATIO = 0.6;
-const MIN_ARRIVAL_SPEED_KMH = 15;
+// A car below the limit may still accelerate, and must then not meet a column that it could not see.
+const ACCELERATION_ALLOWANCE_KMH = 20;
 const QUEUE_RANGE_M = 90;
+// The junction is then empty in time even if red is cut short for a waiting car.
+const ALL_RED_SEC = 3.5;
 const ACCELERATION_SEC = 0.8;
 const PEDESTRIAN_STAGGER_M = 0.6;
 
@@ -59,12 +63,14 @@ function shouldStart({ car, lights }: Simulation, active: ActiveCrossing): boole
   const { crossing } = active;
   const distanceM = crossing.lineM - getFront(car);
   const meetingM = getConflictDistance(crossing, car.lateralM) + MEETING_RATIO * getColumnLength(crossing);
-  const arrivalSec = distanceM / toMps(Math.max(car.speedKmh, MIN_ARRIVAL_SPEED_KMH));
+  const { maxKmh } = car.placement.section.profile.limit;
+  const arrivalSec =
+    distanceM / toMps(clamp(maxKmh, car.speedKmh, car.speedKmh + ACCELERATION_ALLOWANCE_KMH));
   const redSec = lights.find(({ lineM }) => lineM === crossing.lineM)?.remainingSec ?? Infinity;
   return (
     arrivalSec <= meetingM / toMps(crossing.speedKmh) + ACCELERATION_SEC / 2 ||
     (car.speedKmh === 0 && distanceM < QUEUE_RANGE_M) ||
-    (redSec < Infinity && redSec <= getClearingSec(active) + ACCELERATION_SEC)
+    (redSec < Infinity && redSec <= getClearingSec(active) + ALL_RED_SEC)
   );
 }
 

@@ -1,12 +1,16 @@
+import clamp from 'lodash/clamp';
+
 import type { CheckOfKind } from '../road/types';
 import { toMps } from '../road/units';
 import { getClearingSec } from './crossings';
 import { BRAKE_MPS2, getBrakingDistance } from './kinematics';
+import { STEP_SEC } from './timing';
 import type { Car, Simulation, TrafficLight } from './types';
 import { getFront } from './vehicle';
 
 const MAX_RED_WAIT_SEC = 8;
-const COUNTDOWN_RANGE_M = 130;
+// `minM` is longer than any queue.
+const COUNTDOWN_RANGE = { minM: 75, maxM: 130, durationSec: 10 };
 const YELLOW_SEC = 3;
 const GREEN_SEC = 20;
 const GREEN_EXTENSION_SEC = 9;
@@ -15,7 +19,7 @@ const GREEN_AFTER_ARRIVAL_SEC = 10;
 const WARNING_SEC = 3;
 const LINE_MARGIN_M = 5;
 const YELLOW_MARGIN_SEC = 0.5;
-const MIN_ARRIVAL_SPEED_KMH = 30;
+const MIN_ARRIVAL_SPEED_KMH = 15;
 
 export function createTrafficLight({ atM, plan }: CheckOfKind<'trafficLight'>): TrafficLight {
   return { lineM: atM, plan, color: plan === 'red' ? 'red' : 'green', remainingSec: null };
@@ -24,6 +28,12 @@ export function createTrafficLight({ atM, plan }: CheckOfKind<'trafficLight'>): 
 /** Returns the distance in which a driver sees a change for 3 s and then brakes to a stop. */
 function getComfortableStopDistance(speedKmh: number): number {
   return toMps(speedKmh) * WARNING_SEC + getBrakingDistance(speedKmh, BRAKE_MPS2) + LINE_MARGIN_M;
+}
+
+/** A red light waits for a slow driver, or it would be green again before there was anything to obey. */
+function getCountdownRange({ plan }: TrafficLight, { speedKmh }: Car): number {
+  if (plan !== 'red') return COUNTDOWN_RANGE.maxM;
+  return clamp(toMps(speedKmh) * COUNTDOWN_RANGE.durationSec, COUNTDOWN_RANGE.minM, COUNTDOWN_RANGE.maxM);
 }
 
 function getFirstPhaseDuration({ plan }: TrafficLight, car: Car, distanceM: number): number {
@@ -66,11 +76,11 @@ function adjustRedDuration(
 function updateLight(simulation: Simulation, light: TrafficLight, deltaSec: number): void {
   const { car } = simulation;
   const distanceM = light.lineM - getFront(car);
-  if (distanceM > COUNTDOWN_RANGE_M) return;
+  if (light.remainingSec === null && distanceM > getCountdownRange(light, car)) return;
   const plannedSec = light.remainingSec ?? getFirstPhaseDuration(light, car, distanceM);
   const remainingSec = light.color === 'red' ? adjustRedDuration(simulation, light, plannedSec) : plannedSec;
   light.remainingSec = remainingSec - deltaSec;
-  if (light.remainingSec <= 0) endPhase(car, light, distanceM);
+  if (light.remainingSec < STEP_SEC / 2) endPhase(car, light, distanceM);
 }
 
 export function updateLights(simulation: Simulation, deltaSec: number): void {

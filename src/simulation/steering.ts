@@ -4,16 +4,17 @@ import { findExit } from '../road/placement';
 import type { ExitDirection } from '../road/sectionTypes';
 import { toMps } from '../road/units';
 import { isAtCrossing } from './crossingConflict';
-import { findJunctionAhead, findLaneEnd, hasLane, isInJunction } from './lookahead';
+import { findJunctionAhead, findLaneEnd, findSectionAhead, hasLane, isInJunction } from './lookahead';
 import { changeLane, isLaneClear } from './proximity';
 import type { Car, Side, Simulation } from './types';
-import { getFront, getLaneChangeSide, getOccupiedLane, setExit } from './vehicle';
+import { getFront, getLaneChangeSide, getOccupiedLane, getRear, LANE_CHANGE_SEC, setExit } from './vehicle';
 
 export const TURN_SELECTION_RANGE_M = 80;
 
 const PLAYER_GAP = { minGapM: 1.5, reactionSec: 1.5 };
 const MIN_MERGE_RANGE_M = 20;
 const MERGE_SEC = 2.5;
+const TOLL_ISLAND_HALF_LENGTH_M = 8;
 const MERGE_INTERVAL_STEPS = 6;
 
 export type SteeringAction =
@@ -59,10 +60,20 @@ function isLaneOpen(car: Car, lane: number): boolean {
   return !laneEnd || (lane >= 0 && lane < car.lane && !hasLane(laneEnd, lane));
 }
 
+/** Islands separate the lanes at the middle of a toll station. */
+function isAtTollBooth(car: Car): boolean {
+  const rangeM = toMps(car.speedKmh) * LANE_CHANGE_SEC + TOLL_ISLAND_HALF_LENGTH_M;
+  const station = findSectionAhead(car, rangeM, ({ landmark }) => landmark === 'tollStation');
+  if (!station) return false;
+  const boothM = station.startM + station.lengthM / 2;
+  return getFront(car) + rangeM > boothM && getRear(car) < boothM + TOLL_ISLAND_HALF_LENGTH_M;
+}
+
 function tryLaneChange(simulation: Simulation, side: Side): boolean {
   const { car } = simulation;
   const lane = car.lane + (side === 'left' ? -1 : 1);
-  if (!isLaneOpen(car, lane) || isInJunction(car) || isAtCrossing(simulation)) return false;
+  if (!isLaneOpen(car, lane) || isInJunction(car) || isAtTollBooth(car) || isAtCrossing(simulation))
+    return false;
   const isClear = isLaneClear(simulation, car, lane, PLAYER_GAP);
   if (isClear) changeLane(simulation, car, lane);
   else car.refusalStepCount = simulation.stepCount;

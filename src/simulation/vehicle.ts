@@ -7,7 +7,9 @@ import { DIMENSIONS } from './dimensions';
 import { findTrack, getTrackPose } from './track';
 import type { Car, Side, Vehicle } from './types';
 
-// A critically damped spring at this frequency crosses one lane in about 1.3 s.
+export const LANE_CHANGE_SEC = 1.3;
+
+// A critically damped spring at this frequency crosses one lane in `LANE_CHANGE_SEC`.
 const LANE_CHANGE_FREQUENCY = 3.6;
 const LANE_CENTER_TOLERANCE_M = 0.2;
 const SETTLED_TOLERANCE_M = 0.002;

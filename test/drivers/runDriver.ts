@@ -1,8 +1,5 @@
-import { getLevel } from '../../src/content/levels';
-import { createRunRoad } from '../../src/road/runRoad';
-import type { RunRequest } from '../../src/road/types';
 import { answerQuiz } from '../../src/simulation/quiz';
-import { createSimulation, stepSimulation } from '../../src/simulation/simulation';
+import { stepSimulation } from '../../src/simulation/simulation';
 import { STEPS_PER_SEC, toStepCount } from '../../src/simulation/timing';
 import type { Simulation } from '../../src/simulation/types';
 import { type Controls, DECISIONS_PER_SEC, type Driver } from './types';
@@ -17,12 +14,6 @@ interface RunOptions {
   timeoutSec?: number;
   /** Called after each step, while `simulation.events` holds that step's events. */
   onStep?: (simulation: Simulation) => void;
-}
-
-/** Returns the simulation of a run, with a level's time limit. */
-export function createRun(request: RunRequest, seed: number): Simulation {
-  const timeLimitSec = request.mode === 'level' ? getLevel(request.levelId).timeLimitSec : null;
-  return createSimulation({ road: createRunRoad(request, seed), seed, timeLimitSec });
 }
 
 export function applyControls(simulation: Simulation, controls: Partial<Controls>): void {
@@ -52,3 +43,4 @@ export function runDriver(simulation: Simulation, driver: Driver, options: RunOp
   }
   return simulation;
 }
+export { createRunSimulation as createRun } from '../../src/drive/runSimulation';

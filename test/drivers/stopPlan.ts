@@ -68,7 +68,7 @@ function getLeftTurnLine({ car, world }: Perception): number {
 
 function getNarrowPassageLine({ car, world, timeline }: Perception): number {
   const passage = world.sections.find(
-    ({ startM, landmark, to }) => startM >= car.frontM && (landmark === 'bridge' || to.oncomingLanes === 0),
+    ({ startM, landmark }) => startM >= car.frontM && landmark === 'narrowBridge',
   );
   if (!passage || !getRegulations(timeline, passage.startM).yieldsToOncoming) return Infinity;
   const hasOncoming = world.vehicles.some(
@@ -89,18 +89,19 @@ export function createStopPlanner(): (perception: Perception) => number {
   let servedLineM = -Infinity;
   return (perception) => {
     const { car } = perception;
-    const stopSignLineM = getStopSignLine(perception, servedLineM);
-    if (car.speedKmh === 0 && stopSignLineM - car.frontM < SERVED_RANGE_M) servedLineM = stopSignLineM;
     const laneEndM = getLaneEnd(perception, car.lane);
+    // A car that has been left in a banned lane with no way out drives on.
+    const isLaneEndAhead = laneEndM > Math.max(car.frontM, servedLineM);
+    const lineM = Math.min(getStopSignLine(perception, servedLineM), isLaneEndAhead ? laneEndM : Infinity);
+    if (car.speedKmh === 0 && lineM - car.frontM < SERVED_RANGE_M) servedLineM = lineM;
     return Math.min(
-      stopSignLineM,
+      lineM,
       getSignalLine(perception),
       getCrossingLine(perception),
       getLeftTurnLine(perception),
       getNarrowPassageLine(perception),
       getUnselectedExitLine(perception),
       chooseKerbStop(perception),
-      laneEndM > car.frontM ? laneEndM : Infinity,
     );
   };
 }

@@ -56,7 +56,7 @@ function breaksCheck(vehicle: TrafficVehicle, previous: Trace, check: Check): bo
 }
 
 function findForwardBreach(simulation: Simulation, vehicle: TrafficVehicle, previous: Trace): string | null {
-  const { profile, strips, closedLanes } = vehicle.placement.section;
+  const { profile, strips, closedLanes, next } = vehicle.placement.section;
   const lane = getOccupiedLane(vehicle);
   const hasCrossed = (lineM: number) => previous.frontM <= lineM && getFront(vehicle) > lineM;
   if (simulation.lights.some(({ lineM, color }) => hasCrossed(lineM) && color !== 'green'))
@@ -67,8 +67,9 @@ function findForwardBreach(simulation: Simulation, vehicle: TrafficVehicle, prev
     return 'did not yield';
   }
   if (lane !== previous.lane && strips[0].hasSolidLaneLines) return 'crossed a solid line';
-  if (lane >= profile.lanes || (closedLanes.includes(lane) && vehicle.speedKmh > 0))
-    return 'left the open lanes';
+  const isBeforeRamp = profile.setting !== 'expressway' && next?.profile.setting === 'expressway';
+  if (closedLanes.includes(lane) && vehicle.speedKmh > 0) return 'drove in a closed lane';
+  if (lane >= profile.lanes && !isBeforeRamp) return 'left the road';
   if (vehicle.kind === 'motorbike' && profile.setting === 'expressway') return 'entered an expressway';
   const brokenCheck = simulation.checks.find((check) => breaksCheck(vehicle, previous, check));
   return brokenCheck ? `broke ${brokenCheck.kind}` : null;

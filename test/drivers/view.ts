@@ -41,16 +41,18 @@ function createVehicleView(vehicle: TrafficVehicle): VehicleView {
   };
 }
 
-function createCrossingUserViews({ placement, members }: ActiveCrossing): CrossingUserView[] {
+function createCrossingUserViews(car: Car, { placement, members }: ActiveCrossing): CrossingUserView[] {
   const { origin, section } = placement;
   const sin = Math.sin(origin.yawRad);
   const cos = Math.cos(origin.yawRad);
-  return members.map(({ kind, pose }) => ({
-    kind,
-    atM: section.startM + (pose.x - origin.x) * sin + (pose.z - origin.z) * cos,
-    lateralM: (pose.x - origin.x) * cos - (pose.z - origin.z) * sin,
-    heading: Math.sin(pose.yawRad - origin.yawRad) > 0 ? 'right' : 'left',
-  }));
+  return members
+    .filter(({ pose }) => isInView(car.pose, pose))
+    .map(({ kind, pose }) => ({
+      kind,
+      atM: section.startM + (pose.x - origin.x) * sin + (pose.z - origin.z) * cos,
+      lateralM: (pose.x - origin.x) * cos - (pose.z - origin.z) * sin,
+      heading: Math.sin(pose.yawRad - origin.yawRad) > 0 ? 'right' : 'left',
+    }));
 }
 
 function createWorldView({ car, road, lights, crossings, vehicles, direction }: Simulation): WorldView {
@@ -71,7 +73,7 @@ function createWorldView({ car, road, lights, crossings, vehicles, direction }: 
     vehicles: vehicles
       .filter((vehicle) => isInView(car.pose, vehicle.pose) && isOnRoadAhead(car, vehicle))
       .map(createVehicleView),
-    crossingUsers: nearCrossings.flatMap(createCrossingUserViews),
+    crossingUsers: nearCrossings.flatMap((active) => createCrossingUserViews(car, active)),
     direction,
   };
   let section: Section | null = car.placement.section;

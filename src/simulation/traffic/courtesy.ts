@@ -2,16 +2,16 @@
 import { PEDAL_KMH_PER_SEC } from '../kinematics';
 import { isOnSameRoute } from '../proximity';
 import { toStepCount } from '../timing';
-import type { Simulation, TrafficVehicle } from '../types';
+import type { Car, Simulation, TrafficVehicle } from '../types';
 import { getFront, getRear } from '../vehicle';
 import { getFollowingSpeed } from './following';
 import { getLawfulLaneEnd } from './lawfulRoute';
 import { isHeavy } from './trafficMix';
 
-/** A vehicle that keeps this gap to the car is behind the camera. */
-export const GAP_BEHIND_CAR_M = 13;
-
+const GAP_BEHIND_CAMERA_M = 13;
 const AFTER_REFUSAL_SEC = 4;
+// A vehicle that waited any closer would itself block the lane change.
+const MIN_WAITING_GAP_M = 3;
 const DROP_BACK_KMH = 20;
 
 function isOutsideDirectedLane({ car, direction }: Simulation): boolean {
@@ -31,19 +31,23 @@ export function needsLaneChange(simulation: Simulation): boolean {
   );
 }
 
+function getYieldingSpeed(car: Car, vehicle: TrafficVehicle): number {
+  const gapM = getRear(car) - getFront(vehicle);
+  if (gapM > MIN_WAITING_GAP_M) {
+    // A follower or a heavy vehicle that came past the camera would fill the screen.
+    const staysBehind = car.needsLaneChange || vehicle.leader === car || isHeavy(vehicle.kind);
+    return staysBehind ? getFollowingSpeed(car.speedKmh, gapM, GAP_BEHIND_CAMERA_M) : Infinity;
+  }
+  const isPassing = vehicle.speedKmh > car.speedKmh + DROP_BACK_KMH / 2;
+  const dropsBack = car.needsLaneChange && car.speedKmh > DROP_BACK_KMH && !isPassing;
+  return dropsBack ? car.speedKmh - DROP_BACK_KMH : Infinity;
+}
+
 /** A vehicle behind the car stays behind it, and one alongside that is not passing it drops back. */
 export function yieldToCar({ car }: Simulation, vehicle: TrafficVehicle): void {
-  const gapM = getRear(car) - getFront(vehicle);
-  // A heavy vehicle that came past the camera would fill the screen.
-  const shouldYield = car.needsLaneChange
-    ? getRear(vehicle) < getFront(car)
-    : gapM > 0 && isHeavy(vehicle.kind);
-  if (!shouldYield || !isOnSameRoute(car, vehicle)) return;
-  if (gapM > 0) {
-    const followingKmh = getFollowingSpeed(car.speedKmh, gapM, GAP_BEHIND_CAR_M);
-    vehicle.targetSpeedKmh = Math.min(vehicle.targetSpeedKmh, followingKmh);
-  } else if (car.speedKmh > DROP_BACK_KMH && vehicle.speedKmh < car.speedKmh + DROP_BACK_KMH / 2) {
-    vehicle.targetSpeedKmh = Math.min(vehicle.targetSpeedKmh, car.speedKmh - DROP_BACK_KMH);
-    vehicle.brakingKmhPerSec = PEDAL_KMH_PER_SEC.brake;
-  }
+  if (getRear(vehicle) > getFront(car) || !isOnSameRoute(car, vehicle)) return;
+  const speedKmh = getYieldingSpeed(car, vehicle);
+  if (speedKmh >= vehicle.targetSpeedKmh) return;
+  vehicle.targetSpeedKmh = speedKmh;
+  vehicle.brakingKmhPerSec = PEDAL_KMH_PER_SEC.brake;
 }

@@ -6,8 +6,8 @@ import { getStopDistance } from './trafficVehicle';
 
 /** Gentler than the player's decelerator, so that traffic never forces a hard stop. */
 export const COMFORTABLE_MPS2 = 2.3;
-export const STANDING_GAP_M = 2.5;
 
+const STANDING_GAP_M = 2.5;
 const URGENT_MPS2 = 3.5;
 // The time until the next plan, for which a target speed must stay safe.
 const PLAN_LEAD_SEC = 0.2;
@@ -39,7 +39,7 @@ export function shouldStopAtLight(
 }
 
 /** Sets the target speed and the braking that keep `vehicle` behind its leader and its `stopM`. */
-export function followRoad(vehicle: TrafficVehicle, standingGapM: number): void {
+export function followRoad(vehicle: TrafficVehicle): void {
   const { leader, speedKmh } = vehicle;
   const leadM = toMps(speedKmh) * PLAN_LEAD_SEC;
   const toStopM = getStopDistance(vehicle);
@@ -51,8 +51,8 @@ export function followRoad(vehicle: TrafficVehicle, standingGapM: number): void 
   }
   if (leader) {
     const gapM = getLeaderGap(vehicle);
-    targetKmh = Math.min(targetKmh, getFollowingSpeed(leader.speedKmh, gapM - leadM, standingGapM));
-    isUrgent ||= speedKmh > getApproachSpeed(gapM - standingGapM / 2, URGENT_MPS2, leader.speedKmh);
+    targetKmh = Math.min(targetKmh, getFollowingSpeed(leader.speedKmh, gapM - leadM, STANDING_GAP_M));
+    isUrgent ||= speedKmh > getApproachSpeed(gapM - STANDING_GAP_M / 2, URGENT_MPS2, leader.speedKmh);
   }
   vehicle.targetSpeedKmh = targetKmh;
   vehicle.brakingKmhPerSec = isUrgent ? PEDAL_KMH_PER_SEC.brake : PEDAL_KMH_PER_SEC.decelerator;

@@ -5,27 +5,30 @@ import { toMps } from '../../road/units';
 import { findSectionAhead, isInJunction } from '../lookahead';
 import { changeLane, isInPath, isLaneClear } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
-import { getFront, getLaneChangeSide } from '../vehicle';
+import { getFront, getLaneChangeSide, LANE_CHANGE_SEC } from '../vehicle';
 import { getLawfulLaneEnd, getLawfulSpeed, isOwnLane, PLANNING_RANGE_M } from './lawfulRoute';
 
 const MOVING_GAP = { minGapM: 8, reactionSec: 3 };
 const CRAWLING_GAP = { minGapM: 4, reactionSec: 4 };
+const VERGE_GAP = { minGapM: 1, reactionSec: 0 };
 const CRAWLING_SPEED_KMH = 10;
-const LANE_CHANGE_SEC = 1.5;
+const PULL_OVER_RANGE_M = 35;
 
 function getLaneCount({ placement: { section } }: TrafficVehicle): number {
   return Math.min(section.profile.lanes, section.endCrossSection.lanes);
 }
 
 function tryLaneChange(simulation: Simulation, vehicle: TrafficVehicle, lane: number): boolean {
-  const { speedKmh } = vehicle;
+  const { speedKmh, placement, kind } = vehicle;
   const isPossible =
+    speedKmh <= getLawfulSpeed(placement.section.profile, kind, lane) &&
     !findSectionAhead(
       vehicle,
       toMps(speedKmh) * LANE_CHANGE_SEC,
       ({ strips, closedLanes, landmark }) =>
         strips[0].hasSolidLaneLines || closedLanes.includes(lane) || landmark === 'tollStation',
-    ) && isLaneClear(simulation, vehicle, lane, speedKmh > CRAWLING_SPEED_KMH ? MOVING_GAP : CRAWLING_GAP);
+    ) &&
+    isLaneClear(simulation, vehicle, lane, speedKmh > CRAWLING_SPEED_KMH ? MOVING_GAP : CRAWLING_GAP);
   if (isPossible) changeLane(simulation, vehicle, lane);
   return isPossible;
 }
@@ -44,7 +47,6 @@ function tryOptionalLane(simulation: Simulation, vehicle: TrafficVehicle, lane: 
   return (
     lane >= 0 &&
     lane < getLaneCount(vehicle) &&
-    vehicle.speedKmh <= getLawfulSpeed(vehicle.placement.section.profile, vehicle.kind, lane) &&
     getLawfulLaneEnd(vehicle, lane, simulation.checks) === Infinity &&
     tryLaneChange(simulation, vehicle, lane)
   );
@@ -66,7 +68,21 @@ function choosePreferredLane(simulation: Simulation, vehicle: TrafficVehicle): b
   return wouldShield && tryOptionalLane(simulation, vehicle, lane - 1);
 }
 
+/** Motorbikes may not use an expressway, and its ramp is the only way on, so they pull onto the verge. */
+function pullOverBeforeRamp(simulation: Simulation, vehicle: TrafficVehicle, rampM: number): void {
+  const vergeLane = getLaneCount(vehicle);
+  const isDue = vehicle.lane < vergeLane && rampM - getFront(vehicle) < PULL_OVER_RANGE_M;
+  if (isDue && isLaneClear(simulation, vehicle, vergeLane, VERGE_GAP))
+    changeLane(simulation, vehicle, vergeLane);
+  vehicle.laneEndM = rampM;
+}
+
 export function chooseLane(simulation: Simulation, vehicle: TrafficVehicle): void {
+  const ramp =
+    vehicle.kind === 'motorbike' &&
+    findSectionAhead(vehicle, PLANNING_RANGE_M, ({ profile }) => profile.setting === 'expressway');
+  if (ramp && vehicle.placement.section.profile.lanes === 1)
+    return pullOverBeforeRamp(simulation, vehicle, ramp.startM);
   vehicle.laneEndM = getLawfulLaneEnd(vehicle, vehicle.lane, simulation.checks);
   if (getLaneChangeSide(vehicle) || isInJunction(vehicle)) return;
   const hasChanged =

@@ -10,8 +10,8 @@ import { findLeader } from '../proximity';
 import { getTurnSide } from '../steering';
 import type { Car, Simulation, TrafficVehicle } from '../types';
 import { getFront, getLaneChangeSide, setExit } from '../vehicle';
-import { GAP_BEHIND_CAR_M, yieldToCar } from './courtesy';
-import { COMFORTABLE_MPS2, followRoad, shouldStopAtLight, STANDING_GAP_M } from './following';
+import { yieldToCar } from './courtesy';
+import { COMFORTABLE_MPS2, followRoad, shouldStopAtLight } from './following';
 import { chooseLane } from './laneChoice';
 import { getLaneExits, getLawfulSpeed, PLANNING_RANGE_M } from './lawfulRoute';
 
@@ -125,6 +125,6 @@ export function planForwardSpeed(simulation: Simulation, vehicle: TrafficVehicle
   const laneEndM = vehicle.laneEndM > getFront(vehicle) ? vehicle.laneEndM : Infinity;
   vehicle.stopM = Math.min(laneEndM - LANE_END_CLEARANCE_M, lineM - LINE_CLEARANCE_M);
   vehicle.leader = findLeader(simulation, vehicle);
-  followRoad(vehicle, vehicle.leader === simulation.car ? GAP_BEHIND_CAR_M : STANDING_GAP_M);
+  followRoad(vehicle);
   yieldToCar(simulation, vehicle);
 }

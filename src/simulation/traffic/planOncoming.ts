@@ -5,10 +5,9 @@ import { getSectionEnd, type RoutePosition } from '../../road/placement';
 import type { Junction, SectionExit } from '../../road/sectionTypes';
 import { toMps } from '../../road/units';
 import { findOncomingConflict, isOverCenterLine } from '../oncomingConflict';
-import { isOnSameRoute } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getRear } from '../vehicle';
-import { followRoad, shouldStopAtLight, STANDING_GAP_M } from './following';
+import { followRoad, shouldStopAtLight } from './following';
 import { getLawfulSpeed, isExitBanned, PLANNING_RANGE_M } from './lawfulRoute';
 
 const LINE_CLEARANCE_M = 0.5;
@@ -17,26 +16,31 @@ const SERVED_RANGE_M = 2;
 const STOP_LANDMARKS: Landmark[] = ['openRailway', 'doubleRailway', 'obliqueRailway', 'checkpoint'];
 const LANDMARK_LINE_M = 10;
 const HEAD_ON_GAP_M = 10;
-const LIMIT_RANGE_M = 60;
-// A vehicle that pulled away any later would surprise a player who is about to cross its lane.
+// Without a green light to announce it, pulling away any later would surprise a player who is about to cross its lane.
 const SURPRISE_RANGE = { minM: 12, durationSec: 3 };
+
+/** Returns true where `other` is on the road that `vehicle` drives along, and not on another arm. */
+function isOnWay(vehicle: TrafficVehicle, other: TrafficVehicle): boolean {
+  let position: RoutePosition | null = vehicle;
+  while (position && position.placement !== other.placement) position = position.placement.previous;
+  return position?.exit === other.exit;
+}
 
 /** Oncoming vehicles keep single file, so that they need no lane changes where their lanes merge. */
 function findOncomingLeader({ vehicles }: Simulation, follower: TrafficVehicle): TrafficVehicle | null {
   let leader: TrafficVehicle | null = null;
   for (const vehicle of vehicles) {
     if (!vehicle.isOncoming || vehicle.distanceM >= follower.distanceM) continue;
-    if ((!leader || vehicle.distanceM > leader.distanceM) && isOnSameRoute(vehicle, follower))
-      leader = vehicle;
+    if ((!leader || vehicle.distanceM > leader.distanceM) && isOnWay(follower, vehicle)) leader = vehicle;
   }
   return leader;
 }
 
-/** Returns the positions from the vehicle's own section to `rangeM` in front of it. */
-function getPositionsInFront(vehicle: TrafficVehicle, rangeM: number): RoutePosition[] {
+/** Returns the positions from the vehicle's own section to the end of its planning range. */
+function getPositionsInFront(vehicle: TrafficVehicle): RoutePosition[] {
   const positions: RoutePosition[] = [];
   let position: RoutePosition | null = vehicle;
-  while (position && getSectionEnd(position.placement.section) > vehicle.distanceM - rangeM) {
+  while (position && getSectionEnd(position.placement.section) > vehicle.distanceM - PLANNING_RANGE_M) {
     positions.push(position);
     position = position.placement.previous;
   }
@@ -73,7 +77,7 @@ function findClosedLine(
 function getClosedLine(simulation: Simulation, vehicle: TrafficVehicle): number {
   const frontM = getRear(vehicle);
   let closedM = -Infinity;
-  for (const position of getPositionsInFront(vehicle, PLANNING_RANGE_M)) {
+  for (const position of getPositionsInFront(vehicle)) {
     const lineM = findClosedLine(simulation, vehicle, position);
     if (lineM !== null && lineM <= frontM) closedM = Math.max(closedM, lineM);
   }
@@ -92,13 +96,13 @@ function getLineForCar(simulation: Simulation, vehicle: TrafficVehicle): number 
   const toEntryM = conflict.entryM - getFront(car);
   const wouldSurprise =
     vehicle.speedKmh === 0 &&
-    car.speedKmh > 0 &&
+    !car.placement.section.junction?.hasTrafficLight &&
     toEntryM < SURPRISE_RANGE.minM + toMps(car.speedKmh) * SURPRISE_RANGE.durationSec;
   return toEntryM < 0 || wouldSurprise ? conflict.farEntryM : -Infinity;
 }
 
 export function planOncomingRoute(vehicle: TrafficVehicle): void {
-  const limitsKmh = getPositionsInFront(vehicle, LIMIT_RANGE_M).map(({ placement }) =>
+  const limitsKmh = getPositionsInFront(vehicle).map(({ placement }) =>
     getLawfulSpeed(placement.section.profile, vehicle.kind, vehicle.lane),
   );
   vehicle.cruiseSpeedKmh = Math.min(...limitsKmh) * vehicle.cruiseRatio;
@@ -109,5 +113,5 @@ export function planOncomingSpeed(simulation: Simulation, vehicle: TrafficVehicl
   if (vehicle.speedKmh === 0 && getRear(vehicle) - lineM < SERVED_RANGE_M) vehicle.servedLineM = lineM;
   vehicle.stopM = Math.max(lineM, getLineForCar(simulation, vehicle)) + LINE_CLEARANCE_M;
   vehicle.leader = findOncomingLeader(simulation, vehicle);
-  followRoad(vehicle, STANDING_GAP_M);
+  followRoad(vehicle);
 }

@@ -2,17 +2,18 @@
 import type { ScriptedVehicle } from '../../road/types';
 import type { Car, Simulation, TrafficVehicle } from '../types';
 import { VIEW_DISTANCE_M } from '../view';
+import { getLawfulSpeed } from './lawfulRoute';
 import { planForwardRoute, planForwardSpeed } from './planForward';
 import { planOncomingRoute, planOncomingSpeed } from './planOncoming';
 
 const BRAKE_LIGHT_THRESHOLD_KMH = 0.5;
 
 function followScript(car: Car, vehicle: TrafficVehicle, script: ScriptedVehicle): void {
-  if (vehicle.cruiseSpeedKmh === 0) {
-    if (vehicle.distanceM - car.distanceM > script.triggerGapM) return;
-    vehicle.cruiseSpeedKmh = script.speedKmh;
-    if (script.triggerGapM > VIEW_DISTANCE_M) vehicle.speedKmh = script.speedKmh;
-  }
+  const isWaiting = vehicle.cruiseSpeedKmh === 0;
+  if (isWaiting && vehicle.distanceM - car.distanceM > script.triggerGapM) return;
+  const lawfulKmh = getLawfulSpeed(vehicle.placement.section.profile, vehicle.kind, vehicle.lane);
+  vehicle.cruiseSpeedKmh = Math.min(script.speedKmh, lawfulKmh);
+  if (isWaiting && script.triggerGapM > VIEW_DISTANCE_M) vehicle.speedKmh = vehicle.cruiseSpeedKmh;
   if (vehicle.distanceM >= (script.releaseM ?? Infinity)) vehicle.script = null;
 }
 

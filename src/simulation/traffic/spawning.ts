@@ -1,4 +1,6 @@
 // Traffic appears and vanishes only where the player cannot see it, and never appears in the player's lane.
+import clamp from 'lodash/clamp';
+
 import { pickItem, pickNumber } from '../../content/random';
 import { findRoutePosition, type RoutePosition } from '../../road/placement';
 import type { RoadProfile } from '../../road/sectionTypes';
@@ -18,7 +20,7 @@ const SPAWN_RANGE = {
   minAheadM: VIEW_DISTANCE_M + 10,
   aheadM: VIEW_DISTANCE_M + 40,
 };
-const REMOVAL_RANGE = { oncomingBehindM: 20, behindM: 42, aheadM: VIEW_DISTANCE_M + 60 };
+const REMOVAL_RANGE = { behindCameraM: 20, behindM: 42, aheadM: VIEW_DISTANCE_M + 60 };
 // Clearly below the limit, so that no vehicle lingers beside a player who drives at it.
 const CRUISE_RATIO = { min: 0.66, max: 0.84 };
 // Two motorbikes fit side by side in one lane.
@@ -31,11 +33,8 @@ const VIEW_MARGIN_M = 5;
 // Few enough to leave a gap for the player's left turn.
 const ONCOMING_COUNT_BEFORE_LEFT_TURN = 2;
 const SCRIPT_GAP = { minGapM: 1, reactionSec: 1 };
-/** The road beside the car is filled first. */
-const INITIAL_ATTEMPTS = [
-  { attemptCount: 14, rangeM: 55 },
-  { attemptCount: 36, rangeM: SPAWN_RANGE.aheadM },
-];
+const INITIAL_NEAR = { attemptCount: 16, rangeM: 55 };
+const INITIAL_FAR = { attemptCount: 36, rangeM: SPAWN_RANGE.aheadM };
 
 function mayBeSeen(car: Car, { pose, halfLengthM }: TrafficVehicle): boolean {
   return isInView(car.pose, pose, halfLengthM + VIEW_MARGIN_M);
@@ -115,16 +114,16 @@ function tryAddCandidate(simulation: Simulation, vehicle: TrafficVehicle): void 
 
 /** Fills the road before the first frame, when nothing is in view yet. */
 export function populateRoad(simulation: Simulation): void {
-  for (const { attemptCount, rangeM } of INITIAL_ATTEMPTS) {
+  const { car, random } = simulation;
+  for (const { attemptCount, rangeM } of [INITIAL_NEAR, INITIAL_FAR]) {
     for (let attempt = 0; attempt < attemptCount; attempt++) {
-      const vehicle = createCandidate(simulation, pickNumber(simulation.random, 0, rangeM));
-      if (vehicle) tryAddCandidate(simulation, vehicle);
-    }
-  }
-  // Traffic beside the car pulls away with it, or it would be gone before the car is under way.
-  for (const vehicle of simulation.vehicles) {
-    if (!vehicle.isOncoming && vehicle.distanceM < INITIAL_ATTEMPTS[0].rangeM) {
-      vehicle.speedKmh = Math.min(vehicle.speedKmh, simulation.car.speedKmh);
+      const vehicle = createCandidate(simulation, pickNumber(random, 0, rangeM));
+      if (!vehicle) continue;
+      // Traffic beside the car pulls away with it, or it would be gone before the car is under way.
+      const isBesideCar = !vehicle.isOncoming && vehicle.distanceM < INITIAL_NEAR.rangeM;
+      const minKmh = vehicle.placement.section.profile.limit.minKmh ?? 0;
+      if (isBesideCar) vehicle.speedKmh = clamp(car.speedKmh, minKmh, vehicle.speedKmh);
+      tryAddCandidate(simulation, vehicle);
     }
   }
 }
@@ -162,7 +161,8 @@ export function removeDistantTraffic(simulation: Simulation): void {
   const { car } = simulation;
   simulation.vehicles = simulation.vehicles.filter((vehicle) => {
     const aheadM = vehicle.distanceM - car.distanceM;
-    const behindM = vehicle.isOncoming ? REMOVAL_RANGE.oncomingBehindM : REMOVAL_RANGE.behindM;
+    const canCatchUp = !vehicle.isOncoming && vehicle.leader !== car;
+    const behindM = canCatchUp ? REMOVAL_RANGE.behindM : REMOVAL_RANGE.behindCameraM;
     const isInRange = aheadM > -behindM && (aheadM < REMOVAL_RANGE.aheadM || vehicle.script !== null);
     return (isInRange && isOnSameRoute(car, vehicle)) || mayBeSeen(car, vehicle);
   });
