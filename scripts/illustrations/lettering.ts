@@ -7,7 +7,7 @@ const MASK_HEIGHT_PX = 320;
 const CAP_HEIGHT_PX = 160;
 
 /** Whether the point lies on a letter of a text that is centred on the origin. */
-export type Lettering = (x: number, y: number) => boolean;
+type Lettering = (x: number, y: number) => boolean;
 
 export async function createLettering(text: string, capHeight: number): Promise<Lettering> {
   const markup = drawText(text, {

@@ -9,7 +9,7 @@ export interface Solid {
   getColor: (point: Vector) => Color;
 }
 
-export interface Placement extends Partial<Vector> {
+interface Placement extends Partial<Vector> {
   /** Anticlockwise seen from above. */
   yawDeg?: number;
   /** Anticlockwise seen from the front, applied before `yawDeg`. */

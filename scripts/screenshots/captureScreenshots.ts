@@ -21,6 +21,11 @@ function selectByName<Item>(itemsByName: Record<string, Item>, names = Object.ke
   });
 }
 
+function reportPageError(error: Error): void {
+  console.error(error);
+  process.exitCode = 1;
+}
+
 async function captureScreenshots(): Promise<void> {
   const { values } = parseArgs({
     options: { flow: { type: 'string', multiple: true }, variant: { type: 'string', multiple: true } },
@@ -35,7 +40,7 @@ async function captureScreenshots(): Promise<void> {
       const outputDirectory = path.join(OUTPUT_DIRECTORY, variant.name);
       const viewport = { width: variant.width, height: variant.height };
       const page = await browser.newPage({ viewport, deviceScaleFactor: PIXEL_RATIO });
-      page.on('pageerror', console.error);
+      page.on('pageerror', reportPageError);
       const driver = createPreviewDriver({ page, baseUrl: server.url, variant, outputDirectory });
       for (const flow of flows) await flow(driver);
       await page.close();

@@ -1,7 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type ListRenderItem,
+} from 'react-native';
 
 import { spacing } from '../theme';
 import { HomeBarSpacer } from './HomeBarSpacer';
@@ -9,8 +15,8 @@ import { PageFrame } from './PageFrame';
 import { PageHeader } from './PageHeader';
 import { useIsScrolled } from './useIsScrolled';
 
-/** FlashList would otherwise scroll to keep the old first row in view when a filter changes. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
+/** In screen heights. The default of 21 would keep about 200 images mounted. */
+const RENDER_WINDOW_SIZE = 7;
 
 interface ListPageProps<Item> {
   title: string;
@@ -20,20 +26,25 @@ interface ListPageProps<Item> {
   /** Scrolls with the rows, inside the page margins. */
   header: ReactNode;
   items: readonly Item[];
-  renderItem: FlashListProps<Item>['renderItem'];
+  renderItem: ListRenderItem<Item>;
   emptyState: ReactNode;
 }
 
-/** A screen of recycled full-width rows. */
+/**
+ * A screen of virtualized full-width rows.
+ *
+ * It does not use FlashList, which throws when a search shortens the list before a row has reported its layout:
+ * https://github.com/Shopify/flash-list/issues/2291
+ */
 export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>) {
   const { title, isTitlePinned = false, onBack, header, items, renderItem, emptyState } = props;
-  const { isScrolled, onScroll } = useIsScrolled();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const { isScrolled, scrollProps } = useIsScrolled();
+  const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
 
   // The header's height changes with `isTitlePinned`, which would move its controls off the screen.
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isTitlePinned]);
 
   return (
@@ -41,20 +52,21 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
       <PageHeader title={title} onBack={onBack} isTitleVisible={isScrolled || isTitlePinned} />
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
-        <FlashList
+        <FlatList
+          {...scrollProps}
           ref={listRef}
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => item.id}
           ListHeaderComponent={
             <View style={[styles.header, isTitlePinned && styles.headerUnderDivider]}>{header}</View>
           }
-          ListFooterComponent={HomeBarSpacer}
           ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-          keyboardDismissMode="on-drag"
+          ListFooterComponent={HomeBarSpacer}
+          windowSize={RENDER_WINDOW_SIZE}
+          // Android would detach a text field in the header, and drop its focus, when it scrolls out of view.
+          removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
-          onScroll={onScroll}
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           contentContainerStyle={styles.content}
         />
       </KeyboardAvoidingView>

@@ -8,8 +8,6 @@ import { PageFrame } from './PageFrame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { useIsScrolled } from './useIsScrolled';
 
-const SCROLL_EVENT_INTERVAL_MS = 32;
-
 interface ScrollPageProps extends Omit<PageHeaderProps, 'isTitleVisible'> {
   footer?: ReactNode;
   children: ReactNode;
@@ -17,19 +15,14 @@ interface ScrollPageProps extends Omit<PageHeaderProps, 'isTitleVisible'> {
 
 /** A screen whose content scrolls inside the page margins. */
 export function ScrollPage({ footer, children, ...headerProps }: ScrollPageProps) {
-  const { isScrolled, onScroll } = useIsScrolled();
+  const { isScrolled, scrollProps } = useIsScrolled();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
   return (
     <PageFrame footer={footer}>
       <PageHeader {...headerProps} isTitleVisible={isScrolled} />
-      <ScrollView
-        ref={scrollViewRef}
-        onScroll={onScroll}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
         {children}
         {!footer && <HomeBarSpacer />}
       </ScrollView>

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm + THUMB_INSET,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.round,
   },
   pressed: { backgroundColor: colors.divider },

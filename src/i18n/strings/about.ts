@@ -10,7 +10,7 @@ export const about = defineStrings({
     sourcesTitle: 'Nguồn nội dung',
     source: {
       signs: { title: 'QCVN 41:2024/BGTVT', description: 'Mã, tên và ý nghĩa của biển báo.' },
-      law: { title: 'Luật 36/2024/QH15', description: 'Quy tắc giao thông và điểm giấy phép lái xe.' },
+      law: { title: 'Luật 36/2024/QH15', description: 'Quy tắc giao thông và điểm giấy phép.' },
       fines: {
         title: 'Nghị định 168/2024/NĐ-CP',
         description: 'Mức phạt và trừ điểm cho ô tô, theo bản sửa đổi bởi Nghị định 238/2026/NĐ-CP.',

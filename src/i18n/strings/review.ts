@@ -10,7 +10,7 @@ export const review = defineStrings({
     next: 'Câu tiếp theo',
     showSummary: 'Xem kết quả',
     emptyTitle: 'Hôm nay bạn đã ôn xong',
-    emptyMessage: 'Chưa có biển nào đến hạn. Mai bạn quay lại nhé.',
+    emptyMessage: 'Chưa có biển đến hạn. Mai quay lại nhé.',
     score: 'Đúng {{correctCount}}/{{questionCount}} câu',
     perfectMessage: 'Không sai câu nào. Các biển này sẽ giãn lịch ôn.',
     wrongMessage: 'Biển trả lời sai sẽ đến hạn ôn vào ngày mai.',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -33,7 +33,8 @@ export function SearchField({ query, onChange, onCancel }: SearchFieldProps) {
           onFocus={() => onChange(text)}
           autoCapitalize="none"
           autoComplete="off"
-          spellCheck={false}
+          // iOS would replace unaccented words. Android keeps its default, as Telex input can rely on suggestions.
+          autoCorrect={Platform.select({ ios: false })}
           enterKeyHint="search"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.input}
@@ -81,6 +82,9 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
+    // The field's border already shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   cancel: { minWidth: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -21,11 +21,10 @@ import { useMistakeCaption } from './useMistakeCaption';
 const DELETE_BUTTON_WIDTH = 84;
 
 export function renderMistakeRow({ item }: { item: MistakeRecord }) {
-  // Without a key, the list would recycle a row that is swiped open for another mistake.
-  return <MistakeRow key={item.id} mistake={item} />;
+  return <MistakeRow mistake={item} />;
 }
 
-function MistakeRow({ mistake }: { mistake: MistakeRecord }) {
+const MistakeRow = memo(function MistakeRow({ mistake }: { mistake: MistakeRecord }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const deleteMistake = useDeleteMistake();
@@ -66,7 +65,7 @@ function MistakeRow({ mistake }: { mistake: MistakeRecord }) {
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   deleteButton: {
