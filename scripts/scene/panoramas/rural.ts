@@ -1,0 +1,37 @@
+import { pickNumber } from '../../../src/content/random';
+import { PANORAMA } from '../../../src/scene/atmosphere/palette';
+import { paintLowSky } from '../artwork/horizon';
+import { createPeak, createRange, KARST_SHAPES } from '../artwork/ridges';
+import { paintTreeLine } from '../artwork/rural/skyline';
+import type { PaintArtwork, PanoramaArtwork } from '../types';
+
+const FLOCK = { x: PANORAMA.width / 2 - 50, y: 92, birdCount: 7 };
+
+const paintEgretFlock: PaintArtwork = (painter, random) => {
+  if (painter.isNight) return;
+  for (let index = 0; index < FLOCK.birdCount; index++) {
+    const position = {
+      x: FLOCK.x + index * 10,
+      y: FLOCK.y + Math.abs(index - 2) * 4 + pickNumber(random, -2, 2),
+    };
+    painter.paintTransformed(position, () =>
+      painter.fillPath('M-4.5 2Q-1.5 2.6 0 0.6Q1.5 2.6 4.5 2L0 -1Z', '#ffffff'),
+    );
+  }
+};
+
+export default {
+  layers: [
+    paintLowSky,
+    ...createRange(
+      { baseY: -14, maxHeight: 118, halfWidth: 52, peakCount: 15 },
+      createPeak(KARST_SHAPES, { day: '#9dc4d2', night: '#383876' }),
+    ),
+    ...createRange(
+      { baseY: -14, maxHeight: 84, halfWidth: 46, peakCount: 11 },
+      createPeak(KARST_SHAPES, { day: '#5ea69a', night: '#282c62' }),
+    ),
+    paintTreeLine,
+    paintEgretFlock,
+  ],
+} satisfies PanoramaArtwork;

@@ -1,0 +1,71 @@
+import type { Color } from '../graphics/color';
+import type { Painter } from '../graphics/painter';
+import { createModelProp } from '../props/model';
+import { createPlane } from '../props/plane';
+import { FORWARD } from '../props/vector';
+import type { Roadside } from '../world/types';
+
+const SHADES = { left: 0.7, right: 0.05 };
+const YARD_WALL = { bayM: 3, plinthM: 0.6, heightM: 1.35, pillarM: 0.42, barCount: 4 };
+
+export interface Fence {
+  setbackM: number;
+  /** Default to the whole roadside. */
+  startM?: number;
+  endM?: number;
+  /** What stands within this distance of its near end is drawn over it. Defaults to its length. */
+  sortBiasM?: number;
+  maxDepthM?: number;
+  /** x runs along the road from 0 to `lengthM`. Lettering would be mirrored on the right of the road. */
+  paint(painter: Painter, lengthM: number): void;
+}
+
+/** Adds one upright, two-sided plane along a roadside: a fence, a parapet, a truss or wires. */
+export function addFence(roadside: Roadside, fence: Fence): void {
+  const { setbackM, startM = 0, endM = roadside.lengthM, maxDepthM } = fence;
+  const start = roadside.getPose(startM, setbackM);
+  const end = roadside.getPose(endM, setbackM);
+  const lengthM = Math.hypot(end.x - start.x, end.z - start.z);
+  const plane = createPlane(
+    {
+      origin: [0, 0, -lengthM / 2],
+      xAxis: FORWARD,
+      isTwoSided: true,
+      shade: SHADES[roadside.side],
+      maxDepthM,
+    },
+    (painter) => fence.paint(painter, lengthM),
+  );
+  const pose = {
+    x: (start.x + end.x) / 2,
+    z: (start.z + end.z) / 2,
+    yawRad: Math.atan2(end.x - start.x, end.z - start.z),
+  };
+  const { sortBiasM = lengthM } = fence;
+  roadside.addProp(createModelProp({ widthM: 0, lengthM, planes: [plane], sortBiasM }, pose));
+}
+
+export interface YardWallColors {
+  wall: Color;
+  bars: Color;
+  caps: Color;
+}
+
+/** Paints a low wall with pillars and iron bars, from x = 0 to `lengthM`. */
+export function paintYardWall(painter: Painter, lengthM: number, colors: YardWallColors): void {
+  const { plinthM, heightM, pillarM, barCount } = YARD_WALL;
+  const bayCount = Math.max(1, Math.round(lengthM / YARD_WALL.bayM));
+  const bayM = (lengthM - pillarM) / bayCount;
+  for (let index = 0; index < bayCount * barCount; index++) {
+    if (index % barCount === 0) continue;
+    const x = pillarM / 2 + (index * bayM) / barCount;
+    painter.fillRect({ x: x - 0.08, y: plinthM, width: 0.16, height: heightM - plinthM }, colors.bars);
+  }
+  painter.fillRect({ x: 0, y: heightM - 0.22, width: lengthM, height: 0.08 }, colors.bars);
+  painter.fillRect({ x: 0, y: 0, width: lengthM, height: plinthM }, colors.wall);
+  for (let index = 0; index <= bayCount; index++) {
+    const x = index * bayM;
+    painter.fillRect({ x, y: 0, width: pillarM, height: heightM + 0.1 }, colors.wall);
+    painter.fillRect({ x: x - 0.08, y: heightM + 0.08, width: pillarM + 0.16, height: 0.16 }, colors.caps);
+  }
+}

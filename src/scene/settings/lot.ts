@@ -1,0 +1,94 @@
+// The land beside a road on which the suburb and the countryside build.
+import maxBy from 'lodash/maxBy';
+
+import { pickNumber } from '../../content/random';
+import type { Color } from '../graphics/color';
+import type { Sprite } from '../graphics/sprite';
+import { createBillboard, type SpriteOptions } from '../props/spriteProps';
+import { type Band, fillBand } from '../world/course';
+import type { Roadside } from '../world/types';
+import { addTree } from './tree';
+
+/** The setbacks of a lot, and the length that it needs for a building. */
+export const LOT = { frontM: 2.4, backM: 16, minBuildingM: 13 };
+
+const SAMPLE_SPACING_M = 4.5;
+const TOLERANCE_M = 0.4;
+// The ends are sampled just inside the roadside, where the next strip of the same road does not count.
+const END_INSET_M = 0.1;
+const DETAIL_MAX_DEPTH_M = 100;
+
+/** A distance along a roadside, and a setback. */
+export type LotPosition = readonly [alongM: number, setbackM: number];
+
+function isFree(roadside: Roadside, alongM: number): boolean {
+  const sampleM = Math.max(END_INSET_M, Math.min(alongM, roadside.lengthM - END_INSET_M));
+  return [LOT.frontM, LOT.backM].every((setbackM) => {
+    const pose = roadside.getPose(sampleM, setbackM);
+    return (
+      roadside.getCornerClearance(pose) > LOT.backM - TOLERANCE_M &&
+      roadside.getClearance(pose) > LOT.frontM - TOLERANCE_M
+    );
+  });
+}
+
+/** Returns the part of `roadside` from `startM` to `endM`, with distances that count from `startM`. */
+export function sliceRoadside(roadside: Roadside, startM: number, endM: number): Roadside {
+  return {
+    ...roadside,
+    lengthM: endM - startM,
+    getPose: (alongM, setbackM) => roadside.getPose(startM + alongM, setbackM),
+    getFacingPose: (alongM, setbackM) => roadside.getFacingPose(startM + alongM, setbackM),
+  };
+}
+
+/** Returns the longest part of `roadside` that no other road, lot or landmark claims. */
+export function findLot(roadside: Roadside): Roadside | null {
+  const stepCount = Math.ceil(roadside.lengthM / SAMPLE_SPACING_M);
+  const runs: number[][] = [[]];
+  for (let index = 0; index <= stepCount; index++) {
+    const alongM = (index * roadside.lengthM) / stepCount;
+    if (isFree(roadside, alongM)) runs[runs.length - 1].push(alongM);
+    else runs.push([]);
+  }
+  const run = maxBy(runs, 'length') ?? [];
+  return run.length > 1 ? sliceRoadside(roadside, run[0], run[run.length - 1]) : null;
+}
+
+/** Fills the whole lot, or the part of it that `band` selects. */
+export function fillLot(lot: Roadside, color: Color, band: Partial<Band> = {}): void {
+  lot.paintGround('verge', (painter) =>
+    fillBand(painter, lot, { fromOffsetM: LOT.frontM, toOffsetM: LOT.backM, ...band }, color),
+  );
+}
+
+/** Adds a small billboard that the reduced quality level omits. */
+export function addDetail(
+  lot: Roadside,
+  sprite: Sprite,
+  position: LotPosition,
+  options?: SpriteOptions,
+): void {
+  lot.addProp(
+    createBillboard(sprite, lot.getPose(...position), {
+      maxDepthM: DETAIL_MAX_DEPTH_M,
+      isDecoration: true,
+      ...options,
+    }),
+  );
+}
+
+/** Adds a tree of about `meanScale`, unless it could hide a sign. */
+export function plantTree(lot: Roadside, sprite: Sprite, position: LotPosition, meanScale = 1): void {
+  const pose = lot.getPose(...position);
+  if (!lot.isNearSign(pose))
+    addTree(lot, sprite, pose, { scale: meanScale * pickNumber(lot.random, 0.85, 1.15) });
+}
+
+/** Adds a wide billboard behind the lots, unless it would reach those of another road. */
+export function addBackground(roadside: Roadside, sprite: Sprite, position: LotPosition): void {
+  const pose = roadside.getPose(...position);
+  const scale = pickNumber(roadside.random, 0.85, 1.15);
+  if (roadside.getClearance(pose) < LOT.backM + sprite.bounds.width / 3) return;
+  roadside.addProp(createBillboard(sprite, pose, { scale }));
+}

@@ -1,0 +1,79 @@
+import { pickItem, pickNumber } from '../../../content/random';
+import { CITY_SPRITES, SUBURB_SPRITES, TREES_SPRITES } from '../../assets.generated';
+import type { Roadside, SettingScenery } from '../../world/types';
+import { getEvenPositions } from '../../world/course';
+import { addMedianShrubs, city } from '../city/city';
+import { getDistrict } from '../district';
+import { addBackground, addDetail, fillLot, findLot, LOT, plantTree } from '../lot';
+import { addLotusPond, addRiceFields } from '../rural/farmland';
+import { addFarPaddies, CROP_STAGES, GRASS_COLOR } from '../rural/paddies';
+import { addStreetLamp } from '../streetLamp';
+import { addFactory } from './factory';
+import { addCommon, addGarden, addHome } from './homes';
+import { addPowerLine } from './powerLine';
+import { addShop } from './shops';
+
+const PAVING = { slabM: 1.5, color: '#e9d5b5', alternateColor: '#e1caa8' };
+const PROBABILITIES = { neighborhood: 0.6, streetTree: 0.22, stall: 0.15 };
+const CROPS = [CROP_STAGES.green, CROP_STAGES.green, CROP_STAGES.ripe];
+
+const addField = (lot: Roadside) => addRiceFields(lot, CROPS);
+
+/** Each lot of a district is built by one of its functions. */
+const DISTRICTS = [
+  [addHome],
+  [addHome, addHome, addHome, addGarden],
+  [addHome, addHome, addShop, addCommon],
+  [addHome, addHome, addCommon, addLotusPond],
+  [addShop, addShop, addHome],
+  [addFactory, addFactory, addFactory, addGarden],
+  [addHome, addField, addGarden],
+];
+
+function paintPaving(roadside: Roadside): void {
+  const { slabM, alternateColor } = PAVING;
+  for (const endM of getEvenPositions(roadside, 2 * slabM)) {
+    fillLot(roadside, alternateColor, {
+      startM: endM - slabM,
+      endM,
+      fromOffsetM: 0.4,
+      toOffsetM: LOT.frontM,
+    });
+  }
+}
+
+function furnishPavement(lot: Roadside): void {
+  const { random, side, stretch } = lot;
+  if (side === 'left') addPowerLine(lot);
+  if (side === 'right' && stretch && stretch.index % 2 === 0) addStreetLamp(lot, 0.5, 0.7);
+  else if (random() < PROBABILITIES.stall) addDetail(lot, pickItem(random, CITY_SPRITES.stalls), [1.8, 1.4]);
+  else if (random() < PROBABILITIES.streetTree)
+    plantTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [1.8, 1.5], 0.7);
+}
+
+export const suburb: SettingScenery = {
+  panorama: 'suburb',
+  landColor: GRASS_COLOR,
+  kerb: city.kerb,
+  verge: [{ widthM: LOT.frontM, color: PAVING.color }],
+  decorateRoadside(roadside) {
+    // The curved edges of a junction are too short or too tight to build on.
+    if (!roadside.stretch && roadside.curvature !== 0) return;
+    const { random } = roadside;
+    addFarPaddies(roadside, CROPS);
+    paintPaving(roadside);
+    if (random() < PROBABILITIES.neighborhood) {
+      addBackground(roadside, pickItem(random, SUBURB_SPRITES.neighborhoods), [
+        0,
+        pickNumber(random, 27, 44),
+      ]);
+    }
+    const lot = findLot(roadside);
+    if (!lot) return;
+    const addLot =
+      lot.lengthM < LOT.minBuildingM ? addGarden : pickItem(random, getDistrict(roadside, DISTRICTS).kind);
+    addLot(lot);
+    furnishPavement(lot);
+  },
+  decorateStretch: addMedianShrubs,
+};
