@@ -1,10 +1,11 @@
 import type { Pose } from '../../road/geometry';
+import { STEEL_COLOR } from '../carriageway/palette';
 import type { Frame } from '../frame';
 import type { SpritePlacement } from '../graphics/sprite';
 import type { Projection, Prop } from '../props/prop';
 import { concatYaw } from '../props/spriteProps';
 import { FOCAL_LENGTH, getScreenY } from '../viewport';
-import { createSignalProps, type DrawSignalPart, fillScreenRect, STEEL_COLORS } from './signalProps';
+import { createSignalProps, type DrawSignalPart, fillScreenRect } from './signalProps';
 
 const READING_DEPTH_M = 120;
 /** The head has `unitsPerM` at `depthM`, and changes size more slowly than its surroundings. */
@@ -46,7 +47,7 @@ export function createMastProps({ pose, edgeOffsetM, drawHead }: MastOptions): P
     };
     frame.canvas.save();
     concatYaw(frame, projection);
-    for (const box of [arm, mast]) fillScreenRect(frame, box, STEEL_COLORS.dark, opacity);
+    for (const box of [arm, mast]) fillScreenRect(frame, box, STEEL_COLOR, opacity);
     frame.canvas.restore();
   };
 

@@ -12,7 +12,7 @@ import { fillPolyline, getParabolaPoints, paintHandrail } from '../parts/lines';
 import { fillBoxArea, getCenteredBox, paintMirrored } from '../parts/painting';
 import { LANDMARK_COLORS } from '../parts/palette';
 import { paintSignboard } from '../parts/signboard';
-import { getSpan } from '../parts/span';
+import { getSpan, VERGE_CLEARANCE_M } from '../parts/span';
 
 const DECK = { bottomM: 6.3, floorM: 7.3, lengthM: 2.8, roofM: 10 };
 const STAIRS = { setbackM: 1.4, widthM: 1.7, runM: 12, stepCount: 22 };
@@ -117,7 +117,7 @@ function createStairsModel(sideSign: number): Model {
 }
 
 export const footbridge: LandmarkScenery = {
-  plot: { lengthM: 40, leftM: 0.5, rightM: 0.5 },
+  plot: { lengthM: 40, leftM: VERGE_CLEARANCE_M, rightM: VERGE_CLEARANCE_M },
   decorateSite(site) {
     const { center, halfWidthM } = getSpan(site);
     const stairsM = halfWidthM + STAIRS.setbackM;

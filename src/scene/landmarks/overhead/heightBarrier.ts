@@ -8,7 +8,7 @@ import { addSlabShadow } from '../parts/ground';
 import { getCenteredBox, paintMirrored } from '../parts/painting';
 import { LANDMARK_COLORS } from '../parts/palette';
 import { paintSignboard } from '../parts/signboard';
-import { createFlatProp, getSpan } from '../parts/span';
+import { createFlatProp, getSpan, VERGE_CLEARANCE_M } from '../parts/span';
 import { fillStripes, HAZARD_STRIPES, RED_STRIPES } from '../parts/stripes';
 
 const BEAM = { bottomM: 3.75, heightM: 0.45 };
@@ -56,7 +56,7 @@ function fadeNearCamera(prop: Prop): Prop {
 }
 
 export const heightBarrier: LandmarkScenery = {
-  plot: { lengthM: 24, leftM: 1.5, rightM: 1.5 },
+  plot: { lengthM: 40, leftM: VERGE_CLEARANCE_M, rightM: VERGE_CLEARANCE_M },
   decorateSite(site) {
     const { center, halfWidthM } = getSpan(site);
     const widthM = 2 * (halfWidthM + POST.setbackM + 2 * POST.widthM);

@@ -6,6 +6,9 @@ import { createPlane } from '../../props/plane';
 import type { Prop } from '../../props/prop';
 import type { LandmarkSite } from '../../world/types';
 
+/** A plot this narrow removes the trees and lamps on the verge, but keeps the houses and fields behind it. */
+export const VERGE_CLEARANCE_M = 0.3;
+
 /** The whole carriageway at the middle of a landmark's section. */
 export interface Span {
   center: Pose;

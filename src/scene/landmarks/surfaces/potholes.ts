@@ -11,10 +11,10 @@ const CRACK_COLOR = '#474a60';
 const WATER_PROBABILITY = 0.45;
 /** From the rim down. Each is nearer to the driver than the one before, which uncovers the far wall. */
 const LAYERS = [
-  { scale: 1.25, shift: 0, color: '#8a8b9b' },
+  { scale: 1.25, shift: 0, color: '#7b7e91' },
   { scale: 1, shift: 0, color: '#34323f' },
   { scale: 0.86, shift: -0.13, color: '#6f5648' },
-  { scale: 0.7, shift: -0.26, color: '#a98563' },
+  { scale: 0.7, shift: -0.26, color: '#94775f' },
 ];
 const WATER_LAYER = { scale: 0.6, shift: -0.28, color: '#9fd0ea' };
 
@@ -39,7 +39,13 @@ function paintPothole(painter: Painter, random: Random, { x, y, radius, radiusY 
 
 export const potholes: LandmarkScenery = {
   decorateStretch(stretch) {
-    const holes = scatterInLanes(stretch, { spacingM: 6, minRadiusM: 0.45, maxRadiusM: 1, elongation: 1.6 });
+    const holes = scatterInLanes(stretch, {
+      spacingM: 3.2,
+      probability: 0.7,
+      minRadiusM: 0.38,
+      maxRadiusM: 0.9,
+      elongation: 1.5,
+    });
     paintGroundAt(stretch, 'road', stretch.getPose(0, 0), (painter, random) => {
       for (const hole of [...holes, ...holes]) paintCrack(painter, random, hole);
       for (const hole of holes) paintPothole(painter, random, hole);

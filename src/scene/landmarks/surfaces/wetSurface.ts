@@ -1,55 +1,86 @@
-import { pickNumber, type Random } from '../../../content/random';
+import times from 'lodash/times';
+
+import { createRandom, pickNumber, type Random } from '../../../content/random';
+import { getAxisOffset } from '../../../road/crossSection';
+import { setOpacity } from '../../graphics/color';
 import type { Painter } from '../../graphics/painter';
 import type { Oval } from '../../graphics/shapes';
-import type { LandmarkScenery } from '../../world/types';
+import { createModelProp, type Model } from '../../props/model';
+import { createPlane } from '../../props/plane';
+import type { LandmarkScenery, Stretch } from '../../world/types';
 import { paintGroundAt } from '../parts/ground';
 import { createBlob, fitOutline } from './blob';
 import { scatterInLanes } from './scatter';
 
-/** Damp asphalt, the water, and the paler sky that its far part reflects. */
+const PUDDLES = { spacingM: 2.2, probability: 0.62, minRadiusM: 0.45, maxRadiusM: 1.2, elongation: 2.2 };
+/** Each layer is painted for all puddles before the next, so that neighbours merge. */
 const LAYERS = [
-  { scale: 1.25, shift: 0, color: '#4f5672' },
-  { scale: 1, shift: 0, color: '#7fb2dc' },
-  { scale: 0.74, shift: 0.18, color: '#a9d5ee' },
+  { scale: 1.25, color: '#555c78' },
+  { scale: 1, color: '#7fa6cf' },
 ];
-const SHEEN_COLORS = { day: '#bfe2ff58', night: '#8f9cf040' };
-const GLINT = { count: 3, lengthM: 0.11, color: '#ffffffc0' };
+const SHEEN_COLORS = { day: '#dff1ffa0', night: '#8f9cf060' };
+const GLINT = { lengthM: 0.1, color: '#ffffffb0' };
+const RAIN = { widthM: 14, heightM: 11, dropCount: 110, frameCount: 3, framesPerSec: 12, color: '#d8ecff' };
 
-function paintPuddle(painter: Painter, random: Random, { x, y, radius, radiusY }: Required<Oval>): void {
-  const outline = createBlob(random, 22);
-  for (const { scale, shift, color } of LAYERS) {
-    painter.fillArea(
-      fitOutline(outline, { x, y: y + shift * radiusY, radius: radius * scale, radiusY: radiusY * scale }),
-      color,
+function paintPuddles(painter: Painter, random: Random, puddles: Required<Oval>[]): void {
+  const outlines = puddles.map(() => createBlob(random, 18));
+  for (const { scale, color } of LAYERS) {
+    puddles.forEach(({ x, y, radius, radiusY }, index) =>
+      painter.fillArea(
+        fitOutline(outlines[index], { x, y, radius: radius * scale, radiusY: radiusY * scale }),
+        color,
+      ),
+    );
+  }
+  for (const puddle of puddles)
+    painter.fillGlow(puddle, painter.isNight ? SHEEN_COLORS.night : SHEEN_COLORS.day);
+  painter.paintReflective(() => {
+    for (const { x, y, radius } of puddles) {
+      painter.fillRect(
+        { x: x - radius * pickNumber(random, 0, 0.5), y, width: radius / 2, height: GLINT.lengthM },
+        GLINT.color,
+      );
+    }
+  });
+}
+
+function paintRain(painter: Painter, random: Random): void {
+  const { widthM, heightM, dropCount, color } = RAIN;
+  for (let index = 0; index < dropCount; index++) {
+    const x = (random() - 0.5) * widthM;
+    const y = random() * heightM;
+    painter.fillLine(
+      { from: [x, y], to: [x + 0.16, y + 0.85], width: 0.05 },
+      setOpacity(color, 0.8 - (0.5 * y) / heightM),
     );
   }
 }
 
-function paintGlints(painter: Painter, random: Random, { x, y, radius, radiusY }: Required<Oval>): void {
-  for (let index = 0; index < GLINT.count; index++) {
-    const glint = {
-      x: x + radius * pickNumber(random, -0.5, 0),
-      y: y + radiusY * 0.3 * (index - 1),
-      width: radius * pickNumber(random, 0.25, 0.55),
-      height: GLINT.lengthM,
-    };
-    painter.fillRect(glint, GLINT.color);
-  }
+const RAIN_FRAMES = times(RAIN.frameCount, (seed): Model => ({
+  widthM: RAIN.widthM,
+  lengthM: 0,
+  isDecoration: true,
+  planes: [
+    createPlane({ origin: [0, 0, 0], minDepthM: 4 }, (painter) =>
+      painter.paintReflective(() => paintRain(painter, createRandom(seed))),
+    ),
+  ],
+}));
+
+function addShower(stretch: Stretch): void {
+  const pose = stretch.getPose(stretch.lengthM / 2, getAxisOffset(stretch.section.profile));
+  const frames = RAIN_FRAMES.map((model) => [createModelProp(model, pose)]);
+  stretch.addAnimation(
+    ({ timeSec }) => frames[(Math.floor(timeSec * RAIN.framesPerSec) + stretch.index) % frames.length],
+  );
 }
 
 export const wetSurface: LandmarkScenery = {
   decorateStretch(stretch) {
-    const puddles = scatterInLanes(stretch, {
-      spacingM: 8,
-      minRadiusM: 0.6,
-      maxRadiusM: 1.25,
-      elongation: 2.4,
-    });
-    const sheenColor = stretch.isNight ? SHEEN_COLORS.night : SHEEN_COLORS.day;
-    paintGroundAt(stretch, 'road', stretch.getPose(0, 0), (painter, random) => {
-      for (const puddle of puddles) paintPuddle(painter, random, puddle);
-      for (const puddle of puddles) painter.fillGlow(puddle, sheenColor);
-      painter.paintReflective(() => puddles.forEach((puddle) => paintGlints(painter, random, puddle)));
-    });
+    const puddles = scatterInLanes(stretch, PUDDLES);
+    paintGroundAt(stretch, 'road', stretch.getPose(0, 0), (painter, random) =>
+      paintPuddles(painter, random, puddles),
+    );
+    addShower(stretch);
   },
 };
