@@ -4,16 +4,9 @@ import uniq from 'lodash/uniq';
 
 import { SIGNS } from '../../src/content/signs';
 import { SETTINGS } from '../../src/content/types';
-import { getLastSituation } from '../../src/road/road';
 import { createRunRoad } from '../../src/road/runRoad';
 import type { Road } from '../../src/road/types';
-import { getSections, getSignIds } from './inspect';
-
-function generateRoad(lengthM: number, seed = 1): Road {
-  const road = createRunRoad({ mode: 'endless' }, seed);
-  while (getLastSituation(road).endM < lengthM) road.extend?.();
-  return road;
-}
+import { generateEndlessRoad, getSections, getSignIds } from './inspect';
 
 function getProfiles(road: Road) {
   return getSections(...road.situations).map(({ profile }) => profile);
@@ -22,27 +15,27 @@ function getProfiles(road: Road) {
 test.each(range(10))(
   'moves from city through suburb, countryside and pass to expressway with seed %d',
   (seed) => {
-    const settings = getProfiles(generateRoad(8000, seed)).map(({ setting }) => setting);
+    const settings = getProfiles(generateEndlessRoad(8000, seed)).map(({ setting }) => setting);
 
     expect(uniq(settings)).toEqual(SETTINGS);
   },
 );
 
 test('the limit rises to 120 km/h and no further', () => {
-  const limitsKmh = getProfiles(generateRoad(30_000)).map(({ limit }) => limit.maxKmh);
+  const limitsKmh = getProfiles(generateEndlessRoad(30_000)).map(({ limit }) => limit.maxKmh);
 
   expect([limitsKmh[0], Math.max(...limitsKmh)]).toEqual([40, 120]);
 });
 
 test('returns to every setting after it has reached 120 km/h', () => {
-  const profiles = getProfiles(generateRoad(30_000));
+  const profiles = getProfiles(generateEndlessRoad(30_000));
   const laterProfiles = profiles.slice(profiles.findIndex(({ limit }) => limit.maxKmh === 120));
 
   expect(new Set(laterProfiles.map(({ setting }) => setting))).toEqual(new Set(SETTINGS));
 });
 
 test('shows each of the 379 signs within 400 km', () => {
-  const shownIds = getSignIds(...generateRoad(400_000).situations);
+  const shownIds = getSignIds(...generateEndlessRoad(400_000).situations);
 
   expect(
     difference(
@@ -62,13 +55,13 @@ test('each call of extend appends one situation', () => {
 });
 
 test('the same seed gives the same road', () => {
-  expect(getSignIds(...generateRoad(5000, 7).situations)).toEqual(
-    getSignIds(...generateRoad(5000, 7).situations),
+  expect(getSignIds(...generateEndlessRoad(5000, 7).situations)).toEqual(
+    getSignIds(...generateEndlessRoad(5000, 7).situations),
   );
 });
 
 test('another seed gives another road', () => {
-  expect(getSignIds(...generateRoad(5000, 7).situations)).not.toEqual(
-    getSignIds(...generateRoad(5000, 8).situations),
+  expect(getSignIds(...generateEndlessRoad(5000, 7).situations)).not.toEqual(
+    getSignIds(...generateEndlessRoad(5000, 8).situations),
   );
 });

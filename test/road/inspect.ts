@@ -1,9 +1,10 @@
 import type { ScenarioRequest } from '../../src/content/levelTypes';
 import { SIGNS } from '../../src/content/signs';
-import { appendScenario, createRoad } from '../../src/road/road';
+import { appendScenario, createRoad, getLastSituation } from '../../src/road/road';
+import { createRunRoad } from '../../src/road/runRoad';
 import { createRequest } from '../../src/road/scenarios/scenario';
 import type { Section, SignMount } from '../../src/road/sectionTypes';
-import type { Offence, RoadConditions, Situation, SituationSpec } from '../../src/road/types';
+import type { Offence, Road, RoadConditions, Situation, SituationSpec } from '../../src/road/types';
 import { listSignSpecs } from './signSpecs';
 
 export const CITY: RoadConditions = { setting: 'city', lanes: 2, speedMax: 50, speedMin: null };
@@ -27,6 +28,12 @@ export function buildSign(signId: string): Situation {
 /** Returns every sign's situation on every road that it can be generated on. */
 export function buildEverySign(): Situation[] {
   return SIGNS.flatMap(({ id }) => listSignSpecs(id).map(buildSpec));
+}
+
+export function generateEndlessRoad(lengthM: number, seed = 1): Road {
+  const road = createRunRoad({ mode: 'endless' }, seed);
+  while (getLastSituation(road).endM < lengthM) road.extend?.();
+  return road;
 }
 
 export function getSections(...situations: Situation[]): Section[] {

@@ -10,9 +10,21 @@ import { createLevelRoad } from '../../src/road/levelRoad';
 import type { Direction, Situation } from '../../src/road/types';
 import { toMps } from '../../src/road/units';
 import { VIEW_DISTANCE_M } from '../../src/simulation/view';
-import { buildEverySign, buildSpec, findInvalid, getMounts, getOffences, getSignIds } from './inspect';
+import {
+  buildEverySign,
+  buildSpec,
+  findInvalid,
+  generateEndlessRoad,
+  getMounts,
+  getOffences,
+  getSignIds,
+} from './inspect';
 
-const situations = [...buildEverySign(), ...LEVELS.flatMap((level) => createLevelRoad(level, 1).situations)];
+const situations = [
+  ...buildEverySign(),
+  ...LEVELS.flatMap((level) => createLevelRoad(level, 1).situations),
+  ...generateEndlessRoad(100_000).situations,
+];
 
 /** Returns each point at which the maximum changes, with the section that leads to it. */
 function getLimitChanges({ sections, endProfile }: Situation) {
@@ -84,6 +96,12 @@ test('a limit changes only at a sign or where a median starts or ends', () => {
         section.signs.some(({ atM }) => atM === section.startM + section.lengthM) ||
         section.profile.medianM !== section.endCrossSection.medianM,
     ),
+  );
+});
+
+test('a minimum speed is at least 20 km/h below the maximum', () => {
+  expectEvery(({ sections }) =>
+    sections.every(({ profile: { limit } }) => limit.maxKmh - (limit.minKmh ?? 0) >= 20),
   );
 });
 

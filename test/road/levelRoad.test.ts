@@ -39,10 +39,10 @@ test('rejects an event that leaves its scenario no room', () => {
   );
 });
 
-test('rejects a requiredLane that the signs close to cars', () => {
-  const level = createLevel('rural', { scenario: 'toll', type: 'toll', requiredLane: 1 }, 2);
+test('rejects a requiredLane that the road does not have', () => {
+  const level = createLevel('rural', { scenario: 'vehicleLanes', signId: 'r412d', requiredLane: 2 }, 2);
 
-  expect(() => createLevelRoad(level, 1)).toThrow(/^requiredLane must be .*, received 1$/);
+  expect(() => createLevelRoad(level, 1)).toThrow('requiredLane must be below lanes (2), received 2');
 });
 
 test('rejects an unknown level id', () => {

@@ -81,3 +81,12 @@ test.each([
 
   expect(sections[1].profile.limit.maxKmh).toBe(expectedKmh);
 });
+
+test.each([
+  [80, ['p127_60 w201a', 'dp134_60']],
+  [60, ['p127_40 w201a', 'p127_60']],
+])('a limited bend returns to %d km/h', (speedMax, expectedMounts) => {
+  const situation = buildScenario('bend', { signId: 'w201a', variant: 'limited' }, { ...RURAL, speedMax });
+
+  expect(describeMounts(situation)).toEqual(expectedMounts);
+});

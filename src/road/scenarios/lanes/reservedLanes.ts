@@ -1,7 +1,7 @@
 import { addTimedRoad } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
 import type { SignFace } from '../../sectionTypes';
-import type { CheckOfKind, VehicleKind } from '../../types';
+import type { VehicleKind } from '../../types';
 
 // After the sign, for each lane that a driver may have to cross.
 const GRACE_SEC = 3;
@@ -22,26 +22,17 @@ export function hangAboveLanes(signIds: string[], lanes: number[]): SignFace[] {
 /** Closes `lanes` to the player's car from `atM` to `endM`. */
 export function reserveLanes(
   layout: Layout,
-  {
-    sign,
-    requiredLane = null,
-    ...reservation
-  }: Reservation & Pick<CheckOfKind<'reservedLanes'>, 'atM' | 'endM'>,
+  { sign, requiredLane = null, ...zone }: Reservation & { atM: number; endM: number },
 ): void {
   const offence = { fineRuleId: 'wrongLane', sign };
-  layout.checks.push({ kind: 'reservedLanes', ...reservation, offence });
+  layout.checks.push({ kind: 'reservedLanes', ...zone, offence });
   if (requiredLane === null) return;
-  const { lanes, atM } = reservation;
-  if (
-    requiredLane >= layout.profile.lanes ||
-    lanes.includes(requiredLane) ||
-    lanes.length < layout.profile.lanes - 1
-  ) {
+  if (requiredLane >= layout.profile.lanes) {
     throw new RangeError(
-      `requiredLane must be the only lane that is not in lanes (${lanes}), received ${requiredLane}`,
+      `requiredLane must be below lanes (${layout.profile.lanes}), received ${requiredLane}`,
     );
   }
-  layout.checks.push({ kind: 'requiredLane', atM, lane: requiredLane, offence });
+  layout.checks.push({ kind: 'requiredLane', atM: zone.atM, lane: requiredLane, offence });
 }
 
 /** Adds room to change lane and then the reserved stretch, and returns where that starts. */
