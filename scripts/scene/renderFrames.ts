@@ -1,19 +1,12 @@
 // Usage: npm run frames -- [OPTIONS]. Drives a road and writes a contact sheet; docs/scene.md lists the options.
-import { createImageLoader } from './nodeAssets';
-
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 
-import type { SkSurface } from '@shopify/react-native-skia';
 import sharp from 'sharp';
 
-import { createScene, type DrawOptions } from '../../src/scene/createScene';
-import type { SkiaApi } from '../../src/scene/graphics/resources';
 import { toStepCount } from '../../src/simulation/timing';
-import { ArtPainter } from './artPainter';
-import { createDrive, type DriveSpec } from './drives';
-import { loadSkia } from './nodeSkia';
+import type { DriveSpec } from './drives';
+import { startOffscreenDrive } from './offscreenDrive';
 import { parseOptions } from './options';
 
 const DEFAULTS = {
@@ -28,52 +21,22 @@ const DEFAULTS = {
   reduced: false,
   out: 'artifacts/frames.png',
 };
-// The camera and the image cache need to see the road go by, but not at every step.
-const UPDATE_STEP_COUNT = 3;
-const TIMEOUT_SEC = 3600;
 
 type Options = DriveSpec & typeof DEFAULTS;
 
-function captureFrame(skia: SkiaApi, surface: SkSurface, caption: string): Buffer {
-  const painter = new ArtPainter(surface.getCanvas(), skia, false);
-  painter.paintTransformed({ scaleY: -1 }, () =>
-    painter.fillLabel({ text: caption, x: 36, y: -12, capHeight: 10 }, '#ffffff'),
-  );
-  const image = surface.makeImageSnapshot();
-  const png = Buffer.from(image.encodeToBytes());
-  image.dispose();
-  return png;
-}
-
 async function captureFrames(options: Options): Promise<Buffer[]> {
   const { width, height, ratio, from, every, count } = options;
-  const skia = await loadSkia();
-  const { simulation, step } = createDrive(options);
-  const scene = await createScene({ skia, simulation, loadImage: createImageLoader(skia), backend: 'cpu' });
-  const surface = skia.Surface.Make(Math.round(width * ratio), Math.round(height * ratio));
-  if (!surface)
-    throw new RangeError(`Cannot create a surface for width ${width}, height ${height} and ratio ${ratio}`);
-  surface.getCanvas().scale(ratio, ratio);
-  const recorder = skia.PictureRecorder();
-  const drawOptions: DrawOptions = {
+  const { simulation, driveUntil, capturePng } = await startOffscreenDrive(options, {
     viewport: { width, height, pixelRatio: ratio },
     shiftUpPt: options.shift,
     quality: options.reduced ? 'reduced' : 'full',
-  };
+  });
   const frames: Buffer[] = [];
   let dueStepCount = 0;
-  while (frames.length < count && !simulation.outcome && simulation.elapsedSec < TIMEOUT_SEC) {
-    const { stepCount, car } = simulation;
-    if (car.distanceM >= from && stepCount >= dueStepCount) {
-      scene.draw(surface.getCanvas(), drawOptions);
-      frames.push(captureFrame(skia, surface, `${Math.round(car.distanceM)} m`));
-      dueStepCount = stepCount + toStepCount(every);
-    } else if (stepCount % UPDATE_STEP_COUNT === 0) {
-      scene.draw(recorder.beginRecording(), drawOptions);
-      recorder.finishRecordingAsPicture().dispose();
-      await setImmediate();
-    }
-    step();
+  const isDue = () => simulation.car.distanceM >= from && simulation.stepCount >= dueStepCount;
+  while (frames.length < count && (await driveUntil(isDue))) {
+    frames.push(capturePng(`${Math.round(simulation.car.distanceM)} m`));
+    dueStepCount = simulation.stepCount + toStepCount(every);
   }
   return frames;
 }

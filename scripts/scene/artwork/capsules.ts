@@ -10,7 +10,7 @@ import type { ArtPainter } from '../artPainter';
 import type { SpriteArtwork } from '../types';
 
 const MIN_HIGHLIGHT_DIAMETER_M = 0.28;
-const LAMP_GLOW_RADIUS_M = 0.42;
+const LAMP_GLOW_RADIUS_M = 0.32;
 
 export interface Capsule {
   from: Vector;

@@ -39,6 +39,8 @@ function measureFrame({ skia, surface, gl, draws }: GpuEnvironment, scene: Scene
 async function sampleDrive(environment: GpuEnvironment, spec: DriveSpec) {
   const { simulation, step } = createDrive(spec);
   const scene = await createScene({ ...environment, simulation });
+  // Compiles the shaders and lets the WebAssembly warm up.
+  times(MEASURED_FRAME_COUNT, () => measureFrame(environment, scene));
   const samples = [];
   while (!simulation.outcome && simulation.stepCount < toStepCount(MAX_DRIVE_SEC)) {
     await environment.waitForImages();

@@ -1,10 +1,10 @@
 import { setOpacity } from '../../../src/scene/graphics/color';
+import { STEEL_COLOR } from '../../../src/scene/carriageway/palette';
 import { createLabel } from '../artwork/label';
 import { ROADWORKS_ARTWORK } from '../artwork/roadworks';
 import { createLamp, TRAFFIC_LIGHT_ARTWORK } from '../artwork/trafficLight';
 import type { SheetArtwork, SpriteArtwork } from '../types';
 
-const STEEL_COLOR = '#667386';
 const BALLOON_COLORS = ['#ffcf3f', '#2fbcae', '#ff7fb0', '#3f8fe0', '#fffaf0', '#f2503f'];
 
 const signPost: SpriteArtwork = {
@@ -25,9 +25,9 @@ const truss: SpriteArtwork = {
     painter.paintReflective(() => {
       for (let x = 0; x < 12; x++) {
         // prettier-ignore
-        painter.strokePoints([[x, 0.05], [x + 0.5, 0.95], [x + 1, 0.05]], 0.07, STEEL_COLOR);
+        painter.strokePoints([[x, 0.05], [x + 0.5, 0.95], [x + 1, 0.05]], 0.09, STEEL_COLOR);
       }
-      for (const y of [-0.04, 0.86]) painter.fillRect({ x: 0, y, width: 12, height: 0.18 }, '#8793a6');
+      for (const y of [-0.04, 0.86]) painter.fillRect({ x: 0, y, width: 12, height: 0.18 }, STEEL_COLOR);
     }),
 };
 
@@ -85,15 +85,17 @@ const vehicleShadow: SpriteArtwork = {
   },
 };
 
-const numberPlate: SpriteArtwork = {
-  bounds: { x: -0.3, y: -0.1, width: 0.6, height: 0.2 },
-  pixelsPerM: 190,
-  paint: (painter) =>
-    painter.paintReflective(() => {
-      painter.fillRoundRect({ x: -0.28, y: -0.085, width: 0.56, height: 0.17, radius: 0.02 }, '#ffffff');
-      painter.fillLabel({ text: '30A-168', capHeight: 0.095, maxWidth: 0.5 }, '#252836');
-    }),
-};
+function createPlate(text: string, color = '#ffffff'): SpriteArtwork {
+  return {
+    bounds: { x: -0.3, y: -0.1, width: 0.6, height: 0.2 },
+    pixelsPerM: 190,
+    paint: (painter) =>
+      painter.paintReflective(() => {
+        painter.fillRoundRect({ x: -0.28, y: -0.085, width: 0.56, height: 0.17, radius: 0.02 }, color);
+        painter.fillLabel({ text, capHeight: 0.095, maxWidth: 0.5 }, '#252836');
+      }),
+  };
+}
 
 const DESTINATION_STYLE = { widthM: 2, capHeightM: 0.24, color: '#ffc845', pixelsPerM: 80 };
 
@@ -107,7 +109,12 @@ export default {
   balloons,
   finishLabel: createLabel('VỀ ĐÍCH', { widthM: 6, capHeightM: 0.95, color: '#fff3c4', pixelsPerM: 70 }),
   vehicleShadow,
-  numberPlate,
+  learnerPlate: createPlate('30A-168'),
+  privatePlates: ['51K-204', '43A-579', '29A-836', '65A-312', '79A-457', '15K-690'].map((text) =>
+    createPlate(text),
+  ),
+  // Taxis, buses and lorries for hire have yellow plates.
+  commercialPlate: createPlate('29E-725', '#ffd23f'),
   learnerLabel: createLabel('TẬP LÁI', {
     widthM: 0.92,
     capHeightM: 0.145,

@@ -12,7 +12,7 @@ import {
 import { ROUNDABOUT } from '../../road/layout/junctionShapes';
 import type { Junction, Section } from '../../road/sectionTypes';
 import type { Painter } from '../graphics/painter';
-import { type Course, fillBand, getSegmentCount, toGroundPoint } from '../world/course';
+import { type Course, createArcCourse, fillBand, getSegmentCount, toGroundPoint } from '../world/course';
 import type { Site } from '../world/types';
 import { paintLaneArrows } from './laneArrows';
 import { EDGE_LINE } from './laneLines';

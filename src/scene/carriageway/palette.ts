@@ -7,3 +7,6 @@ export const ROAD_COLORS = {
 };
 
 export const LINE_WIDTH_M = 0.15;
+
+/** Masts, gantries and lamp posts. */
+export const STEEL_COLOR = '#5c697c';

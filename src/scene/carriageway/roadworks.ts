@@ -18,7 +18,7 @@ function closeLane(stretch: Stretch, lane: number): void {
   const centerM = getLaneCenter(lane);
   const isFirst = index === 0;
   const isLast = startM + 1.5 * lengthM > strip.lengthM;
-  stretch.paintGround('road', (painter) => {
+  stretch.paintGround('overlay', (painter) => {
     const range = {
       startM: isFirst ? TRENCH_MARGIN_M : 0,
       endM: isLast ? lengthM - TRENCH_MARGIN_M : lengthM,

@@ -1,8 +1,8 @@
 import { collectProps, type DrawItem, type Prop } from './prop';
 
 /**
- * Returns a prop that is sorted like `base` and draws `children` straight after it, for things that stand on a
- * large model. The poses of `children` are relative to the pose of `base`.
+ * Returns a prop that is sorted like `base` and draws `children` after it in the order given, for things that
+ * stand on a large model. The poses of `children` are relative to the pose of `base`.
  */
 export function createGroupProp(base: Prop, children: Prop[]): Prop {
   return {
@@ -20,7 +20,6 @@ export function createGroupProp(base: Prop, children: Prop[]): Prop {
       };
       const drawList: DrawItem[] = [];
       collectProps(drawList, children, viewpoint, frame);
-      drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
       base.draw(frame, projection);
       for (const item of drawList) item.draw(frame, item);
     },

@@ -3,7 +3,12 @@ import type { SkColor, SkPoint } from '@shopify/react-native-skia';
 import type { Frame } from '../frame';
 import { type Color, FULL_LIGHT, toSkiaColor } from '../graphics/color';
 import { getAmbientLight } from '../graphics/lighting';
-import { addPolygon, createTriangleBatch, drawTriangleBatch } from '../graphics/triangleBatch';
+import {
+  addPolygon,
+  createTriangleBatch,
+  drawTriangleBatch,
+  type TriangleBatch,
+} from '../graphics/triangleBatch';
 import { interpolate } from '../interpolation';
 import { CAMERA_HEIGHT_M, FOCAL_LENGTH, NEAR_DEPTH_M } from '../viewport';
 import type { Projection } from './prop';
@@ -12,9 +17,10 @@ import { getDotProduct, getFaceNormal, getShade, type Vector } from './vector';
 /** A flat-coloured polygon of a mesh. */
 export interface Facet {
   corners: readonly Vector[];
-  normal: Vector;
-  /** The facet's distance from the model's origin, along `normal`. */
-  offsetM: number;
+  normalX: number;
+  normalZ: number;
+  /** The camera sees the facet where `normalX * x + normalZ * z` exceeds this. */
+  minFacingM: number;
   dayColor: SkColor;
   nightColor: SkColor;
 }
@@ -33,8 +39,9 @@ export function createFacet(corners: readonly Vector[], color: Color, options: F
     toSkiaColor(color, isEmissive ? FULL_LIGHT : getAmbientLight(isNight, shade));
   return {
     corners,
-    normal,
-    offsetM: getDotProduct(normal, corners[0]),
+    normalX: normal[0],
+    normalZ: normal[2],
+    minFacingM: getDotProduct(normal, corners[0]) - normal[1] * CAMERA_HEIGHT_M,
     dayColor: getColor(false),
     nightColor: getColor(true),
   };
@@ -74,22 +81,76 @@ function projectOutline(
   return outline;
 }
 
+/** What is kept between frames. `batch` refers to the objects in `points`, which are moved in place. */
+interface MeshCache {
+  /** Facets that share a corner object share a vertex. */
+  vertices: Vector[];
+  points: { x: number; y: number }[];
+  isFacetVisible: boolean[];
+  batch: TriangleBatch | null;
+}
+
+const cacheByFacets = new WeakMap<Facet[], MeshCache>();
+
+function getMeshCache(facets: Facet[]): MeshCache {
+  let cache = cacheByFacets.get(facets);
+  if (!cache) {
+    const vertices = [...new Set(facets.flatMap(({ corners }) => corners))];
+    cache = { vertices, points: vertices.map(() => ({ x: 0, y: 0 })), isFacetVisible: [], batch: null };
+    cacheByFacets.set(facets, cache);
+  }
+  return cache;
+}
+
+function cullBackFacets(cache: MeshCache, facets: Facet[], cameraX: number, cameraZ: number): void {
+  const { isFacetVisible } = cache;
+  for (let index = 0; index < facets.length; index++) {
+    const { normalX, normalZ, minFacingM } = facets[index];
+    const isVisible = normalX * cameraX + normalZ * cameraZ > minFacingM;
+    if (isVisible === isFacetVisible[index]) continue;
+    isFacetVisible[index] = isVisible;
+    cache.batch = null;
+  }
+}
+
+/** Moves `points` to the screen positions of `vertices`. Returns false if the near plane cuts the mesh. */
+function projectVertices(
+  { vertices, points }: MeshCache,
+  { rightM, depthM }: Projection,
+  sin: number,
+  cos: number,
+): boolean {
+  for (let index = 0; index < vertices.length; index++) {
+    const { 0: x, 1: y, 2: z } = vertices[index];
+    const vertexDepthM = depthM - x * sin + z * cos;
+    if (vertexDepthM < NEAR_DEPTH_M) return false;
+    const unitsPerM = FOCAL_LENGTH / vertexDepthM;
+    const point = points[index];
+    point.x = (rightM + x * cos + z * sin) * unitsPerM;
+    point.y = (CAMERA_HEIGHT_M - y) * unitsPerM;
+  }
+  return true;
+}
+
 /** Draws the facets that face the camera, in order, in one call and without anti-aliasing. */
-export function drawFacets(frame: Frame, facets: Facet[], projection: Projection): void {
+export function drawFacets({ canvas, resources }: Frame, facets: Facet[], projection: Projection): void {
   const { rightM, depthM, yawRad } = projection;
-  const { isNight } = frame.resources;
   const sin = Math.sin(yawRad);
   const cos = Math.cos(yawRad);
-  const camera: Vector = [depthM * sin - rightM * cos, CAMERA_HEIGHT_M, -rightM * sin - depthM * cos];
-  const batch = createTriangleBatch();
-  for (let index = 0; index < facets.length; index++) {
-    const facet = facets[index];
-    if (getDotProduct(facet.normal, camera) <= facet.offsetM) continue;
-    addPolygon(
-      batch,
-      projectOutline(facet.corners, projection, sin, cos),
-      isNight ? facet.nightColor : facet.dayColor,
-    );
-  }
-  drawTriangleBatch(frame.canvas, batch, frame.resources);
+  const cache = getMeshCache(facets);
+  const createBatch = (getOutline: (corners: readonly Vector[]) => SkPoint[]) => {
+    const batch = createTriangleBatch();
+    facets.forEach(({ corners, dayColor, nightColor }, index) => {
+      if (cache.isFacetVisible[index])
+        addPolygon(batch, getOutline(corners), resources.isNight ? nightColor : dayColor);
+    });
+    return batch;
+  };
+  cullBackFacets(cache, facets, depthM * sin - rightM * cos, -rightM * sin - depthM * cos);
+  const batch = projectVertices(cache, projection, sin, cos)
+    ? (cache.batch ??= createBatch((corners) =>
+        corners.map((corner) => cache.points[cache.vertices.indexOf(corner)]),
+      ))
+    : createBatch((corners) => projectOutline(corners, projection, sin, cos));
+  drawTriangleBatch(canvas, batch, resources);
 }

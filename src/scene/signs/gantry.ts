@@ -2,13 +2,14 @@ import { getLeftEdge, getRightEdge, LANE_WIDTH_M } from '../../road/crossSection
 import { offsetPose } from '../../road/geometry';
 import type { Section, SignMount } from '../../road/sectionTypes';
 import { ROAD_SPRITES } from '../assets.generated';
+import { STEEL_COLOR } from '../carriageway/palette';
 import type { Frame } from '../frame';
 import { drawSpriteInBox } from '../graphics/sprite';
 import { isFacingCamera, type Projection } from '../props/prop';
 import { concatYaw } from '../props/spriteProps';
 import { FOCAL_LENGTH, getScreenY } from '../viewport';
 import { drawFaceStack } from './faceStack';
-import { type DrawSignalPart, fillScreenRect, STEEL_COLORS } from './signalProps';
+import { type DrawSignalPart, fillScreenRect } from './signalProps';
 import { getReadingDepth, getSignSize, layOutGantry } from './signLayout';
 
 const CLEARANCE_M = 6.3;
@@ -54,7 +55,7 @@ export function createGantry(section: Section, mount: SignMount) {
     concatYaw(frame, projection);
     drawSpriteInBox(frame, ROAD_SPRITES.truss, truss, opacity);
     for (const x of legXs)
-      fillScreenRect(frame, { x: x - width / 2, y: topY, width, height }, STEEL_COLORS.light, opacity);
+      fillScreenRect(frame, { x: x - width / 2, y: topY, width, height }, STEEL_COLOR, opacity);
     frame.canvas.restore();
   };
 

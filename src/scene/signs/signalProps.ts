@@ -17,8 +17,6 @@ const PROMOTED_DISTANCE_RATIO = 0.01;
 
 const SUPPORT_SORT_BIAS_M = 0.1;
 
-export const STEEL_COLORS = { light: '#8793a6', dark: '#566274' };
-
 export type DrawSignalPart = (frame: Frame, projection: Projection, opacity: number) => void;
 
 interface SignalOptions {

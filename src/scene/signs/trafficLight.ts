@@ -17,7 +17,7 @@ const SPRITES = {
 };
 
 /** The head hangs over the middle of the lanes, far enough beyond the line to stay in view of a waiting car. */
-export function getTrafficLightPose({ profile, startM }: Section, { lineM }: Junction): Pose {
+function getTrafficLightPose({ profile, startM }: Section, { lineM }: Junction): Pose {
   return { x: (profile.lanes * LANE_WIDTH_M) / 2, z: lineM - startM + LINE_TO_MOUTH_M, yawRad: 0 };
 }
 

@@ -3,7 +3,7 @@ import type { Painter } from '../graphics/painter';
 import { type Box, getBoxCorners } from '../graphics/shapes';
 import type { Plane } from '../props/plane';
 import { FORWARD, LEFT } from '../props/vector';
-import { createBodyPlane } from './parts';
+import { createBodyPlane, createDetailLevels, type PaintBody } from './parts';
 
 const EDGE_M = 0.12;
 
@@ -20,8 +20,8 @@ export function fillLongPanel(painter: Painter, box: Box, color: Color): void {
 
 type Paint = (painter: Painter) => void;
 
-export function createRearPlane(z: number, paint: Paint): Plane {
-  return createBodyPlane({ origin: [0, 0, z], shade: 0.15 }, paint);
+export function createRearPlanes(z: number, paint: PaintBody): Plane[] {
+  return createDetailLevels({ origin: [0, 0, z], shade: 0.15 }, paint);
 }
 
 export function createFrontPlane(z: number, paint: Paint): Plane {

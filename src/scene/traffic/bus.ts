@@ -4,15 +4,15 @@ import { type Color, mixColors } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
 import type { Sprite } from '../graphics/sprite';
 import { getEvenPositions } from '../world/course';
-import { createFrontPlane, createRearPlane, createRoofPlane, fillLongPanel } from './boxBody';
+import { createFrontPlane, createRearPlanes, createRoofPlane, fillLongPanel } from './boxBody';
 import {
   createFlanks,
   createGroundPlane,
   createSignalLamps,
+  fillPair,
   paintHeadlamps,
-  paintPair,
   paintTailLamps,
-  paintWheel,
+  paintWheels,
   VEHICLE_COLORS,
   type VehicleModel,
 } from './parts';
@@ -49,7 +49,7 @@ function getWindowSill({ heightM }: BusOptions): number {
   return heightM - WINDOW.roofMarginM - WINDOW.heightM;
 }
 
-function paintFlank(painter: Painter, options: BusOptions): void {
+function paintFlank(painter: Painter, options: BusOptions, isDetailed: boolean): void {
   const { lengthM } = DIMENSIONS[options.kind];
   const glazedM = lengthM - 0.5;
   paintLivery(painter, options, lengthM);
@@ -60,16 +60,14 @@ function paintFlank(painter: Painter, options: BusOptions): void {
       painter.isNight ? '#ffe6a8' : VEHICLE_COLORS.glass,
     );
   }
-  for (const x of [-0.27 * lengthM, 0.3 * lengthM]) paintWheel(painter, x, WHEEL_RADIUS_M);
+  paintWheels(painter, { xs: [-0.27 * lengthM, 0.3 * lengthM], radiusM: WHEEL_RADIUS_M }, isDetailed);
 }
 
 function paintEnd(painter: Painter, options: BusOptions, glassHeightM: number): void {
   const { widthM } = DIMENSIONS[options.kind];
   const topM = options.heightM - 0.2;
   const across = { x: 0.16 - widthM / 2, width: widthM - 0.32 };
-  paintPair({ x: widthM / 2 - 0.55, y: 0.1, width: 0.5, height: 0.4 }, (tyre) =>
-    painter.fillRect(tyre, VEHICLE_COLORS.tyre),
-  );
+  fillPair(painter, { x: widthM / 2 - 0.55, y: 0.1, width: 0.5, height: 0.4 }, VEHICLE_COLORS.tyre);
   paintLivery(painter, options, widthM);
   painter.fillRect(
     { ...across, y: topM - glassHeightM, height: glassHeightM },
@@ -77,7 +75,7 @@ function paintEnd(painter: Painter, options: BusOptions, glassHeightM: number): 
   );
   painter.fillRect({ ...across, y: topM - 0.48, height: 0.48 }, VEHICLE_COLORS.tyre);
   painter.drawDecal(options.destination, { y: topM - 0.26 });
-  painter.drawDecal(ROAD_SPRITES.numberPlate, { y: 0.72 });
+  painter.drawDecal(ROAD_SPRITES.commercialPlate, { y: 0.72 });
 }
 
 export function createBusModel(options: BusOptions): VehicleModel {
@@ -85,7 +83,7 @@ export function createBusModel(options: BusOptions): VehicleModel {
   const halfLengthM = lengthM / 2;
   const body = [
     createGroundPlane({ widthM, lengthM, beamM: 10 }),
-    ...createFlanks(widthM / 2, (painter) => paintFlank(painter, options)),
+    ...createFlanks(widthM / 2, (painter, isDetailed) => paintFlank(painter, options, isDetailed)),
     createRoofPlane(options.heightM, (painter) => {
       fillLongPanel(
         painter,
@@ -99,9 +97,9 @@ export function createBusModel(options: BusOptions): VehicleModel {
       paintEnd(painter, options, 1.65);
       paintHeadlamps(painter, HEADLAMP);
     }),
-    createRearPlane(-halfLengthM, (painter) => {
+    ...createRearPlanes(-halfLengthM, (painter, isDetailed) => {
       paintEnd(painter, options, 1.15);
-      paintTailLamps(painter, TAIL_LAMP);
+      paintTailLamps(painter, TAIL_LAMP, isDetailed);
     }),
   ];
   return { body, ...createSignalLamps({ halfLengthM, tailLamp: TAIL_LAMP, headlamp: HEADLAMP }) };

@@ -1,5 +1,4 @@
 import { DIMENSIONS } from '../../simulation/dimensions';
-import { ROAD_SPRITES } from '../assets.generated';
 import { type Color, mixColors } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
 import { getQuadPart, type Point } from '../graphics/shapes';
@@ -8,23 +7,26 @@ import { createFace, createPlane, type FaceOptions, type Plane } from '../props/
 import { LEFT, type Vector } from '../props/vector';
 import {
   createBodyPlane,
+  createDetailLevels,
   createFlanks,
   createGroundPlane,
   createSignalLamps,
   DETAIL_DEPTH_M,
-  paintBrakeLamp,
+  fillPair,
+  paintBrakeLamps,
   paintHeadlamps,
-  paintPair,
   paintTailLamps,
-  paintWheel,
+  paintWheels,
   VEHICLE_COLORS,
   type VehicleModel,
 } from './parts';
 
 const HALF_LENGTH_M = DIMENSIONS.car.lengthM / 2;
 const HALF_WIDTH_M = DIMENSIONS.car.widthM / 2;
+// Further away, the roof and the boot are thinner than a pixel.
+const LEVEL_PANEL_DEPTH_M = 95;
 const SILL_M = 0.26;
-const WHEEL = { offsetM: 1.32, radiusM: 0.37 };
+const WHEELS = { xs: [-1.32, 1.32], radiusM: 0.37 };
 const TAIL_LAMP = { x: 0.42, y: 0.74, width: 0.44, height: 0.18 };
 const HEADLAMP = { x: 0.46, y: 0.6, width: 0.38, height: 0.17 };
 
@@ -46,6 +48,7 @@ const RIBS = {
 
 export interface CarOptions {
   color: Color;
+  plate: Sprite;
   roofSign?: { color: Color; label: Sprite };
   beamM?: number;
 }
@@ -109,24 +112,19 @@ function paintFlank(painter: Painter, color: Color, darkColor: Color): void {
   });
   painter.fillRect({ x: -HALF_LENGTH_M, y: SILL_M, width: 2 * HALF_LENGTH_M, height: 0.16 }, darkColor);
   for (const x of [-0.85, 0.05]) painter.fillRect({ x, y: 0.86, width: 0.22, height: 0.05 }, darkColor);
-  for (const x of [-WHEEL.offsetM, WHEEL.offsetM]) paintWheel(painter, x, WHEEL.radiusM);
 }
 
 function paintEnd(painter: Painter, rib: Rib, color: Color, darkColor: Color): void {
   const across = { x: -HALF_WIDTH_M - 0.01, width: 2 * HALF_WIDTH_M + 0.02 };
-  paintPair({ x: 0.56, y: 0.1, width: 0.32, height: 0.3 }, (tyre) =>
-    painter.fillRect(tyre, VEHICLE_COLORS.tyre),
-  );
+  fillPair(painter, { x: 0.56, y: 0.1, width: 0.32, height: 0.3 }, VEHICLE_COLORS.tyre);
   painter.fillRect({ ...across, y: SILL_M, height: rib.y - SILL_M + 0.01 }, color);
   painter.fillRect({ ...across, y: SILL_M - 0.01, height: 0.26 }, darkColor);
   painter.fillRect({ x: -0.66, y: SILL_M - 0.02, width: 1.32, height: 0.11 }, VEHICLE_COLORS.trim);
 }
 
-function paintRearDetails(painter: Painter, lightColor: Color): void {
+function paintRearTrim(painter: Painter, lightColor: Color): void {
   painter.fillRect({ x: -HALF_WIDTH_M, y: 0.5, width: 2 * HALF_WIDTH_M, height: 0.035 }, lightColor);
   painter.fillRect({ x: -0.5, y: 0.81, width: 1, height: 0.05 }, '#4a1622');
-  painter.drawDecal(ROAD_SPRITES.numberPlate, { y: 0.655 });
-  paintTailLamps(painter, TAIL_LAMP);
 }
 
 function createRoofSign({ color, label }: NonNullable<CarOptions['roofSign']>): Plane {
@@ -144,37 +142,44 @@ function createRoofSign({ color, label }: NonNullable<CarOptions['roofSign']>): 
 
 /** It shows against the dark rear window, also on a red car. */
 const HIGH_BRAKE_LAMP = createPlane({ origin: [0, 1.17, -1.46], maxDepthM: DETAIL_DEPTH_M }, (painter) =>
-  paintBrakeLamp(painter, { x: -0.26, y: 0, width: 0.52, height: 0.09 }),
+  paintBrakeLamps(painter, [{ x: -0.26, y: 0, width: 0.52, height: 0.09 }]),
 );
 
-export function createCarModel({ color, roofSign, beamM = 9 }: CarOptions): VehicleModel {
+export function createCarModel({ color, plate, roofSign, beamM = 9 }: CarOptions): VehicleModel {
   const lightColor = mixColors(color, '#ffffff', 0.2);
   const darkColor = mixColors(color, '#301830', 0.24);
   const paintSheen = (painter: Painter, outline: Point[]) =>
     painter.fillQuad(getQuadPart(outline, { x: 0.12, y: 0.06, width: 0.76, height: 0.9 }), '#ffffff1e');
   const body = [
     createGroundPlane({ ...DIMENSIONS.car, beamM }),
-    ...createFlanks(HALF_WIDTH_M, (painter) => paintFlank(painter, color, darkColor)),
+    ...createFlanks(HALF_WIDTH_M, (painter, isDetailed) => {
+      paintFlank(painter, color, darkColor);
+      paintWheels(painter, WHEELS, isDetailed);
+    }),
     createTopPanel(RIBS.windscreen, RIBS.nose, { color: lightColor, decorate: paintSheen }),
     createBodyPlane({ origin: [0, 0, 0.72], isTwoSided: true, maxDepthM: DETAIL_DEPTH_M }, (painter) =>
-      paintPair({ x: 0.85, y: 1.06, width: 0.25, height: 0.15 }, (mirror) =>
-        painter.fillRect(mirror, darkColor),
-      ),
+      fillPair(painter, { x: 0.85, y: 1.06, width: 0.25, height: 0.15 }, darkColor),
     ),
-    createTopPanel(RIBS.tail, RIBS.rearWindow, { color: lightColor }),
+    createTopPanel(RIBS.tail, RIBS.rearWindow, { color: lightColor, maxDepthM: LEVEL_PANEL_DEPTH_M }),
     createSideWindows(color, -1),
     createSideWindows(color, 1),
     createTopPanel(RIBS.roofFront, RIBS.windscreen, { color, decorate: paintWindow }),
     createTopPanel(RIBS.rearWindow, RIBS.roofRear, { color, decorate: paintWindow }),
-    createTopPanel(RIBS.roofRear, RIBS.roofFront, { color: lightColor, decorate: paintSheen }),
+    createTopPanel(RIBS.roofRear, RIBS.roofFront, {
+      color: lightColor,
+      decorate: paintSheen,
+      maxDepthM: LEVEL_PANEL_DEPTH_M,
+    }),
     createBodyPlane({ origin: [0, 0, HALF_LENGTH_M], xAxis: LEFT, shade: 0.3 }, (painter) => {
       paintEnd(painter, RIBS.nose, color, darkColor);
       painter.fillRect({ x: -0.38, y: 0.56, width: 0.76, height: 0.18 }, VEHICLE_COLORS.tyre);
       paintHeadlamps(painter, HEADLAMP);
     }),
-    createBodyPlane({ origin: [0, 0, -HALF_LENGTH_M], shade: 0.1 }, (painter) => {
+    ...createDetailLevels({ origin: [0, 0, -HALF_LENGTH_M], shade: 0.1 }, (painter, isDetailed) => {
       paintEnd(painter, RIBS.tail, color, darkColor);
-      paintRearDetails(painter, lightColor);
+      paintRearTrim(painter, lightColor);
+      paintTailLamps(painter, TAIL_LAMP, isDetailed);
+      if (isDetailed) painter.drawDecal(plate, { y: 0.655 });
     }),
     ...(roofSign ? [createRoofSign(roofSign)] : []),
   ];

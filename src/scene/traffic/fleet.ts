@@ -12,15 +12,20 @@ const COACH = { kind: 'coach', heightM: 3.45, destination: ROAD_SPRITES.coachDes
 /** No other car is red. */
 export const LEARNER_CAR = createCarModel({
   color: '#f2503f',
+  plate: ROAD_SPRITES.learnerPlate,
   roofSign: { color: '#1763c6', label: ROAD_SPRITES.learnerLabel },
   beamM: 26,
 });
 
 export const FLEET: Record<Exclude<RoadUserKind, 'motorbike' | 'pedestrian'>, VehicleModel[]> = {
   car: [
-    createCarModel({ color: '#22bdb8', roofSign: { color: '#fffaf0', label: ROAD_SPRITES.taxiLabel } }),
-    ...['#f1efe9', '#ffc145', '#4a86d8', '#b9c2cf', '#47506a', '#7fc47a'].map((color) =>
-      createCarModel({ color }),
+    createCarModel({
+      color: '#22bdb8',
+      plate: ROAD_SPRITES.commercialPlate,
+      roofSign: { color: '#fffaf0', label: ROAD_SPRITES.taxiLabel },
+    }),
+    ...['#f1efe9', '#ffc145', '#4a86d8', '#b9c2cf', '#47506a', '#7fc47a'].map((color, index) =>
+      createCarModel({ color, plate: ROAD_SPRITES.privatePlates[index] }),
     ),
   ],
   bus: [

@@ -3,15 +3,15 @@ import { ROAD_SPRITES } from '../assets.generated';
 import { type Color, mixColors } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
 import { getEvenPositions } from '../world/course';
-import { createFrontPlane, createRearPlane, createRoofPlane, fillLongPanel } from './boxBody';
+import { createFrontPlane, createRearPlanes, createRoofPlane, fillLongPanel } from './boxBody';
 import {
   createFlanks,
   createGroundPlane,
   createSignalLamps,
+  fillPair,
   paintHeadlamps,
-  paintPair,
   paintTailLamps,
-  paintWheel,
+  paintWheels,
   VEHICLE_COLORS,
   type VehicleModel,
 } from './parts';
@@ -20,7 +20,7 @@ const { widthM: WIDTH_M, lengthM: LENGTH_M } = DIMENSIONS.lorry;
 const HALF_LENGTH_M = LENGTH_M / 2;
 const CARGO = { lengthM: 5.6, floorM: 0.95, boardM: 0.75, topM: 3.1, ribSpacingM: 1.1 };
 const CAB = { lengthM: 1.8, floorM: 0.45, topM: 2.5 };
-const WHEEL = { radiusM: 0.48, xs: [-2.4, -1.3, 2.7] };
+const WHEELS = { radiusM: 0.48, xs: [-2.4, -1.3, 2.7] };
 const TAIL_LAMP = { x: 0.68, y: 0.66, width: 0.42, height: 0.2 };
 const HEADLAMP = { x: 0.68, y: 0.78, width: 0.38, height: 0.24 };
 const ACROSS = { x: -WIDTH_M / 2, width: WIDTH_M };
@@ -44,7 +44,7 @@ function paintCargoSide(
   }
 }
 
-function paintFlank(painter: Painter, options: LorryOptions): void {
+function paintFlank(painter: Painter, options: LorryOptions, isDetailed: boolean): void {
   const cabX = HALF_LENGTH_M - CAB.lengthM;
   fillLongPanel(painter, { x: -HALF_LENGTH_M, y: 0.55, width: LENGTH_M, height: 0.45 }, VEHICLE_COLORS.trim);
   paintCargoSide(painter, options, { x: -HALF_LENGTH_M, width: CARGO.lengthM });
@@ -53,13 +53,11 @@ function paintFlank(painter: Painter, options: LorryOptions): void {
     options.cabColor,
   );
   painter.fillRect({ x: cabX + 0.55, y: 1.55, width: 1.1, height: 0.72 }, VEHICLE_COLORS.glass);
-  for (const x of WHEEL.xs) paintWheel(painter, x, WHEEL.radiusM);
+  paintWheels(painter, WHEELS, isDetailed);
 }
 
 function paintTyres(painter: Painter): void {
-  paintPair({ x: 0.55, y: 0.08, width: 0.56, height: 0.6 }, (tyre) =>
-    painter.fillRect(tyre, VEHICLE_COLORS.tyre),
-  );
+  fillPair(painter, { x: 0.55, y: 0.08, width: 0.56, height: 0.6 }, VEHICLE_COLORS.tyre);
 }
 
 function paintCabFront(painter: Painter, { cabColor }: LorryOptions): void {
@@ -71,12 +69,12 @@ function paintCabFront(painter: Painter, { cabColor }: LorryOptions): void {
   paintHeadlamps(painter, HEADLAMP);
 }
 
-function paintRear(painter: Painter, options: LorryOptions): void {
+function paintRear(painter: Painter, options: LorryOptions, isDetailed: boolean): void {
   paintTyres(painter);
   painter.fillRect({ ...ACROSS, y: 0.55, height: 0.45 }, VEHICLE_COLORS.trim);
   paintCargoSide(painter, options, ACROSS);
-  painter.drawDecal(ROAD_SPRITES.numberPlate, { y: 0.75 });
-  paintTailLamps(painter, TAIL_LAMP);
+  paintTailLamps(painter, TAIL_LAMP, isDetailed);
+  if (isDetailed) painter.drawDecal(ROAD_SPRITES.commercialPlate, { y: 0.75 });
 }
 
 export function createLorryModel(options: LorryOptions): VehicleModel {
@@ -92,10 +90,10 @@ export function createLorryModel(options: LorryOptions): VehicleModel {
     createGroundPlane({ widthM: WIDTH_M, lengthM: LENGTH_M, beamM: 10 }),
     createFrontPlane(CARGO.lengthM - HALF_LENGTH_M, (painter) => paintCargoSide(painter, options, ACROSS)),
     createRoof(CAB.topM, HALF_LENGTH_M - CAB.lengthM, CAB.lengthM, options.cabColor),
-    ...createFlanks(WIDTH_M / 2, (painter) => paintFlank(painter, options)),
+    ...createFlanks(WIDTH_M / 2, (painter, isDetailed) => paintFlank(painter, options, isDetailed)),
     createRoof(CARGO.topM, -HALF_LENGTH_M, CARGO.lengthM, options.coverColor),
     createFrontPlane(HALF_LENGTH_M, (painter) => paintCabFront(painter, options)),
-    createRearPlane(-HALF_LENGTH_M, (painter) => paintRear(painter, options)),
+    ...createRearPlanes(-HALF_LENGTH_M, (painter, isDetailed) => paintRear(painter, options, isDetailed)),
   ];
   return {
     body,

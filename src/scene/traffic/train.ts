@@ -1,13 +1,13 @@
 import { DIMENSIONS } from '../../simulation/dimensions';
 import type { Painter } from '../graphics/painter';
 import { getEvenPositions } from '../world/course';
-import { createFrontPlane, createRearPlane, createRoofPlane, fillLongPanel } from './boxBody';
+import { createFrontPlane, createRearPlanes, createRoofPlane, fillLongPanel } from './boxBody';
 import {
   createFlanks,
   createGroundPlane,
+  fillPair,
   paintHeadlamps,
-  paintPair,
-  paintWheel,
+  paintWheels,
   VEHICLE_COLORS,
   type VehicleModel,
 } from './parts';
@@ -16,7 +16,7 @@ type RailVehicleKind = 'locomotive' | 'carriage';
 
 const HEIGHTS = { frameM: 0.5, floorM: 0.95, waistM: 2.1, sillM: 2.35, roofM: 3.8 };
 const WINDOW = { spacingM: 1.6, widthM: 1.15, heightM: 0.85 };
-const WHEEL = { radiusM: 0.45, xs: [-5.6, -4.2, 4.2, 5.6] };
+const WHEELS = { radiusM: 0.45, xs: [-5.6, -4.2, 4.2, 5.6] };
 const LIVERIES = {
   locomotive: { upper: '#e2453a', lower: '#c53432', stripe: '#fff3dc', roof: '#8f98a8' },
   carriage: { upper: '#fff3dc', lower: '#2468b8', stripe: '#e2453a', roof: '#c9d0da' },
@@ -39,7 +39,7 @@ function paintLivery(painter: Painter, kind: RailVehicleKind, widthM: number): v
 function paintWindows(painter: Painter, kind: RailVehicleKind, lengthM: number): void {
   const window = { y: HEIGHTS.sillM, width: WINDOW.widthM, height: WINDOW.heightM };
   if (kind === 'locomotive') {
-    paintPair({ ...window, x: lengthM / 2 - 1.7 }, (box) => painter.fillRect(box, VEHICLE_COLORS.glass));
+    fillPair(painter, { ...window, x: lengthM / 2 - 1.7 }, VEHICLE_COLORS.glass);
     for (const x of [-3.9, -1.2, 1.5]) painter.fillRect({ ...window, x, width: 2.4 }, '#8c2a30');
     return;
   }
@@ -56,14 +56,12 @@ export function createRailVehicleModel(kind: RailVehicleKind): VehicleModel {
   const { widthM, lengthM } = DIMENSIONS[kind];
   const paintEnd = (painter: Painter) => {
     paintLivery(painter, kind, widthM);
-    paintPair({ x: 0.08, y: HEIGHTS.sillM, width: 1.1, height: 0.95 }, (box) =>
-      painter.fillRect(box, VEHICLE_COLORS.glass),
-    );
+    fillPair(painter, { x: 0.08, y: HEIGHTS.sillM, width: 1.1, height: 0.95 }, VEHICLE_COLORS.glass);
   };
   const body = [
     createGroundPlane({ widthM, lengthM, beamM: kind === 'locomotive' ? 18 : 0 }),
-    ...createFlanks(widthM / 2, (painter) => {
-      for (const x of WHEEL.xs) paintWheel(painter, x, WHEEL.radiusM);
+    ...createFlanks(widthM / 2, (painter, isDetailed) => {
+      paintWheels(painter, WHEELS, isDetailed);
       paintLivery(painter, kind, lengthM);
       paintWindows(painter, kind, lengthM);
     }),
@@ -74,7 +72,7 @@ export function createRailVehicleModel(kind: RailVehicleKind): VehicleModel {
         LIVERIES[kind].roof,
       ),
     ),
-    createRearPlane(-lengthM / 2, paintEnd),
+    ...createRearPlanes(-lengthM / 2, paintEnd),
     createFrontPlane(lengthM / 2, (painter) => {
       paintEnd(painter);
       if (kind === 'locomotive') paintHeadlamps(painter, { x: 0.7, y: 1.35, width: 0.4, height: 0.32 });

@@ -1,13 +1,13 @@
 // What the scenery of one section must keep clear of, in that section's coordinates.
-import { getHalfWidth } from '../../road/crossSection';
-import { type Arc, composePose, getArcPose, ORIGIN, type Pose } from '../../road/geometry';
+import { getHalfWidth, getLeftEdge, getRightEdge } from '../../road/crossSection';
+import { type Arc, composePose, getArcPose, offsetPose, ORIGIN, type Pose } from '../../road/geometry';
+import { LINE_TO_MOUTH_M } from '../../road/layout/junction';
 import { ROUNDABOUT } from '../../road/layout/junctionShapes';
 import type { Placement } from '../../road/placement';
 import type { Junction, Section, Strip } from '../../road/sectionTypes';
 import type { Side } from '../../simulation/types';
 import { getRelativePose } from '../camera';
 import { getLandmarkScenery } from '../landmarks';
-import { getTrafficLightPose } from '../signs/trafficLight';
 import { getRouteSpans, type RouteSpan } from './routeSpans';
 import { getArcCoordinates, getSideSign, getStripEdge } from './stripGeometry';
 import type { Plot } from './types';
@@ -65,11 +65,15 @@ function getZones(section: Section): Zone[] {
   ];
 }
 
+/** Includes the kerbs beside a junction or a marking, from behind which traffic and pedestrians appear. */
 function getSignPoses(section: Section): Pose[] {
-  const { signs, markings, junction } = section;
-  const finishLines = markings.filter(({ kind }) => kind === 'finishLine');
-  const poses = [...signs, ...finishLines].map(({ pose }) => pose);
-  return junction?.hasTrafficLight ? [...poses, getTrafficLightPose(section, junction)] : poses;
+  const { signs, markings, junction, profile, startM } = section;
+  const mouthPoses = junction ? [offsetPose(ORIGIN, 0, junction.lineM - startM + LINE_TO_MOUTH_M)] : [];
+  const kerbPoses = [...mouthPoses, ...markings.map(({ pose }) => pose)].flatMap((pose) => [
+    offsetPose(pose, getLeftEdge(profile)),
+    offsetPose(pose, getRightEdge(profile)),
+  ]);
+  return [...signs.map(({ pose }) => pose), ...kerbPoses];
 }
 
 function addSection(surroundings: Surroundings, section: Section, origin: Pose): void {
