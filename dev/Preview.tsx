@@ -3,9 +3,11 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 
 import { App } from '../src/App';
 import { createPreviewServices } from './createPreviewServices';
+import { Gallery } from './gallery/Gallery';
 import { previewOptions } from './previewOptions';
 
 const services = createPreviewServices();
+const Root = previewOptions.isGallery ? Gallery : App;
 
 export function Preview() {
   const { width, height } = useWindowDimensions();
@@ -13,7 +15,7 @@ export function Preview() {
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={previewOptions.insets}>
-        <App services={services} />
+        <Root services={services} />
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

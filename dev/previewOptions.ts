@@ -15,6 +15,7 @@ export const previewOptions = {
   language: parameters.get('language') as Language | null,
   seed: getNumber('seed'),
   faults: parameters.getAll('fault') as Fault[],
+  isGallery: parameters.get('screen') === 'gallery',
   hasManualFrames: parameters.get('frames') === 'manual',
   insets: { top: getNumber('insetTop') ?? 47, bottom: getNumber('insetBottom') ?? 34, left: 0, right: 0 },
 };
