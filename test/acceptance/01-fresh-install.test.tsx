@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { pressControls } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('only level 1 is unlocked', async () => {
   await renderApp();
 

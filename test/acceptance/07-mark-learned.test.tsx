@@ -3,6 +3,8 @@ import { screen, within } from '@testing-library/react-native';
 import { getControl, pressControls } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('marking P.102 as learned shows its checkmark and raises the prohibitory bar by 1', async () => {
   await renderApp();
   await pressControls('Progress');

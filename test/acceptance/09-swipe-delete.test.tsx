@@ -9,6 +9,8 @@ import { flushUpdates, getControl, pressControls, queryControl } from '../suppor
 import { addMistakeWithSnapshot } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 // Jest has no layout, and a row stays open only if its action has a width.
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

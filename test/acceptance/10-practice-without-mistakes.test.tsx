@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getControl, pressControls } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('"From my mistakes" without mistakes shows the reason and disables Start', async () => {
   await renderApp();
   await pressControls('Practice');

@@ -6,6 +6,8 @@ import { flushUpdates, getControl, pressControls } from '../support/controls';
 import { addMistakeWithSnapshot } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 const VOICE_NOTICE_TITLE = 'No Vietnamese voice installed';
 
 test('Retry opens the app after saved data failed to open', async () => {

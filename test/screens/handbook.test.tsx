@@ -7,6 +7,8 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { flushUpdates, getControl, pressControls, queryControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 async function openHandbook({ learnedIds = [] as string[] } = {}) {
   const services = await createFakeServices();
   await services.storage.setSignsLearned(learnedIds, services.clock.getNowMs());

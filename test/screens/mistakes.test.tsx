@@ -6,6 +6,8 @@ import { flushUpdates, getControl, pressControls, queryControl } from '../suppor
 import { addMistakeWithSnapshot } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 const SPEEDING = { fineRuleId: 'speedingFrom10To20' };
 const SPEEDING_TITLE = 'Speeding by 10–20 km/h';
 

@@ -2,10 +2,13 @@ import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { LineChart } from 'react-native-gifted-charts';
 
+import { SIGNS } from '../../src/content/signs';
 import { createFakeServices } from '../fakes/fakeServices';
 import { getControl, pressControls } from '../support/controls';
 import { addMistakeWithSnapshot, clearLevel, createRun } from '../support/records';
 import { renderApp } from '../support/renderApp';
+
+jest.useFakeTimers();
 
 describe('progress on the Play tab', () => {
   test('offers the first level that is not cleared', async () => {
@@ -28,6 +31,22 @@ describe('progress on the Play tab', () => {
 
     expect(screen.getByText(/^Replay: level 7 /)).toBeOnTheScreen();
   });
+});
+
+test.each([
+  { dueCount: 3, expectedFilter: 'Prohibitory' },
+  { dueCount: 4, expectedFilter: 'Due for review' },
+])('with $dueCount signs due, Practice opens on $expectedFilter', async ({ dueCount, expectedFilter }) => {
+  const services = await createFakeServices();
+  const answeredAt = new Date(2027, 0, 14, 20).getTime();
+  for (const { id } of SIGNS.slice(0, dueCount)) {
+    await services.storage.recordAnswer({ signId: id, chosenSignId: null, answeredAt }, null);
+  }
+  await renderApp(services);
+
+  await pressControls(`Practice, ${dueCount} signs due for review`);
+
+  expect(getControl(expectedFilter)).toBeChecked();
 });
 
 test('the chart leaves a gap for a day without answers, and plots 0% for a day of wrong ones', async () => {

@@ -7,6 +7,8 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { getControl, pressControls, queryControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 const NO_ENTRY = getSign('p102');
 const CATTLE = getSign('w230');
 

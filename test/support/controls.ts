@@ -14,12 +14,9 @@ export function queryControl(label: string) {
   return screen.queryByLabelText(createLabelPattern(label));
 }
 
-/** React Query notifies screens of a finished write in a zero-delay timer. */
+/** React Query notifies screens of a finished write in a zero-delay timer. Requires `jest.useFakeTimers()`. */
 export function flushUpdates(): Promise<void> {
-  return act(async () => {
-    await new Promise((resolve) => setTimeout(resolve));
-    await new Promise((resolve) => setTimeout(resolve));
-  });
+  return act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 /** Presses the controls one after another, and waits for what each of them saves. */
