@@ -1,11 +1,10 @@
-import { addTaper, addTimedRoad } from '../../layout/carriageway';
+import { addApproach, addRunOut, addTaper } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
 import { addEnforcementRoad } from '../../layout/limits';
-import { addSign, createFaces } from '../../layout/signs';
+import { addSign, createFaces, postSign } from '../../layout/signs';
 import { LOWLAND, type Scenario } from '../scenario';
 
 const MEDIAN_M = 3;
-const DIVIDED_SEC = 1;
 
 /** Returns where W.235 stands. */
 export function startMedian(layout: Layout): number {
@@ -14,9 +13,12 @@ export function startMedian(layout: Layout): number {
   return signM;
 }
 
+/** The road so far must end in a straight on which W.236 can be read. */
 export function endMedian(layout: Layout): void {
-  addSign(layout, createFaces('w236'));
+  addRunOut(layout);
+  postSign(layout, createFaces('w236'));
   addTaper(layout, { medianM: 0 });
+  addEnforcementRoad(layout);
 }
 
 /** A stretch with a median, on which the default limit is 10 km/h higher. */
@@ -26,9 +28,8 @@ export const dividedRoad: Scenario = {
   signs: { w235: {}, w236: {} },
   build(layout) {
     const signM = startMedian(layout);
-    addTimedRoad(layout, DIVIDED_SEC);
+    addApproach(layout);
     endMedian(layout);
-    addEnforcementRoad(layout);
     return signM;
   },
 };

@@ -3,8 +3,9 @@ import { addDirection } from '../../layout/directions';
 import { addSign, createFaces, postSign } from '../../layout/signs';
 import { COUNTRY, getSignRow, type Scenario, type SignRow } from '../scenario';
 
-const BAN_LENGTH_M = 150;
-const OVERTAKING_SEC = 12;
+// Gentle enough to keep the centre line broken.
+const BAN_STRETCH = { lengthM: 150, turnDeg: -18 };
+const OVERTAKING_SEC = 11;
 const LORRY = { signDistanceM: 55, speedKmh: 28, triggerGapM: 75 };
 
 const SIGNS: Record<string, SignRow & { bindsCars: boolean }> = {
@@ -22,7 +23,7 @@ export const overtaking: Scenario = {
     const { faces, bindsCars } = getSignRow(SIGNS, signId);
     layout.hasTraffic = false;
     const signM = addSign(layout, faces);
-    addRoad(layout, { lengthM: BAN_LENGTH_M });
+    addRoad(layout, BAN_STRETCH);
     postSign(layout, createFaces('dp133'));
     const ban = { atM: signM, endM: layout.endM };
     addTimedRoad(layout, OVERTAKING_SEC);

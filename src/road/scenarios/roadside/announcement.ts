@@ -15,14 +15,16 @@ export interface Announcement extends SignRow {
   gapM?: number;
   /** Of the landmark's section, where a plate fixes it. */
   lengthM?: number;
+  /** Bends the road along a cliff or a drop. Positive bends right. */
+  turnDeg?: number;
 }
 
 /** Adds the road from a sign to the end of its landmark. */
-export function addLandmark(layout: Layout, { landmark, gapM, lengthM }: Announcement): void {
+export function addLandmark(layout: Layout, { landmark, gapM, lengthM, turnDeg }: Announcement): void {
   addRoad(layout, { lengthM: gapM ?? getTravelDistance(layout, GAP_SEC) });
   if (!landmark) return;
   const defaultLengthM = Math.max(MIN_LANDMARK_M, getTravelDistance(layout, LANDMARK_SEC));
-  addRoad(layout, { lengthM: lengthM ?? defaultLengthM, landmark });
+  addRoad(layout, { lengthM: lengthM ?? defaultLengthM, landmark, turnDeg });
 }
 
 /** Adds a sign and then the landmark that it announces, and returns where the sign stands. */
