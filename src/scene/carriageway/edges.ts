@@ -8,13 +8,13 @@ const BAND_OVERLAP_M = 0.08;
 // Anti-aliases the edge of the asphalt where no kerb does.
 const BARE_EDGE: EdgeBand[] = [{ widthM: 0.15, color: ROAD_COLORS.asphalt }];
 
-function fillBands(painter: Painter, roadside: Roadside, bands: EdgeBand[], startM = 0): void {
+function fillBands(painter: Painter, roadside: Roadside, bands: EdgeBand[]): void {
   let setbackM = 0;
   for (const { widthM, color } of bands) {
     fillBand(
       painter,
       roadside,
-      { fromOffsetM: setbackM - BAND_OVERLAP_M, toOffsetM: setbackM + widthM, startM },
+      { fromOffsetM: setbackM - BAND_OVERLAP_M, toOffsetM: setbackM + widthM },
       color,
     );
     setbackM += widthM;
@@ -23,7 +23,7 @@ function fillBands(painter: Painter, roadside: Roadside, bands: EdgeBand[], star
 
 export function paintEdge(roadside: Roadside, { kerb, verge }: Pick<SettingScenery, 'kerb' | 'verge'>): void {
   if (verge.length > 0) roadside.paintGround('verge', (painter) => fillBands(painter, roadside, verge));
-  roadside.paintGround('road', (painter) =>
-    fillBands(painter, roadside, kerb.length > 0 ? kerb : BARE_EDGE, -BAND_OVERLAP_M),
+  roadside.paintGround('lines', (painter) =>
+    fillBands(painter, roadside, kerb.length > 0 ? kerb : BARE_EDGE),
   );
 }

@@ -86,7 +86,7 @@ export function decorateJunction(
 ): void {
   const { kind, center, laneArrows, lineM } = junction;
   if (edges.length > 0) site.paintGround('road', (painter) => paintAsphalt(painter, junction, edges));
-  site.paintGround('overlay', (painter) =>
+  site.paintGround('lines', (painter) =>
     painter.paintReflective(() => {
       if (hasEdgeLines) for (const edge of edges) fillBand(painter, edge, EDGE_LINE, ROAD_COLORS.whitePaint);
       if (laneArrows) paintLaneArrows(painter, laneArrows, lineM - site.section.startM);

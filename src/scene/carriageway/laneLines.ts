@@ -140,7 +140,7 @@ function paintEdgeLine(painter: Painter, stretch: Stretch, side: Side): void {
 }
 
 export function paintLaneLines(stretch: Stretch, { hasEdgeLines }: { hasEdgeLines: boolean }): void {
-  stretch.paintGround('overlay', (painter) =>
+  stretch.paintGround('lines', (painter) =>
     painter.paintReflective(() => {
       const reference = shiftCourse(stretch, (alongM) =>
         getReferenceOffset(stretch.strip, stretch.startM + alongM),

@@ -55,7 +55,7 @@ const MARKING_PAINTERS: Record<Marking['kind'], (painter: Painter, crossSection:
 };
 
 export function paintMarking(site: Site, { kind, pose }: Marking): void {
-  site.paintGround('overlay', (painter) =>
+  site.paintGround('lines', (painter) =>
     painter.paintReflective(() =>
       paintAtPose(painter, pose, () => MARKING_PAINTERS[kind](painter, site.section.profile)),
     ),

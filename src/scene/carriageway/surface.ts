@@ -55,22 +55,26 @@ function paintPatch(painter: Painter, stretch: Stretch, random: Random): void {
   fillBand(painter, stretch, band, pickItem(random, PATCH.colors));
 }
 
-function paintMedian(painter: Painter, stretch: Stretch): void {
+function paintMedian(stretch: Stretch): void {
   const getRight: GetOffset = (alongM) => getReferenceOffset(stretch.strip, stretch.startM + alongM);
   const getLeft: GetOffset = (alongM) => getRight(alongM) - stretch.getCrossSection(alongM).medianM;
-  fillBetween(painter, stretch, [getLeft, getRight], ROAD_COLORS.lawn);
-  fillBand(
-    painter,
-    shiftCourse(stretch, getLeft),
-    { fromOffsetM: -0.03, toOffsetM: MEDIAN_KERB_M },
-    ROAD_COLORS.kerb,
+  stretch.paintGround('road', (painter) =>
+    fillBetween(painter, stretch, [getLeft, getRight], ROAD_COLORS.lawn),
   );
-  fillBand(
-    painter,
-    shiftCourse(stretch, getRight),
-    { fromOffsetM: -MEDIAN_KERB_M, toOffsetM: 0.03 },
-    ROAD_COLORS.kerb,
-  );
+  stretch.paintGround('lines', (painter) => {
+    fillBand(
+      painter,
+      shiftCourse(stretch, getLeft),
+      { fromOffsetM: -0.03, toOffsetM: MEDIAN_KERB_M },
+      ROAD_COLORS.kerb,
+    );
+    fillBand(
+      painter,
+      shiftCourse(stretch, getRight),
+      { fromOffsetM: -MEDIAN_KERB_M, toOffsetM: 0.03 },
+      ROAD_COLORS.kerb,
+    );
+  });
 }
 
 export function hasMedian({ strip }: Stretch): boolean {
@@ -86,6 +90,6 @@ export function paintSurface(stretch: Stretch): void {
     );
     fillBetween(painter, stretch, edges, ROAD_COLORS.asphalt);
     paintPatch(painter, stretch, random);
-    if (hasMedian(stretch)) paintMedian(painter, stretch);
   });
+  if (hasMedian(stretch)) paintMedian(stretch);
 }

@@ -73,7 +73,13 @@ export function buildChunkContent(
   const { section, isNight, surroundings } = context;
   const props: Prop[] = [];
   const animations: ChunkContent['animations'] = [];
-  const paints: Record<GroundLayer, GroundPaint[]> = { terrain: [], verge: [], road: [], overlay: [] };
+  const paints: Record<GroundLayer, GroundPaint[]> = {
+    terrain: [],
+    verge: [],
+    road: [],
+    lines: [],
+    overlay: [],
+  };
   decorate({
     section,
     routeSpans: surroundings.routeSpans,

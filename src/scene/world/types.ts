@@ -11,8 +11,11 @@ import type { Prop } from '../props/prop';
 import type { Course } from './course';
 import type { RouteSpan } from './routeSpans';
 
-/** From the lowest to the highest. Each layer is drawn for the whole view before the next. */
-export const GROUND_LAYERS = ['terrain', 'verge', 'road', 'overlay'] as const;
+/**
+ * From the lowest to the highest. Each layer is drawn for the whole view before the next. `lines` holds the
+ * anti-aliased kerbs and markings, which then share one GPU draw.
+ */
+export const GROUND_LAYERS = ['terrain', 'verge', 'road', 'lines', 'overlay'] as const;
 export type GroundLayer = (typeof GROUND_LAYERS)[number];
 
 /** Paints in section coordinates: x is `pose.x` and y is `pose.z`. It may run again, with the same `random`. */

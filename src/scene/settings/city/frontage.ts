@@ -7,7 +7,7 @@ import { SHADOW_COLOR, SHADOW_OFFSET } from '../../graphics/lighting';
 import type { Painter } from '../../graphics/painter';
 import { createModelProp } from '../../props/model';
 import { createBillboard, createPanel } from '../../props/spriteProps';
-import { fillBand, getEvenPositions, toGroundPoint } from '../../world/course';
+import { fillBand, getChord, getEvenPositions, toGroundPoint } from '../../world/course';
 import { getSideSign } from '../../world/stripGeometry';
 import type { Roadside } from '../../world/types';
 import { createHouses, type House, HOUSE } from './house';
@@ -19,7 +19,7 @@ const MIN_CLEARANCE_M = PAVEMENT_M - 0.6;
 const MIN_CORNER_CLEARANCE_M = PAVEMENT_M + HOUSE.depthM - 0.6;
 const GARDEN_PROBABILITY = 0.06;
 const FACADE_SHADES = { left: 0.8, right: 0.05 };
-const HANGING_SIGN = { probability: 0.5, flagProbability: 0.3, maxDepthM: 80 };
+const HANGING_SIGN = { probability: 0.42, flagProbability: 0.3, maxDepthM: 80 };
 
 /** The range of a roadside that a row stands on. */
 interface Lot {
@@ -55,12 +55,13 @@ function findLots(roadside: Roadside): Lot[] {
 
 /** Returns the middle of the chord between the lot's ends, pointing away from the road, and the chord's length. */
 function getBuildingLine(roadside: Roadside, { startM, endM }: Lot): { pose: Pose; widthM: number } {
-  const start = roadside.getPose(startM, PAVEMENT_M);
-  const end = roadside.getPose(endM, PAVEMENT_M);
-  const yawRad = Math.atan2(end.x - start.x, end.z - start.z) + (getSideSign(roadside.side) * Math.PI) / 2;
+  const { pose, lengthM } = getChord(
+    roadside.getPose(startM, PAVEMENT_M),
+    roadside.getPose(endM, PAVEMENT_M),
+  );
   return {
-    pose: { x: (start.x + end.x) / 2, z: (start.z + end.z) / 2, yawRad },
-    widthM: Math.hypot(end.x - start.x, end.z - start.z),
+    pose: { ...pose, yawRad: pose.yawRad + (getSideSign(roadside.side) * Math.PI) / 2 },
+    widthM: lengthM,
   };
 }
 

@@ -18,6 +18,8 @@ const WALL_COLORS = [
 ];
 const SHUTTER_COLORS = ['#1f7f6c', '#2f6f9f', '#8a5038'];
 const UPPER_FLOOR_COUNTS = [1, 1, 2, 2, 2, 2, 3, 3, 3, 4];
+// Each step in the roof line is another plane to draw.
+const LEVEL_ROOF_PROBABILITY = 0.35;
 const FRONT_STYLES = ['balcony', 'balcony', 'shutters', 'shutters', 'ribbon'] as const;
 const AWNING_STYLES = ['striped', 'striped', 'plain'] as const;
 
@@ -49,7 +51,10 @@ export function createHouses(random: Random, { count, widthM }: { count: number;
   for (let index = 0; index < count; index++) {
     wallIndex = (wallIndex + 1 + Math.floor(random() * 2)) % WALL_COLORS.length;
     shopIndex = (shopIndex + 1 + Math.floor(random() * 2)) % SHOPS.length;
-    const upperFloorCount = pickItem(random, UPPER_FLOOR_COUNTS);
+    const isLevelWithNeighbor = index > 0 && random() < LEVEL_ROOF_PROBABILITY;
+    const upperFloorCount = isLevelWithNeighbor
+      ? houses[index - 1].upperFloorCount
+      : pickItem(random, UPPER_FLOOR_COUNTS);
     const front = pickItem(random, FRONT_STYLES);
     houses.push({
       x: (index / count - 0.5) * widthM,
