@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import type { Check, Maneuver, Situation } from '../types';
 import { toMps } from '../units';
 
-const CRUISE_SHARE = 0.92;
+const CRUISE_SHARE = 0.94;
 const CHECK_DELAYS_SEC: Partial<Record<Check['kind'], number>> = {
   trafficLight: 9,
   stopLine: 6,

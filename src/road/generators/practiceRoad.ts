@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import { createRandom, createSeed } from '../../content/random';
 import type { Setting } from '../../content/types';
 import { appendScenario, createRoad, finishRoad, getLastSituation } from '../road';
-import { getSignScenarioName } from '../scenarios';
+import { getScenario, getSignScenarioName } from '../scenarios';
 import { createRequest } from '../scenarios/scenario';
 import type { RoadProfile } from '../sectionTypes';
 import { isBuiltUp } from '../speedLimits';
@@ -19,7 +19,7 @@ import { createSignRequest, fitConditions, getSignFit } from './signPlan';
 const BATCH_SIZE = 12;
 const REPETITION_COST = 0.5;
 // The finish, and half of the situation that would otherwise run over the duration.
-const CLOSING_SEC = 20;
+const CLOSING_SEC = 18;
 const START = { setting: 'city', lanes: 2 } as const;
 // The default limits need no P.127, which would be one more question after every junction.
 const LIMITS_KMH: Record<Setting, number> = {
@@ -49,11 +49,13 @@ function getPracticeConditions(
   return fitConditions(fit, { setting, lanes: current.lanes, speedMax: LIMITS_KMH[setting] });
 }
 
-/** Picks the sign that needs the least change of road, and a new scenario rather than the last one again. */
+/** Picks the sign that needs the least change of road, preferring another type of event than the last. */
 function pickNextSign(signIds: string[], { endProfile, spec }: Situation): string {
+  const lastEventType = spec.request.signId && getScenario(spec.request.scenario).eventType;
   const getCost = (signId: string) => {
     const { setting, lanes } = getPracticeConditions(signId, endProfile);
-    const repetitionCost = getSignScenarioName(signId) === spec.request.scenario ? REPETITION_COST : 0;
+    const { eventType } = getScenario(getSignScenarioName(signId));
+    const repetitionCost = eventType === lastEventType ? REPETITION_COST : 0;
     return getSettingCost(endProfile.setting, setting) + Math.abs(lanes - endProfile.lanes) + repetitionCost;
   };
   return minBy(signIds, getCost) ?? signIds[0];
