@@ -5,6 +5,9 @@ import { App } from '../src/App';
 import { createPreviewServices } from './createPreviewServices';
 import { Gallery } from './gallery/Gallery';
 import { previewOptions } from './previewOptions';
+import { suppressRetargetedClicks } from './standIns/suppressRetargetedClicks';
+
+suppressRetargetedClicks();
 
 const services = createPreviewServices();
 const Root = previewOptions.isGallery ? Gallery : App;

@@ -44,10 +44,11 @@ export function createHudMessages(simulation: Simulation) {
       notice = createMessage(content, NOTICE_DURATIONS_SEC[content.name] ?? DEFAULT_NOTICE_DURATION_SEC);
     },
 
-    readMessages: () => ({
-      violation: getContent(banner),
-      notice: getContent(notice) ?? findDeadEndNotice(simulation.car),
-    }),
+    readMessages() {
+      const { car } = simulation;
+      if (notice?.content.name === 'turn' && car.selectedTurn) notice = null;
+      return { violation: getContent(banner), notice: getContent(notice) ?? findDeadEndNotice(car) };
+    },
   };
 }
 

@@ -86,7 +86,7 @@ export const captureViolations: Flow = async (preview) => {
   await saveScreenshot('result-signs');
   await pressControl(t('result.reviewMistakes'));
   await saveScreenshot('run-mistakes');
-  await page.getByRole('button', { name: /km\/h/ }).click();
+  await page.getByRole('button', { name: /km\/h/ }).first().click();
   await saveScreenshot('mistake-detail-snapshot');
 };
 
@@ -158,7 +158,7 @@ export const captureRetry: Flow = async (preview) => {
 
   await openPreview('frames=manual&data=sample');
   await pressControl(t('common.tab.mistakes'), 'tab');
-  await page.getByRole('button', { name: /km\/h/ }).click();
+  await page.getByRole('button', { name: /km\/h/ }).first().click();
   await pressControl(t('mistakes.retry'));
   await (await waitForDrive(page, t, request)).driveToResult(createConstantSpeedDriver(65));
   await saveResult(preview, 'retry-failed');

@@ -127,8 +127,8 @@ export const drive = defineStrings({
       timePenalty: 'You missed the direction and lost {{penaltySec}} seconds.',
     },
     violation: {
-      aboveMaximum: 'You drove {{speedKmh}}, limit {{limitKmh}} km/h',
-      belowMinimum: 'You drove {{speedKmh}}, minimum {{limitKmh}} km/h',
+      aboveMaximum: '{{speedKmh}} km/h, limit {{limitKmh}}',
+      belowMinimum: '{{speedKmh}} km/h, minimum {{limitKmh}}',
       points: 'points',
     },
     quiz: {

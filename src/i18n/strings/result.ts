@@ -69,7 +69,7 @@ export const result = defineStrings({
     bestDistance: 'Your record: {{distance}}',
     violationCount: '{{count}} violations',
     violationCount_one: '{{count}} violation',
-    totalFine: 'In real life: a fine of {{amount}}',
+    totalFine: 'Real-life fine: {{amount}}',
     pointsRecovery:
       'Every drive here starts with 12 points. In real life, points return only after 12 months without a deduction. With none left, you must stop driving for at least 6 months and pass a knowledge test (Article 58, Law on Road Traffic Order and Safety).',
     signsMet: 'Signs you met',

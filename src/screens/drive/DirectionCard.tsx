@@ -6,11 +6,11 @@ import { Reveal } from '../../components/Reveal';
 import type { HudState } from '../../drive/driveSession';
 import type { Maneuver } from '../../road/types';
 import { colors, radius, spacing } from '../../theme';
-import { cardStyles } from './cardStyles';
 import { Gauge } from './Gauge';
 import { HudText } from './HudText';
 import { ManeuverIcon } from './ManeuverIcon';
 import { useHud, useHudColors } from './sessionContext';
+import { useCardLayout } from './useCardLayout';
 
 const ICON_SIZE = 32;
 const ROUNDABOUT_EXIT_NUMBERS: Partial<Record<Maneuver, number>> = {
@@ -25,6 +25,7 @@ export function DirectionCard() {
   const { t } = useTranslation();
   const direction = useHud('direction');
   const { surface, text } = useHudColors();
+  const { cardStyles, variants } = useCardLayout();
   if (!direction) return null;
   const { maneuver, junctionKind, condition } = direction;
 
@@ -46,7 +47,7 @@ export function DirectionCard() {
             </View>
           )}
         </View>
-        <HudText variant="label">{describeDirection(direction, t)}</HudText>
+        <HudText variant={variants.title}>{describeDirection(direction, t)}</HudText>
         <Progress />
       </View>
     </Reveal>
@@ -56,11 +57,15 @@ export function DirectionCard() {
 function Distance() {
   const distanceM = useHud('directionDistanceM');
   const { textSecondary } = useHudColors();
+  const { variants } = useCardLayout();
 
   return (
-    <HudText variant="title" style={styles.distance}>
+    <HudText variant={variants.number} style={styles.distance}>
       {distanceM}
-      <HudText color={textSecondary}> m</HudText>
+      <HudText variant={variants.detail} color={textSecondary}>
+        {' '}
+        m
+      </HudText>
     </HudText>
   );
 }
@@ -85,9 +90,8 @@ const styles = StyleSheet.create({
   distance: { marginTop: -spacing.xs, marginBottom: -spacing.xxs },
   condition: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xxs,
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
-  gauge: { height: 4, marginTop: spacing.xs },
+  gauge: { height: 4, marginTop: spacing.xxs },
 });

@@ -8,9 +8,9 @@ import { hasSuspension } from '../../drive/runSummary';
 import { useLanguage } from '../../hooks/queries/useLanguage';
 import { getLocalizedText } from '../../i18n/localizedContent';
 import { colors, radius, shadows, spacing } from '../../theme';
-import { cardStyles } from './cardStyles';
 import { HudText } from './HudText';
 import { useHud, useHudColors, useSession } from './sessionContext';
+import { useCardLayout } from './useCardLayout';
 
 const DISC_SIZE = 88;
 const ICON_SIZE = 30;
@@ -62,6 +62,7 @@ export function Ending() {
 
 function Announcement({ icon, title, message }: { icon: IconName; title: string; message?: string }) {
   const { surface, text, textSecondary } = useHudColors();
+  const { cardStyles, variants } = useCardLayout();
 
   return (
     <Reveal
@@ -74,9 +75,9 @@ function Announcement({ icon, title, message }: { icon: IconName; title: string;
         <Icon name={icon} size={ICON_SIZE} color={surface} />
       </View>
       <View style={cardStyles.text}>
-        <HudText variant="statistic">{title}</HudText>
+        <HudText variant="section">{title}</HudText>
         {message !== undefined && (
-          <HudText variant="secondary" color={textSecondary}>
+          <HudText variant={variants.detail} color={textSecondary}>
             {message}
           </HudText>
         )}

@@ -75,6 +75,7 @@ export function TouchButton({
         aria-disabled={isDisabled}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={isDisabled ? undefined : onActivate}
+        onAccessibilityTap={isDisabled ? undefined : onActivate}
         style={[style, pressedStyle]}
       >
         {children}

@@ -9,17 +9,18 @@ import { useLanguage } from '../../hooks/queries/useLanguage';
 import { formatFineAmount, formatLicenceSanction } from '../../i18n/formatters';
 import { getLocalizedText } from '../../i18n/localizedContent';
 import { colors, spacing } from '../../theme';
-import { cardStyles } from './cardStyles';
 import { HudText } from './HudText';
 import { useHud } from './sessionContext';
+import { useCardLayout } from './useCardLayout';
 
-const SIGN_SIZE = 46;
+const SIGN_SIZE = '82%';
 const ICON_SIZE = 32;
 
 export function ViolationBanner() {
   const { t } = useTranslation();
   const language = useLanguage();
   const violation = useHud('violation');
+  const { cardStyles, variants } = useCardLayout();
   if (!violation) return null;
   const { eventKey, sign, speedKmh, limitKmh } = violation;
   const fineRule = getFineRule(violation.fineRuleId);
@@ -52,19 +53,19 @@ export function ViolationBanner() {
         )}
       </View>
       <View style={cardStyles.text}>
-        <HudText variant="bodyStrong" color={colors.textInverse}>
+        <HudText variant={variants.title} color={colors.textInverse}>
           {getLocalizedText(fineRule, 'title', language)}
         </HudText>
-        <HudText variant="secondary" color={colors.textInverse}>
+        <HudText variant={variants.detail} color={colors.textInverse}>
           {describeViolation()}
         </HudText>
       </View>
       {deductsPoints && (
         <View>
-          <HudText variant="title" color={colors.textInverse} isCentered>
+          <HudText variant={variants.number} color={colors.textInverse} isCentered>
             −{fineRule.pointsDeducted}
           </HudText>
-          <HudText variant="footnote" color={colors.textInverse} isCentered style={styles.unit}>
+          <HudText variant="caption" color={colors.textInverse} isCentered style={styles.unit}>
             {t('drive.violation.points')}
           </HudText>
         </View>
