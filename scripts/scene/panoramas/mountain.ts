@@ -2,13 +2,12 @@ import { pickNumber } from '../../../src/content/random';
 import { PANORAMA } from '../../../src/scene/atmosphere/palette';
 import { getAmbientLight } from '../../../src/scene/graphics/lighting';
 import { MOUNTAIN_COLORS } from '../../../src/scene/settings/mountain/palette';
-import { paintLowSky } from '../artwork/horizon';
 import { paintTerracedHill } from '../artwork/mountain/terracedHill';
 import { createPeak, createRange, MOUNTAIN_SHAPES } from '../artwork/ridges';
 import type { PaintArtwork, PanoramaArtwork } from '../types';
 
 const DISTANT_RICE_COLORS = ['#d9d584', '#b5d086', '#9cc78a', '#e6d98c'];
-const VILLAGES = { count: 9, lightCount: 7 };
+const VILLAGES = { count: 14, lightCount: 7 };
 
 const paintDistantTerraces: PaintArtwork = (painter, random) =>
   painter.paintInLight(getAmbientLight(painter.isNight), () =>
@@ -19,7 +18,7 @@ const paintVillageLights: PaintArtwork = (painter, random) => {
   if (!painter.isNight) return;
   for (let index = 0; index < VILLAGES.count; index++) {
     const x = ((index + random()) * PANORAMA.width) / VILLAGES.count;
-    const y = pickNumber(random, -72, -52);
+    const y = pickNumber(random, -110, -30);
     painter.fillGlow({ x, y, radius: 26, radiusY: 9 }, '#ffb86048');
     for (let lightIndex = 0; lightIndex < VILLAGES.lightCount; lightIndex++) {
       const light = { x: x + pickNumber(random, -15, 15), y: y + pickNumber(random, -4, 4), radius: 0.75 };
@@ -31,7 +30,6 @@ const paintVillageLights: PaintArtwork = (painter, random) => {
 export default {
   depthBelowHorizon: 240,
   layers: [
-    paintLowSky,
     ...createRange(
       { baseY: 0, maxHeight: 150, halfWidth: 125, peakCount: 9 },
       createPeak(MOUNTAIN_SHAPES, { day: '#a3c3da', night: '#33377a' }),
@@ -46,18 +44,17 @@ export default {
         maxHeight: 104,
         halfWidth: 88,
         peakCount: 10,
-        mistColors: { day: '#eeeedd', night: '#4a4179' },
+        mistColors: { day: '#eeeedd', night: '#5a5894' },
       },
       createPeak(MOUNTAIN_SHAPES, { day: '#519796', night: '#1f2c5c' }),
     ),
-    paintVillageLights,
     ...createRange(
       {
         baseY: -150,
         maxHeight: 104,
         halfWidth: 105,
         peakCount: 9,
-        mistColors: { day: '#cfe2cf', night: '#393a6a' },
+        mistColors: { day: '#cfe2cf', night: '#41497e' },
       },
       paintDistantTerraces,
     ),
@@ -81,5 +78,6 @@ export default {
       },
       createPeak(MOUNTAIN_SHAPES, { day: MOUNTAIN_COLORS.valley, night: '#142a38' }),
     ),
+    paintVillageLights,
   ],
 } satisfies PanoramaArtwork;

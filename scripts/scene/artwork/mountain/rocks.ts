@@ -24,7 +24,7 @@ function paintBoulder(painter: ArtPainter): void {
 export function createRockPile(boulders: [x: number, widthM: number][]): SpriteArtwork {
   return {
     bounds: { x: -1.1, y: -0.15, width: 2.3, height: 1.15 },
-    pixelsPerM: 70,
+    pixelsPerM: 60,
     paint(painter) {
       for (const [x, scale] of boulders) painter.paintTransformed({ x, scale }, () => paintBoulder(painter));
     },
@@ -39,7 +39,7 @@ export const escarpment: SpriteArtwork = {
     width: ESCARPMENT.widthM,
     height: ESCARPMENT.heightM,
   },
-  pixelsPerM: 16,
+  pixelsPerM: 12,
   paint(painter, random) {
     const { widthM, heightM, columnCount } = ESCARPMENT;
     const fillFacet = (corners: Point[], brightness: number) => {

@@ -1,6 +1,7 @@
 import type { Color } from '../../../../src/scene/graphics/color';
 import type { ArtPainter } from '../../artPainter';
 import type { SpriteArtwork } from '../../types';
+import { FLAGPOLE } from '../flag';
 
 const TIMBER = { dark: '#6d4c40', light: '#c08a58' };
 const FLOOR_Y = 1.8;
@@ -33,18 +34,23 @@ function paintVeranda(painter: ArtPainter): void {
     painter.fillRect({ x: 2.2 - y, y, width: 1, height: 0.14 }, TIMBER.light);
 }
 
-/** A nhà sàn with its flag. */
-export function createStiltHouse(roofColor: Color): SpriteArtwork {
+/** A nhà sàn. */
+export function createStiltHouse({
+  roofColor,
+  hasFlag,
+}: {
+  roofColor: Color;
+  hasFlag: boolean;
+}): SpriteArtwork {
   return {
     bounds: { x: -5, y: -0.3, width: 10.6, height: 7.3 },
-    pixelsPerM: 30,
-    paint(painter) {
+    pixelsPerM: 26,
+    paint(painter, random) {
       paintFrame(painter);
       paintOpenings(painter);
       paintVeranda(painter);
-      painter.fillRect({ x: 3.9, y: 0, width: 0.08, height: 6.9 }, TIMBER.dark);
-      painter.fillPath('M3.98 6.9L5.4 6.8V5.9L3.98 6Z', '#e0202a');
-      painter.fillPath('M4.68 6.7L4.86 6.15L4.39 6.49H4.97L4.5 6.15Z', '#ffd23f');
+      if (hasFlag)
+        painter.paintTransformed({ x: 3.8, y: FLOOR_Y + 0.5 }, () => FLAGPOLE.paint(painter, random));
       painter.fillPath('M-4.7 3.7H4.7L2.7 5.6L2.5 6.4H-2.5L-2.7 5.6Z', roofColor);
       painter.fillPath('M3.2 3.7H4.7L2.7 5.6L2.5 6.4H2.2Z', '#30204030');
       painter.fillPath('M-4.7 3.7H-3.2L-2.2 6.4H-2.5L-2.7 5.6Z', '#fff3cf38');

@@ -39,7 +39,7 @@ function paintPine(
 export function createPine(tierCount: number, colors: FoliageColors): SpriteArtwork {
   return {
     bounds: { x: -1.9, y: -0.2, width: 3.8, height: 8.3 },
-    pixelsPerM: 42,
+    pixelsPerM: 38,
     paint: (painter, random) => paintPine(painter, random, tierCount, colors),
   };
 }
@@ -47,7 +47,7 @@ export function createPine(tierCount: number, colors: FoliageColors): SpriteArtw
 export function createForestTree(colors: FoliageColors): SpriteArtwork {
   return {
     bounds: { x: -2.4, y: -0.2, width: 4.8, height: 5.2 },
-    pixelsPerM: 42,
+    pixelsPerM: 38,
     paint(painter, random) {
       painter.fillPath('M-.17 -.2H.17L.1 1.2L.95 2.3L.85 2.4L0 1.5L-.8 2.4L-.9 2.3L-.13 1.15Z', BARK_COLOR);
       for (const clump of FOREST_CROWN) paintFoliage(painter, random, clump, colors);
@@ -58,7 +58,7 @@ export function createForestTree(colors: FoliageColors): SpriteArtwork {
 /** Silver grass (bông lau), which lines the northern passes. */
 export const reeds: SpriteArtwork = {
   bounds: { x: -1.1, y: 0, width: 2.2, height: 2.1 },
-  pixelsPerM: 70,
+  pixelsPerM: 60,
   paint(painter, random) {
     for (let leanRad = -0.42; leanRad < 0.45; leanRad += 0.14) {
       painter.paintTransformed({ rotationRad: leanRad, scale: pickNumber(random, 0.72, 1) }, () => {
@@ -70,6 +70,26 @@ export const reeds: SpriteArtwork = {
       painter.paintTransformed({ rotationRad: leanRad, scale: pickNumber(random, 0.75, 1.1) }, () =>
         painter.fillPath('M0 0Q-.14 .5 0 1Q.1 .5 0 0Z', mixColors('#3f9661', '#b9dc62', random())),
       );
+    }
+  },
+};
+
+/** Dã quỳ, the yellow flower of the highland roadsides. */
+export const wildSunflowers: SpriteArtwork = {
+  bounds: { x: -1, y: -0.1, width: 2, height: 1.5 },
+  pixelsPerM: 60,
+  paint(painter, random) {
+    for (const clump of [
+      { x: 0, y: 0.7, radius: 0.62 },
+      { x: 0.45, y: 0.4, radius: 0.5 },
+      { x: -0.45, y: 0.4, radius: 0.5 },
+    ]) {
+      paintFoliage(painter, random, clump, { dark: '#237a56', light: '#7cc552' });
+    }
+    for (let x = -0.75; x < 0.8; x += 0.1) {
+      const y = pickNumber(random, 0.25, 1.25 - 0.7 * Math.abs(x));
+      painter.fillOval({ x, y, radius: 0.11 }, '#ffd23f');
+      painter.fillOval({ x, y, radius: 0.04 }, '#d9822b');
     }
   },
 };

@@ -4,13 +4,17 @@ import { getSpanInfluence, type RouteSpan } from '../../world/routeSpans';
 import { getSideSign } from '../../world/stripGeometry';
 import { getWave, type Relief, RIM_M } from '../mountain/relief';
 
-/** The hills of the two sides are `staggerM` before and after each multiple of `spacingM`. */
-const CUTTING = { spacingM: 1450, staggerM: 35, startWave: -0.9, fullWave: -0.96 };
+/** A hill rises in each trough of a wave of `spacingM`: `staggerM` earlier on the right, and later on the left. */
+const CUTTING = { spacingM: 1450, staggerM: 35, nearWave: -0.8, startWave: -0.92, fullWave: -0.97 };
 const TUNNEL_RANGE = { fullM: 0, noneM: 60 };
 const FLAT_RANGE = { fullM: 30, noneM: 70 };
 
 function needsFlatLand({ setting, hasSideRoads, landmark }: RouteSpan): boolean {
   return setting !== 'expressway' || hasSideRoads || (landmark !== null && landmark !== 'tunnel');
+}
+
+export function isNearCutting(atM: number): boolean {
+  return getWave(atM, CUTTING.spacingM) < CUTTING.nearWave;
 }
 
 /** The expressway cuts through a hill at intervals, and on either side of a tunnel. */

@@ -1,63 +1,67 @@
-import type { Section } from '../../../road/sectionTypes';
+import { RAMP } from '../../../road/layout/ramps';
 import { EXPRESSWAY_SPRITES } from '../../assets.generated';
 import { addOverpass, OVERPASS_PLOT_M } from '../../landmarks/overpass/overpass';
-import { createBillboard, createPanel } from '../../props/spriteProps';
-import type { Roadside, SettingScenery, Stretch } from '../../world/types';
-import { getDistrict } from '../district';
+import { createPanel } from '../../props/spriteProps';
+import type { Roadside, SettingScenery, Site, Stretch } from '../../world/types';
 import { findLot, LOT } from '../lot';
 import { addHillside } from '../mountain/hillside';
-import { getRouteDistance, getStations } from '../mountain/stations';
+import { getStations } from '../mountain/stations';
+import { findRepetition, getRouteDistance, type Repetition } from '../repetition';
 import { addFarPaddies, GRASS_COLOR } from '../rural/paddies';
-import { createCuttingSampler } from './cutting';
-import { addGuardRail, findRailExtent, GUARD_RAIL_SETBACK_M } from './guardRail';
-import { LAND_USES } from './landUses';
+import { createCuttingSampler, isNearCutting } from './cutting';
+import { addCrashCushion, paintGoreChevrons } from './gore';
+import { addGuardRail, findRailExtent } from './guardRail';
+import { addLandUse, addRampGarden } from './landUses';
 import { addMedianBarrier, addMedianLamp, addMedianShrubs, hasRoomForBarrier } from './medianBarrier';
 
-const LAMP_SPACING_M = 42;
+const LAMPS = { firstM: 20, spacingM: 42 };
 const MEDIAN_STYLE_LENGTH_M = 520;
-const POSTER = { spacingM: 230, setbackM: 7.5, elevationM: 7 };
+const POSTER = { firstM: 70, spacingM: 260, setbackM: 7.5, elevationM: 7 };
 const MIN_OVERPASS_BEND_M = 130;
 
-/** Returns the multiple of `spacingM` along the route that lies on `stretch`. */
-function findRepetition(stretch: Stretch, spacingM: number): { index: number; alongM: number } | null {
-  const startM = getRouteDistance(stretch);
-  const index = Math.ceil(startM / spacingM);
-  const alongM = index * spacingM - startM;
-  return alongM < stretch.lengthM ? { index, alongM } : null;
-}
-
 /** A long bend gets an overpass too: no sign stands on it or soon after it, so the deck hides none. */
-function hasOverpass({ landmark, strips, lengthM, signs }: Section): boolean {
+function hasOverpass({ section, routeSpans }: Site): boolean {
+  const { landmark, strips, lengthM, signs } = section;
   if (landmark) return landmark === 'overpass';
-  return strips[0].curvature !== 0 && lengthM >= MIN_OVERPASS_BEND_M && signs.length === 0;
+  const isOpenBend = strips[0].curvature !== 0 && lengthM >= MIN_OVERPASS_BEND_M && signs.length === 0;
+  return (
+    isOpenBend &&
+    !routeSpans.some((span) => span.landmark === 'overpass') &&
+    !isNearCutting(section.startM + lengthM / 2)
+  );
 }
 
-function isNearOverpass({ section, startM, lengthM }: Stretch): boolean {
+/** Returns the distance from the start of `stretch` to the middle of its section. */
+function getSectionMiddle({ section, startM }: Stretch): number {
+  return section.lengthM / 2 - startM;
+}
+
+function isNearOverpass(stretch: Stretch): boolean {
+  const halfLengthM = stretch.lengthM / 2;
   return (
-    hasOverpass(section) &&
-    Math.abs(startM + (lengthM - section.lengthM) / 2) < (OVERPASS_PLOT_M + lengthM) / 2
+    Math.abs(getSectionMiddle(stretch) - halfLengthM) < OVERPASS_PLOT_M / 2 + halfLengthM &&
+    hasOverpass(stretch)
   );
+}
+
+function isRampBend({ curvature, stretch }: Roadside): boolean {
+  return curvature !== 0 && stretch?.strip.from === RAMP;
 }
 
 function addRail(roadside: Roadside): void {
   const { section, side, lengthM } = roadside;
-  const extent = hasOverpass(section) ? { startM: 0, endM: lengthM } : findRailExtent(roadside);
-  if (!extent) return;
-  addGuardRail(roadside, extent);
-  if (section.junction?.kind === 'fork' && side === 'left' && extent.startM > 0) {
-    roadside.addProp(
-      createBillboard(
-        EXPRESSWAY_SPRITES.crashCushion,
-        roadside.getPose(extent.startM, GUARD_RAIL_SETBACK_M),
-        { sortBiasM: -3 },
-      ),
-    );
-  }
+  const extent = hasOverpass(roadside) ? { startM: 0, endM: lengthM } : findRailExtent(roadside);
+  if (extent) addGuardRail(roadside, extent);
+  if (section.junction?.kind !== 'fork' || side !== 'left' || !isRampBend(roadside)) return;
+  roadside.paintGround('overlay', (painter) =>
+    painter.paintReflective(() => paintGoreChevrons(painter, roadside)),
+  );
+  if (extent && extent.startM > 0) addCrashCushion(roadside, extent.startM);
 }
 
-function addPoster(stretch: Stretch, { index, alongM }: { index: number; alongM: number }): void {
+function addPoster(stretch: Stretch, { index, alongM }: Repetition): void {
   const { posters, posterMast } = EXPRESSWAY_SPRITES;
-  const side = index % 3 === 0 ? 'left' : 'right';
+  const side = index % 3 === 2 ? 'left' : 'right';
   const pose = stretch.roadsides[side].getPose(alongM, POSTER.setbackM);
   const { hillRatio } = createCuttingSampler(stretch.routeSpans, side)(getRouteDistance(stretch, alongM));
   if (hillRatio > 0 || stretch.getClearance(pose) < POSTER.setbackM - 1) return;
@@ -71,7 +75,7 @@ function furnishMedian(stretch: Stretch): void {
   const hasGlareScreen = Math.floor(getRouteDistance(stretch) / MEDIAN_STYLE_LENGTH_M + 0.5) % 2 === 0;
   addMedianBarrier(stretch, { hasGlareScreen });
   if (!hasGlareScreen) addMedianShrubs(stretch);
-  const lamp = findRepetition(stretch, LAMP_SPACING_M);
+  const lamp = findRepetition(stretch, LAMPS);
   if (lamp && !isNearOverpass(stretch) && stretch.section.landmark !== 'tollStation')
     addMedianLamp(stretch, lamp.alongM);
 }
@@ -80,10 +84,7 @@ export const expressway: SettingScenery = {
   panorama: 'expressway',
   landColor: GRASS_COLOR,
   kerb: [],
-  verge: [
-    { widthM: 0.8, color: '#cfc8c0' },
-    { widthM: LOT.frontM - 0.8, color: '#97c964' },
-  ],
+  verge: [{ widthM: LOT.frontM, color: '#74b25a' }],
   decorateRoadside(roadside) {
     const { routeSpans, side, stretch } = roadside;
     addFarPaddies(roadside);
@@ -94,16 +95,17 @@ export const expressway: SettingScenery = {
       addHillside(roadside, stations);
       return;
     }
-    const lot = findLot(roadside);
-    if (lot) getDistrict(roadside, LAND_USES).kind(lot);
+    const lot = !isRampBend(roadside) && findLot(roadside);
+    if (lot) addLandUse(lot);
+    else addRampGarden(roadside);
   },
   decorateStretch(stretch) {
-    const { section, startM, lengthM } = stretch;
+    const { section, strip, lengthM } = stretch;
     if (hasRoomForBarrier(stretch)) furnishMedian(stretch);
-    const poster = findRepetition(stretch, POSTER.spacingM);
+    const poster = strip === section.strips[0] && findRepetition(stretch, POSTER);
     if (poster && !isNearOverpass(stretch)) addPoster(stretch, poster);
-    const middleM = section.lengthM / 2 - startM;
-    if (!section.landmark && hasOverpass(section) && middleM > -1 && middleM <= lengthM - 1)
-      addOverpass(stretch, middleM);
+    const isMiddleStretch = stretch.index === Math.floor(section.lengthM / lengthM / 2);
+    if (isMiddleStretch && !section.landmark && hasOverpass(stretch))
+      addOverpass(stretch, getSectionMiddle(stretch));
   },
 };

@@ -10,10 +10,11 @@ export const GUARD_RAIL_SETBACK_M = 0.45;
 const BEAM = { y: 0.46, height: 0.42 };
 const POST = { spacingM: 3, widthM: 0.24 };
 const COLORS = { post: '#6d7a8e', beam: '#e4eaf0', groove: '#9aa7b8', reflector: '#ffb02e' };
+const MAX_DEPTH_M = 135;
 const SAMPLE_COUNT = 9;
 const TOLERANCE_M = 0.05;
 
-export interface Extent {
+interface Extent {
   startM: number;
   endM: number;
 }
@@ -53,5 +54,11 @@ export function findRailExtent(roadside: Roadside): Extent | null {
 }
 
 export function addGuardRail(roadside: Roadside, extent: Extent): void {
-  addFence(roadside, { ...extent, setbackM: GUARD_RAIL_SETBACK_M, sortBiasM: 0, paint: paintGuardRail });
+  addFence(roadside, {
+    ...extent,
+    setbackM: GUARD_RAIL_SETBACK_M,
+    sortBiasM: 0,
+    maxDepthM: MAX_DEPTH_M,
+    paint: paintGuardRail,
+  });
 }

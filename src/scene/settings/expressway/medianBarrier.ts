@@ -13,8 +13,9 @@ import type { Stretch } from '../../world/types';
 
 /** All barriers share artwork of `lengthM`, which is stretched to fit. */
 const BARRIER = { lengthM: 18, heightM: 0.9, halfTopM: 0.2, halfFootM: 0.42, blockM: 3, minMedianM: 1 };
-const GLARE_SCREEN = { spacingM: 1, widthM: 0.36, heightM: 0.62, maxDepthM: 130 };
-const SHRUBS = { spacingM: 3.4, maxDepthM: 90 };
+const TOP_MAX_DEPTH_M = 110;
+const GLARE_SCREEN = { spacingM: 1, widthM: 0.36, heightM: 0.62, maxDepthM: 110 };
+const SHRUBS = { spacingM: 4.2, maxDepthM: 72 };
 const LIGHT_POOL = { offsetM: 3.4, radiusM: 9, color: '#ffc47760' };
 const COLORS = { top: '#fbf4e8', side: '#e3dcd6', foot: '#c4bdc0', reflector: '#ffb02e', screen: '#2fa877' };
 
@@ -64,7 +65,12 @@ export function addMedianBarrier(stretch: Stretch, { hasGlareScreen }: { hasGlar
   const planes = [
     placeArtwork(SIDE, { origin: [halfFootM, 0, nearZ], xAxis: [0, 0, scale], yAxis: [-lean, 1, 0] }),
     placeArtwork(SIDE, { origin: [-halfFootM, 0, -nearZ], xAxis: [0, 0, -scale], yAxis: [lean, 1, 0] }),
-    placeArtwork(TOP, { origin: [halfTopM, heightM, nearZ], xAxis: [0, 0, scale], yAxis: LEFT }),
+    placeArtwork(TOP, {
+      origin: [halfTopM, heightM, nearZ],
+      xAxis: [0, 0, scale],
+      yAxis: LEFT,
+      maxDepthM: TOP_MAX_DEPTH_M,
+    }),
   ];
   if (hasGlareScreen) {
     const visibility = { isTwoSided: true, isDecoration: true, maxDepthM: GLARE_SCREEN.maxDepthM };
@@ -78,7 +84,7 @@ export function addMedianShrubs(stretch: Stretch): void {
   for (const alongM of getEvenPositions(stretch, SHRUBS.spacingM)) {
     stretch.addProp(
       createBillboard(pickItem(random, TREES_SPRITES.shrubs), getMedianPose(stretch, alongM), {
-        scale: pickNumber(random, 0.42, 0.55),
+        scale: pickNumber(random, 0.48, 0.62),
         elevationM: BARRIER.heightM - 0.12,
         maxDepthM: SHRUBS.maxDepthM,
         isDecoration: true,

@@ -5,7 +5,7 @@ import { MOUNTAIN_SPRITES } from '../../assets.generated';
 import { interpolate } from '../../interpolation';
 import { BELOW_GROUND_BIAS_M, isFacingCamera } from '../../props/prop';
 import { createBillboard, createPanel } from '../../props/spriteProps';
-import { getEvenPositions } from '../../world/course';
+import { getChord } from '../../world/course';
 import { getSideSign } from '../../world/stripGeometry';
 import type { Roadside } from '../../world/types';
 import type { Station } from './stations';
@@ -13,15 +13,15 @@ import { getTerraceSetback, TERRACE_COUNT } from './terraces';
 import { pickTree } from './trees';
 
 const BELOW_GROUND = { sortBiasM: BELOW_GROUND_BIAS_M, maxDepthM: 140 };
-const MARKER_POSTS = { spacingM: 4.4, setbackM: 1, maxDepthM: 110 };
-const MIST_PROBABILITY = 0.55;
+const TREE_PROBABILITY = 0.6;
+const MIST_PROBABILITY = 0.35;
 
 /** Hangs a rock face under the rim between `from` and `to`. The ground hides its back, which is not drawn. */
 export function addEscarpment(roadside: Roadside, from: Pose, to: Pose): void {
   const [{ bounds }] = MOUNTAIN_SPRITES.escarpments;
-  const lengthM = Math.hypot(to.x - from.x, to.z - from.z);
+  const { pose, lengthM } = getChord(from, to);
   const panelCount = Math.max(1, Math.round(lengthM / bounds.width));
-  const yawRad = Math.atan2(to.x - from.x, to.z - from.z) - (getSideSign(roadside.side) * Math.PI) / 2;
+  const yawRad = pose.yawRad - (getSideSign(roadside.side) * Math.PI) / 2;
   for (let index = 0; index < panelCount; index++) {
     const ratio = (index + 0.5) / panelCount;
     const panel = createPanel(
@@ -43,6 +43,7 @@ export function addValleySlope(roadside: Roadside, { alongM, atM, rimM, terraceR
   const { random } = roadside;
   const edgeM = Math.max(rimM, getTerraceSetback(TERRACE_COUNT - 1, atM, terraceRatio));
   for (const beyondM of [pickNumber(random, 0.3, 1.5), pickNumber(random, 2.5, 5)]) {
+    if (random() > TREE_PROBABILITY) continue;
     const tree = pickTree(random, atM);
     const scale = pickNumber(random, 0.65, 0.95);
     roadside.addProp(
@@ -63,13 +64,4 @@ export function addValleySlope(roadside: Roadside, { alongM, atM, rimM, terraceR
       isDecoration: true,
     }),
   );
-}
-
-export function addMarkerPosts(roadside: Roadside): void {
-  const { spacingM, setbackM, maxDepthM } = MARKER_POSTS;
-  for (const alongM of getEvenPositions(roadside, spacingM)) {
-    roadside.addProp(
-      createBillboard(MOUNTAIN_SPRITES.markerPost, roadside.getPose(alongM, setbackM), { maxDepthM }),
-    );
-  }
 }

@@ -1,5 +1,6 @@
-import { createRandom, pickNumber } from '../../../content/random';
+import { createRandom, pickNumber, type Random } from '../../../content/random';
 import type { Pose } from '../../../road/geometry';
+import { MOUNTAIN_SPRITES } from '../../assets.generated';
 import { getRelativePose } from '../../camera';
 import { SHADOW_COLOR } from '../../graphics/lighting';
 import { interpolate } from '../../interpolation';
@@ -13,7 +14,8 @@ import type { Roadside } from '../../world/types';
 import { getWave, RIM_M } from './relief';
 import type { Station } from './stations';
 import { createTerrainFacets, getRockColors } from './terrainFacets';
-import { pickTree } from './trees';
+import { createSlopeTree } from './trees';
+import { createWaterfallFacets } from './waterfall';
 
 const FOOT_SETBACK_M = 1.7;
 /** From the foot to the crest. Each pair is for a wooded slope and for a cliff. */
@@ -25,16 +27,22 @@ const CONTOURS = [
 ];
 const JITTER = { setback: 0.26, height: 0.17 };
 const SWELL = { wavelengthM: 97, ratio: 0.16 };
-const TREES = { probability: 0.62, minScale: 0.5, maxScale: 0.85, maxDepthM: 150 };
+const WATERFALL_PROBABILITY = 0.05;
+const MIST = { probability: 0.2, minHeightM: 8, scale: 0.65 };
+const TREE_PROBABILITY = 0.52;
 
 /** Returns the section of the hill at `station`, from its foot over its crest, relative to `origin`. */
 function getHillProfile(roadside: Roadside, origin: Pose, station: Station): Vector[] {
-  const { alongM, atM, hillRatio, rockRatio } = station;
+  const { alongM, atM, hillRatio, rockRatio, rimM } = station;
   const random = createRandom(Math.round(atM * Math.PI));
   const jitter = (ratio: number) => pickNumber(random, 1 - ratio, 1 + ratio);
   const heightRatio = hillRatio * (2 - hillRatio) * (1 + SWELL.ratio * getWave(atM, SWELL.wavelengthM));
+  const widthRatio = Math.min(1, rimM / RIM_M.hill);
   const getPoint = (setbackM: number, heightM: number): Vector => {
-    const { x, z } = getRelativePose(origin, roadside.getPose(alongM, setbackM));
+    const { x, z } = getRelativePose(
+      origin,
+      roadside.getPose(alongM, interpolate(FOOT_SETBACK_M, setbackM, widthRatio)),
+    );
     return [x, heightM, z];
   };
   const contours = CONTOURS.map(({ setbacksM, heightsM }) =>
@@ -49,19 +57,15 @@ function getHillProfile(roadside: Roadside, origin: Pose, station: Station): Vec
 function createTrees({ random }: Roadside, profile: Vector[], { atM, rockRatio }: Station): Prop[] {
   return profile
     .slice(rockRatio > 0.5 ? 2 : 1, -1)
-    .filter(() => random() < TREES.probability)
-    .map(([x, y, z], index) =>
-      createBillboard(
-        pickTree(random, atM),
-        { x, z, yawRad: 0 },
-        {
-          elevationM: y - 0.2,
-          scale: pickNumber(random, TREES.minScale, TREES.maxScale),
-          maxDepthM: TREES.maxDepthM,
-          isDecoration: index > 0,
-        },
-      ),
-    );
+    .filter(() => random() < TREE_PROBABILITY)
+    .map((position) => createSlopeTree(random, position, atM));
+}
+
+function createMist(random: Random, profile: Vector[]): Prop[] {
+  const [x, y, z] = profile[CONTOURS.length - 1];
+  if (y < MIST.minHeightM || random() > MIST.probability) return [];
+  const options = { elevationM: y, scale: MIST.scale, isDecoration: true };
+  return [createBillboard(MOUNTAIN_SPRITES.mist, { x, z, yawRad: 0 }, options)];
 }
 
 /** The sun stands on the left, so only a cliff on that side shades the road. */
@@ -82,15 +86,19 @@ export function addHillside(roadside: Roadside, stations: Station[]): void {
   const { side, lengthM, random, isNight } = roadside;
   const origin = roadside.getPose(lengthM / 2, RIM_M.hill / 2);
   const profiles = stations.map((station) => getHillProfile(roadside, origin, station));
-  const rockColors = getRockColors(stations[0].atM);
+  const style = { rockColors: getRockColors(stations[0].atM), random, isNight };
   const columns = profiles.slice(1).map((far, index) => {
-    const near = profiles[index];
-    return createTerrainFacets(side === 'left' ? [near, far] : [far, near], rockColors, random);
+    const edges = side === 'left' ? [profiles[index], far] : [far, profiles[index]];
+    const { hillRatio, rockRatio } = stations[index];
+    const hasWaterfall = hillRatio * rockRatio === 1 && random() < WATERFALL_PROBABILITY;
+    return [...createTerrainFacets(edges, style), ...(hasWaterfall ? createWaterfallFacets(edges) : [])];
   });
   const model = { widthM: RIM_M.hill, lengthM, sortBiasM: lengthM, facets: columns.reverse().flat() };
   const trees = stations
     .slice(1)
     .flatMap((station, index) => createTrees(roadside, profiles[index + 1], station));
-  roadside.addProp(createGroupProp(createModelProp(model, origin), trees));
+  roadside.addProp(
+    createGroupProp(createModelProp(model, origin), [...trees.reverse(), ...createMist(random, profiles[0])]),
+  );
   if (side === 'left' && !isNight) addCliffShadow(roadside, stations);
 }

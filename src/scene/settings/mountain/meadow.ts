@@ -6,12 +6,14 @@ import { createBillboard } from '../../props/spriteProps';
 import type { Roadside } from '../../world/types';
 import { addTree } from '../tree';
 import type { Station } from './stations';
+import { getTerraceSetback, TERRACE_COUNT } from './terraces';
 import { pickTree } from './trees';
 
 const MIN_CLEARANCE_M = 2.5;
 // Each is the start of a belt that holds one tree a station.
-const TREE_SETBACKS_M = [3, 8, 17, 34];
-const HOUSE = { probability: 0.22, radiusM: 5, minSetbackM: 8, maxSetbackM: 15 };
+const TREE_SETBACKS_M = [3, 7, 14];
+const HOUSE = { probability: 0.15, radiusM: 5, minSetbackM: 8, maxSetbackM: 15 };
+const TERRACED_HILL = { probability: 0.28, setbacksM: [34, 58] };
 // Buckwheat, mustard flowers, maize and pasture.
 const FIELD = { colors: ['#f0b4c8', '#f0d95e', '#b9d862', '#82b85e', '#a9d068'], pointCount: 14 };
 
@@ -49,8 +51,31 @@ function addStiltHouse(roadside: Roadside, pose: Pose): void {
   );
 }
 
+/** Sometimes adds a house or a tree on the middle terrace. */
+export function furnishTerraces(roadside: Roadside, { alongM, atM, terraceRatio }: Station): void {
+  const { random } = roadside;
+  const setbackM = getTerraceSetback(TERRACE_COUNT / 2, atM, terraceRatio);
+  if (setbackM < HOUSE.maxSetbackM) return;
+  const pose = roadside.getPose(alongM, setbackM);
+  if (random() < HOUSE.probability) addStiltHouse(roadside, pose);
+  else if (random() < HOUSE.probability) addTree(roadside, pickTree(random, atM), pose, { scale: 0.8 });
+}
+
+function addTerracedHill(roadside: Roadside, station: Station): void {
+  const { terracedHill } = MOUNTAIN_SPRITES;
+  const scale = pickNumber(roadside.random, 0.8, 1.2);
+  const pose = findFreePose(
+    roadside,
+    station,
+    TERRACED_HILL.setbacksM,
+    (terracedHill.bounds.width * scale) / 2,
+  );
+  if (pose) roadside.addProp(createBillboard(terracedHill, pose, { scale }));
+}
+
 export function furnishMeadow(roadside: Roadside, station: Station): void {
   const { random } = roadside;
+  if (random() < TERRACED_HILL.probability) addTerracedHill(roadside, station);
   const { probability, minSetbackM, maxSetbackM, radiusM } = HOUSE;
   const housePose =
     random() < probability && findFreePose(roadside, station, [minSetbackM, maxSetbackM], radiusM);

@@ -26,7 +26,7 @@ const RANGES = {
   // The valley is part of the panorama, which appears only after the car has entered the setting.
   foothills: { fullM: 120, noneM: 170 },
 };
-const WAVELENGTHS_M = { hillSide: 1150, rock: 370, terraces: 470 };
+const WAVELENGTHS_M = { hillSide: 1150, rock: 370, terraces: 410 };
 // The offset makes the hills of both sides overlap, so the road passes through a cutting where they swap.
 const HILL_SIDE_WAVE = { gain: 6, offset: 1.7 };
 
@@ -72,7 +72,7 @@ export function createReliefSampler(routeSpans: RouteSpan[], side: Side): (atM: 
       HILL_SIDE_WAVE.offset - HILL_SIDE_WAVE.gain * getSideSign(side) * getWave(atM, WAVELENGTHS_M.hillSide);
     // From -1 for a drop to 1 for a hill.
     const slope = clamp(clamp(wave, -1, 1) + 2 * (cliffRatio - dropRatio), -1, 1);
-    const terraceZoneRatio = getRampRatio(getWave(atM, WAVELENGTHS_M.terraces), 0.45, 0);
+    const terraceZoneRatio = getRampRatio(getWave(atM, WAVELENGTHS_M.terraces), -0.05, -0.5);
     return {
       hillRatio: Math.max(0, slope) * (1 - getSpanInfluence(flatSpans, atM, RANGES.flatLand)),
       rockRatio: Math.max(cliffRatio, getRampRatio(getWave(atM, WAVELENGTHS_M.rock), -0.4, 0.2)),

@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 
-import type { Roadside, Stretch } from '../../world/types';
+import type { Roadside } from '../../world/types';
+import { getRouteDistance } from '../repetition';
 import type { Relief } from './relief';
 
 const MAX_SPACING_M = 9;
@@ -9,10 +10,6 @@ const MAX_SPACING_M = 9;
 export interface Station extends Relief {
   alongM: number;
   atM: number;
-}
-
-export function getRouteDistance({ section, startM }: Stretch, alongM = 0): number {
-  return section.startM + startM + alongM;
 }
 
 /** Returns stations from the start to the end of `roadside`. Its neighbours share the first and the last. */

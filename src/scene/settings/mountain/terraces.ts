@@ -7,10 +7,21 @@ import type { Painter } from '../../graphics/painter';
 import type { Point } from '../../graphics/shapes';
 import { interpolate } from '../../interpolation';
 import type { Roadside } from '../../world/types';
+import { tintVegetation } from './palette';
 import { getWave, RIM_M } from './relief';
 import type { Station } from './stations';
 
-const TREAD_COLORS = ['#b9d862', '#f0d95e', '#9ccd5e', '#e8c850', '#a9d9dc', '#cbdd6c', '#f2df78', '#a5d178'];
+const WATER_COLOR = '#a9d9dc';
+const TREAD_COLORS = [
+  '#b9d862',
+  '#f0d95e',
+  '#9ccd5e',
+  WATER_COLOR,
+  '#e8c850',
+  '#cbdd6c',
+  WATER_COLOR,
+  '#f2df78',
+];
 const RISER_COLORS = TREAD_COLORS.map((color) => mixColors(color, '#2f7350', 0.66));
 const STEP = { widthM: 3.6, shiftM: 2.2, riserM: 0.25 };
 const SPUR = { wavelengthM: 104, minRatio: 0.22 };
@@ -38,9 +49,13 @@ export function paintTerraces(painter: Painter, roadside: Roadside, [start, end]
       terraceRatio,
     };
   });
-  const getContour = (level: number, shiftM: number, outsetM: number) =>
+  const getContour = (level: number, isRiserFoot: boolean) =>
     samples.map(({ x, z, sin, cos, atM, terraceRatio }): Point => {
-      const setbackM = getTerraceSetback(level, atM + shiftM, terraceRatio) + outsetM * terraceRatio;
+      const edgeM = getTerraceSetback(level, atM, terraceRatio);
+      const setbackM = isRiserFoot
+        ? Math.max(edgeM, getTerraceSetback(level, atM + STEP.shiftM, terraceRatio)) +
+          STEP.riserM * terraceRatio
+        : edgeM;
       return [x + setbackM * sin, z + setbackM * cos];
     });
   const fillBetween = (inner: Point[], outer: Point[], color: Color) => {
@@ -48,9 +63,18 @@ export function paintTerraces(painter: Painter, roadside: Roadside, [start, end]
       painter.fillArea([inner[index], outer[index], outer[index + 1], inner[index + 1]], color);
     }
   };
-  const contours = times(TERRACE_COUNT + 1, (index) => getContour(index - 1, 0, 0));
+  const contours = times(TERRACE_COUNT + 1, (index) => getContour(index - 1, false));
   for (let level = TERRACE_COUNT - 1; level >= 0; level--) {
-    fillBetween(contours[level + 1], getContour(level, STEP.shiftM, STEP.riserM), RISER_COLORS[level]);
-    fillBetween(contours[level], contours[level + 1], TREAD_COLORS[level]);
+    const color = TREAD_COLORS[level];
+    const paintTread = () =>
+      fillBetween(contours[level], contours[level + 1], tintVegetation(color, painter.isNight));
+    fillBetween(
+      contours[level + 1],
+      getContour(level, true),
+      tintVegetation(RISER_COLORS[level], painter.isNight),
+    );
+    // At night a flooded terrace mirrors the moon.
+    if (color === WATER_COLOR) painter.paintReflective(paintTread);
+    else paintTread();
   }
 }
