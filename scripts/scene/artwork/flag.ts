@@ -16,7 +16,7 @@ export const FLAGPOLE: SpriteArtwork = {
     painter.paintReflective(() => {
       painter.fillPath('M0 4.4Q0.4 4.55 0.75 4.38T1.52 4.32V3.32Q1.1 3.21 0.75 3.38T0 3.4Z', '#e0251f');
       painter.paintTransformed({ x: 0.75, y: 3.87 }, () => painter.fillPolygon(FLAG_STAR, '#ffe11f'));
-      painter.fillRect({ x: -0.035, y: 0, width: 0.07, height: 4.5 }, '#e8e4dc');
+      painter.fillRect({ x: -0.035, y: 0, width: 0.07, height: 4.5 }, '#8793a6');
       painter.fillOval({ x: 0, y: 4.5, radius: 0.07 }, '#ffd23f');
     }),
 };

@@ -20,6 +20,15 @@ const paintEgretFlock: PaintArtwork = (painter, random) => {
   }
 };
 
+const paintVillageLights: PaintArtwork = (painter, random) => {
+  if (!painter.isNight) return;
+  for (let x = 0; x < PANORAMA.width; x += pickNumber(random, 3, 26)) {
+    const y = pickNumber(random, -8, 3);
+    painter.fillGlow({ x, y, radius: 4 }, '#ffc47760');
+    painter.paintEmissive(() => painter.fillOval({ x, y, radius: 0.7 }, '#ffd98a'));
+  }
+};
+
 export default {
   layers: [
     paintLowSky,
@@ -33,5 +42,6 @@ export default {
     ),
     paintTreeLine,
     paintEgretFlock,
+    paintVillageLights,
   ],
 } satisfies PanoramaArtwork;

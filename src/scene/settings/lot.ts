@@ -1,11 +1,11 @@
 // The land beside a road on which the suburb and the countryside build.
 import maxBy from 'lodash/maxBy';
 
-import { pickNumber } from '../../content/random';
+import { pickItem, pickNumber } from '../../content/random';
 import type { Color } from '../graphics/color';
 import type { Sprite } from '../graphics/sprite';
 import { createBillboard, type SpriteOptions } from '../props/spriteProps';
-import { type Band, fillBand } from '../world/course';
+import { type Band, fillBand, getEvenPositions } from '../world/course';
 import type { Roadside } from '../world/types';
 import { addTree } from './tree';
 
@@ -16,6 +16,8 @@ const SAMPLE_SPACING_M = 4.5;
 const TOLERANCE_M = 0.4;
 // The ends are sampled just inside the roadside, where the next strip of the same road does not count.
 const END_INSET_M = 0.1;
+const VERGE = { setbackM: 1, minClearanceM: 0.8 };
+const CORNER = { spacingM: 3.5, shrubSetbackM: 3.3, treeSetbackM: 5 };
 const DETAIL_MAX_DEPTH_M = 100;
 
 /** A distance along a roadside, and a setback. */
@@ -55,6 +57,13 @@ export function findLot(roadside: Roadside): Roadside | null {
   return run.length > 1 ? sliceRoadside(roadside, run[0], run[run.length - 1]) : null;
 }
 
+/** Returns false where a structure over the road, such as a toll station, stands on the verge. */
+export function isVergeFree(lot: Roadside): boolean {
+  return [0, lot.lengthM / 2, lot.lengthM].every(
+    (alongM) => lot.getClearance(lot.getPose(alongM, VERGE.setbackM)) > VERGE.minClearanceM,
+  );
+}
+
 /** Fills the whole lot, or the part of it that `band` selects. */
 export function fillLot(lot: Roadside, color: Color, band: Partial<Band> = {}): void {
   lot.paintGround('verge', (painter) =>
@@ -91,4 +100,17 @@ export function addBackground(roadside: Roadside, sprite: Sprite, position: LotP
   const scale = pickNumber(roadside.random, 0.85, 1.15);
   if (roadside.getClearance(pose) < LOT.backM + sprite.bounds.width / 3) return;
   roadside.addProp(createBillboard(sprite, pose, { scale }));
+}
+
+/** Plants the curved edge of a junction, which is too short or too tight for a lot. */
+export function plantCorner(edge: Roadside, { shrubs, trees }: Record<'shrubs' | 'trees', Sprite[]>): void {
+  const { random } = edge;
+  for (const alongM of getEvenPositions(edge, CORNER.spacingM)) {
+    addDetail(edge, pickItem(random, shrubs), [alongM, CORNER.shrubSetbackM], {
+      scale: pickNumber(random, 0.7, 1),
+    });
+    // Only the outside of a curve has room for trees, and there they hide no traffic.
+    if (edge.curvature < 0)
+      plantTree(edge, pickItem(random, trees), [alongM, CORNER.treeSetbackM + 3 * random()], 0.9);
+  }
 }

@@ -36,6 +36,7 @@ export interface Chunk {
 export interface SectionContext {
   section: Section;
   isNight: boolean;
+  runSeed: number;
   surroundings: Surroundings;
 }
 
@@ -85,6 +86,7 @@ export function buildChunkContent(
     routeSpans: surroundings.routeSpans,
     isNight,
     random: createRandom(seed),
+    runSeed: context.runSeed,
     addProp: (prop) => props.push(prop),
     addAnimation: (getProps) => animations.push(getProps),
     paintGround: (layer, paint) => paints[layer].push(paint),

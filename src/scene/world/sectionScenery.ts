@@ -116,7 +116,7 @@ function planLandmark(section: Section): ChunkPlan[] {
 export function createSectionScenery(placement: Placement, { road, seed }: Simulation): SectionScenery {
   const { section } = placement;
   const { junction } = section;
-  const context = { section, isNight: road.isNight, surroundings: getSurroundings(placement) };
+  const context = { section, isNight: road.isNight, runSeed: seed, surroundings: getSurroundings(placement) };
   const random = createRandom(seed + section.startM);
   const plans = [
     ...section.strips.flatMap(planStrip),

@@ -28,6 +28,8 @@ export interface Site {
   routeSpans: RouteSpan[];
   isNight: boolean;
   random: Random;
+  /** The same for every site of a run, for choices that several sites share. */
+  runSeed: number;
   addProp(prop: Prop): void;
   /** `getProps` runs every frame while the site is near. */
   addAnimation(getProps: (frame: Frame) => Prop[]): void;

@@ -27,7 +27,7 @@ export function createTuftRow(row: Tuft & { tuftCount: number; spacingM: number 
   const spanM = (tuftCount - 1) * spacingM;
   return {
     bounds: { x: -spanM / 2 - 0.6 * heightM, y: -0.1, width: spanM + 1.2 * heightM, height: heightM + 0.2 },
-    pixelsPerM: 52,
+    pixelsPerM: 50,
     paint(painter, random) {
       for (let index = 0; index < tuftCount; index++) {
         const position = { x: index * spacingM - spanM / 2, y: pickNumber(random, -0.08, 0.08) };
@@ -52,7 +52,7 @@ function paintLotusFlower(painter: ArtPainter): void {
 export function createLotus(flowerXs: number[]): SpriteArtwork {
   return {
     bounds: { x: -2.1, y: -0.45, width: 4.2, height: 1.7 },
-    pixelsPerM: 46,
+    pixelsPerM: 42,
     paint(painter, random) {
       for (let y = 0.5; y > -0.25; y -= 0.05) {
         const radius = pickNumber(random, 0.32, 0.5);

@@ -106,7 +106,7 @@ export function paintCoconutPalm(painter: ArtPainter, random: Random, top: Point
 export function createCoconutPalm(top: Point): SpriteArtwork {
   return {
     bounds: { x: top[0] - 2.85, y: 0, width: 5.7, height: top[1] + 2.3 },
-    pixelsPerM: 40,
+    pixelsPerM: 38,
     paint: (painter, random) => paintCoconutPalm(painter, random, top),
   };
 }
@@ -148,7 +148,7 @@ function paintBananaStem(painter: ArtPainter, random: Random): void {
 export function createBananaPlant(suckerX: number): SpriteArtwork {
   return {
     bounds: { x: -2.05, y: -0.05, width: 4.1, height: 3.8 },
-    pixelsPerM: 46,
+    pixelsPerM: 42,
     paint(painter, random) {
       paintBananaStem(painter, random);
       const fruitX = -Math.sign(suckerX) * 0.36;

@@ -23,7 +23,7 @@ export const VILLAGE_GATE: SpriteArtwork = {
         painter.fillRect({ x: x - 0.1, y: 2, width: 1.6, height: 0.3 }, '#dc6a42');
       }
       paintArchedWall(painter, { widthM: 4.2, heightM: 4.9, archM: 2.1 });
-      paintNameBoard(painter, 'LÀNG AN PHÚ', { y: 4, widthM: 3.2 });
+      paintNameBoard(painter, 'LÀNG VĂN HÓA', { y: 4, widthM: 3.2 });
       paintCurvedRoof(painter, { y: 4.9, widthM: 6.2, riseM: 1.2 });
       for (const sign of [-1, 1]) {
         paintPillar(painter, sign * 2.3, 3.7);
@@ -61,7 +61,7 @@ function paintDistantHouse(painter: ArtPainter, { floorCount, wallColor, roofCol
 export function createGrove(houses: DistantHouse[]): SpriteArtwork {
   return {
     bounds: { x: -12.5, y: -0.3, width: 25, height: 11 },
-    pixelsPerM: 11,
+    pixelsPerM: 10,
     paint(painter, random) {
       for (const x of [-7, 1, 6.5]) {
         painter.paintTransformed({ x: x + pickNumber(random, -1.5, 1.5) }, () =>
@@ -89,7 +89,7 @@ export function createGrove(houses: DistantHouse[]): SpriteArtwork {
 export function createKilometreStone(distanceKm: number): SpriteArtwork {
   return {
     bounds: { x: -0.5, y: -0.1, width: 1, height: 1.35 },
-    pixelsPerM: 76,
+    pixelsPerM: 66,
     paint: (painter) =>
       painter.paintReflective(() => {
         painter.fillRect({ x: -0.48, y: -0.08, width: 0.96, height: 0.2 }, '#c9c2b8');

@@ -1,20 +1,20 @@
 import type { Color } from '../../../../src/scene/graphics/color';
-import { GATE_WIDTH_M } from '../../../../src/scene/settings/suburb/dimensions';
 import type { SpriteArtwork } from '../../types';
 import { paintFoliage } from '../foliage';
 
+const GATE_WIDTH_M = 3.6;
 const PILLAR_M = 0.5;
 
 export function createGate({ color, hasRoof }: { color: Color; hasRoof: boolean }): SpriteArtwork {
   const across = { x: -GATE_WIDTH_M / 2, width: GATE_WIDTH_M };
   return {
     bounds: { x: -2.3, y: 0, width: 4.6, height: 3.3 },
-    pixelsPerM: 32,
+    pixelsPerM: 38,
     paint(painter) {
       painter.fillRect({ ...across, y: 0.08, height: 0.75 }, color);
       painter.fillRect({ ...across, y: 1.6, height: 0.1 }, color);
-      for (let x = -1.26; x < 1.3; x += 0.3) {
-        painter.fillRect({ x, y: 0.1, width: 0.13, height: 2.05 - 0.2 * x * x }, color);
+      for (let x = -1.26; x < 1.3; x += 0.245) {
+        painter.fillRect({ x, y: 0.1, width: 0.08, height: 2.05 - 0.2 * x * x }, color);
       }
       for (const x of [across.x, -across.x - PILLAR_M]) {
         painter.fillRect({ x, y: 0, width: PILLAR_M, height: 2.5 }, '#fff3dc');

@@ -28,7 +28,7 @@ export function createPennant(color: Color): SpriteArtwork {
     pixelsPerM: 40,
     paint(painter) {
       painter.fillPath('M0 4.1L0.6 3.95Q0.48 3.3 0.62 2.8T0.58 1.8L0 1.95Z', color);
-      painter.fillRect({ x: -0.03, y: 0, width: 0.06, height: 4.18 }, '#e8e4dc');
+      painter.fillRect({ x: -0.03, y: 0, width: 0.06, height: 4.18 }, '#8793a6');
     },
   };
 }

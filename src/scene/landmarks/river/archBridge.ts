@@ -11,7 +11,7 @@ import { LANDMARK_COLORS } from '../parts/palette';
 import { FOOTWAY, paintConcreteParapet } from './concreteBridges';
 import { createBridge } from './deck';
 
-const ARCH = { riseM: 9, segmentCount: 14, setbackM: 0.8, hangerM: 0.16, color: '#f2583f' };
+const ARCH = { riseM: 9, segmentCount: 14, setbackM: 0.8, hangerM: 0.16, sortBiasM: 8, color: '#f2583f' };
 /** The corners of a rib's cross-section. */
 // prettier-ignore
 const RIB_PROFILE: Point[] = [[-0.3, 0], [-0.3, 0.75], [0.3, 0.75], [0.3, 0]];
@@ -47,9 +47,12 @@ function addArches(site: LandmarkSite): void {
   const hangers = createPlane({ origin: [0, 0, 0], xAxis: FORWARD, isTwoSided: true, shade: 0 }, (painter) =>
     paintHangers(painter, points),
   );
-  const model = { widthM: 0, lengthM, facets, planes: [hangers], sortBiasM: 10 };
-  for (const side of SIDES)
-    site.addProp(createModelProp(model, site.roadsides[side].getPose(0, ARCH.setbackM)));
+  const footprint = { widthM: 0, lengthM };
+  for (const side of SIDES) {
+    const pose = site.roadsides[side].getPose(0, ARCH.setbackM);
+    site.addProp(createModelProp({ ...footprint, planes: [hangers], sortBiasM: ARCH.sortBiasM + 1 }, pose));
+    site.addProp(createModelProp({ ...footprint, facets, sortBiasM: ARCH.sortBiasM }, pose));
+  }
 }
 
 export const archBridge = createBridge({

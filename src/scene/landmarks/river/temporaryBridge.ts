@@ -1,5 +1,7 @@
+import type { Color } from '../../graphics/color';
 import type { Painter } from '../../graphics/painter';
-import { getEvenPositions } from '../../world/course';
+import { getEvenPositions, toGroundPoint } from '../../world/course';
+import { SIDES } from '../../world/stripGeometry';
 import type { Stretch } from '../../world/types';
 import { fillPolyline } from '../parts/lines';
 import { createBridge, fillCarriageway } from './deck';
@@ -7,9 +9,11 @@ import { createBridge, fillCarriageway } from './deck';
 const TRUSS = { heightM: 1.9, panelM: 3, chordM: 0.2, chordColor: '#4f8a78', braceColor: '#3c6c62' };
 const PLANKS = {
   pitchM: 0.7,
-  gapM: 0.13,
-  gapColor: '#7a5840',
-  colors: ['#c79c6c', '#b98c5e', '#d2aa78', '#bf9466', '#c79c6c'],
+  gapM: 0.09,
+  color: '#c79c6c',
+  gapColor: '#8a6648',
+  wornColor: '#b98c5e',
+  wornInterval: 3,
 };
 
 /** Paints the panels of a Bailey bridge. */
@@ -26,16 +30,18 @@ function paintTruss(painter: Painter, lengthM: number): void {
     painter.fillRect({ x: 0, y, width: lengthM, height: chordM }, chordColor);
 }
 
+/** Lines are anti-aliased, so that distant planks do not shimmer. */
 function paintPlanks(painter: Painter, stretch: Stretch): void {
-  const { pitchM, gapM, gapColor, colors } = PLANKS;
-  const halfM = (pitchM - gapM) / 2;
-  fillCarriageway(painter, stretch, gapColor);
-  getEvenPositions(stretch, pitchM).forEach((alongM, index) =>
-    fillCarriageway(painter, stretch, colors[index % colors.length], {
-      startM: alongM - halfM,
-      endM: alongM + halfM,
-    }),
-  );
+  const { pitchM, gapM, color, gapColor, wornColor, wornInterval } = PLANKS;
+  const fillAcross = (alongM: number, width: number, lineColor: Color) => {
+    const [from, to] = SIDES.map((side) => toGroundPoint(stretch.roadsides[side].getPose(alongM, 0)));
+    painter.fillLine({ from, to, width }, lineColor);
+  };
+  fillCarriageway(painter, stretch, color);
+  getEvenPositions(stretch, pitchM).forEach((alongM, index) => {
+    if (index % wornInterval === 1) fillAcross(alongM + pitchM / 2, pitchM - gapM, wornColor);
+    fillAcross(alongM, gapM, gapColor);
+  });
 }
 
 export const temporaryBridge = createBridge({

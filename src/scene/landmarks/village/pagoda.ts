@@ -22,7 +22,7 @@ export const pagoda: LandmarkScenery = {
   decorateSite(site) {
     const court = site.roadsides.right;
     const gatePose = court.getPose(0, WALL_SETBACK_M + 4.4);
-    fillLot(court, '#e0a57c', { startM: -HALF_LENGTH_M, endM: HALF_LENGTH_M, toOffsetM: 20 });
+    fillLot(court, '#cfc6b8', { startM: -HALF_LENGTH_M, endM: HALF_LENGTH_M, toOffsetM: 20 });
     court.paintGround('verge', (painter, random) => paintWater(painter, random, court, POND));
     LOTUS_POSITIONS.forEach((position, index) =>
       addDetail(court, RURAL_SPRITES.lotuses[index % 2], position),

@@ -1,8 +1,9 @@
 import { pickItem, pickNumber } from '../../../content/random';
 import { RURAL_SPRITES } from '../../assets.generated';
-import { getEvenPositions } from '../../world/course';
+import { type Band, getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
-import { addDetail, fillLot, LOT, plantTree } from '../lot';
+import { addDetail, fillLot, isVergeFree, LOT, plantTree } from '../lot';
+import { addMarkerPosts } from '../mountain/verge';
 import { paintWater } from '../water';
 import { addPaddy, type CropStage } from './paddies';
 
@@ -13,6 +14,12 @@ const CANAL = { fromOffsetM: 4, toOffsetM: 8 };
 const BANK = { color: '#a8966a', widthM: 0.5 };
 const DYKE_TREE_PROBABILITY = 0.35;
 const { coconutPalms, bananaPlants, bamboo, lotuses, ducks } = RURAL_SPRITES;
+
+/** Marker posts line the road wherever it runs beside water. */
+function addWaterside(lot: Roadside, band: Band): void {
+  lot.paintGround('verge', (painter, random) => paintWater(painter, random, lot, band));
+  if (isVergeFree(lot)) addMarkerPosts(lot);
+}
 
 export function addRiceFields(lot: Roadside, stages: CropStage[]): void {
   const { random } = lot;
@@ -26,7 +33,7 @@ export function addRiceFields(lot: Roadside, stages: CropStage[]): void {
 export function addCanal(lot: Roadside, stages: CropStage[]): void {
   const { random } = lot;
   fillLot(lot, BANK.color, { ...CANAL, toOffsetM: CANAL.toOffsetM + BANK.widthM });
-  lot.paintGround('verge', (painter, paintRandom) => paintWater(painter, paintRandom, lot, CANAL));
+  addWaterside(lot, CANAL);
   addPaddy(lot, OUTER_FIELD, pickItem(random, stages));
   getEvenPositions(lot, 6).forEach((alongM, index) => {
     const setbackM = index % 2 ? CANAL.fromOffsetM - 0.9 : MIDDLE_DYKE_M - 0.3;
@@ -39,7 +46,7 @@ export function addLotusPond(lot: Roadside): void {
   const { random } = lot;
   const pond = { fromOffsetM: LOT.frontM + BANK.widthM, toOffsetM: LOT.backM - BANK.widthM };
   fillLot(lot, BANK.color);
-  lot.paintGround('verge', (painter, paintRandom) => paintWater(painter, paintRandom, lot, pond));
+  addWaterside(lot, pond);
   getEvenPositions(lot, 1.8).forEach((alongM, index) => {
     const setbackM = 5 + (index % 3) * 3 + pickNumber(random, 0, 2.2);
     addDetail(lot, pickItem(random, lotuses), [alongM, setbackM], { isDecoration: index % 2 === 0 });

@@ -1,6 +1,7 @@
 import { pickItem, pickNumber } from '../../../content/random';
 import { RURAL_SPRITES, SUBURB_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import type { Painter } from '../../graphics/painter';
+import { addLightPool } from '../../landmarks/parts/ground';
 import { createPanel } from '../../props/spriteProps';
 import { getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
@@ -16,7 +17,7 @@ const BAMBOO_FENCE = { color: '#d9bf7c', picketSpacingM: 0.75 };
 
 function paintBambooFence(painter: Painter, lengthM: number): void {
   getEvenPositions({ lengthM }, BAMBOO_FENCE.picketSpacingM).forEach((x, index) =>
-    painter.fillRect({ x, y: 0, width: 0.2, height: index % 2 ? 1.05 : 1.25 }, BAMBOO_FENCE.color),
+    painter.fillRect({ x, y: 0, width: 0.34, height: index % 2 ? 1.05 : 1.25 }, BAMBOO_FENCE.color),
   );
   for (const y of [0.35, 0.8]) painter.fillRect({ x: 0, y, width: lengthM, height: 0.08 }, '#a88a52');
 }
@@ -33,6 +34,7 @@ export function addFarmstead(lot: Roadside): void {
   fillLot(lot, '#f6d35c', { startM: 2, endM: yardEndM - 1.2, fromOffsetM: 6.5, toOffsetM: 11 });
   addBuilding(lot, house, lot.getPose(yardEndM + house.lengthM / 2, setbackM + house.widthM / 2));
   addFence(lot, { setbackM: LOT.frontM, startM: 3.6, sortBiasM: 0, maxDepthM: 100, paint: paintBambooFence });
+  addLightPool(lot, lot.getPose(yardEndM, setbackM + 1), 7);
   const { haystack, bananaPlants, bamboo, coconutPalms } = RURAL_SPRITES;
   addDetail(lot, pickItem(random, [haystack, haystack, ...bananaPlants]), [4.6, 4.4], {
     scale: 0.85,
@@ -58,6 +60,7 @@ export function addVillageGate(lot: Roadside): void {
     toOffsetM,
   });
   lot.addProp(createPanel(SUBURB_SPRITES.villageGate, lot.getPose(alongM, setbackM), { hasTwoFronts: true }));
+  addLightPool(lot, lot.getPose(alongM - 1, setbackM), 7);
   plantTree(lot, TREES_SPRITES.greenTrees[1], [alongM + 3, setbackM + 4.6], 1.5);
   plantTree(lot, RURAL_SPRITES.bamboo, [alongM, LOT.backM - 1]);
   addDetail(lot, RURAL_SPRITES.carryingFarmer, [alongM - 3, setbackM - 1]);

@@ -12,7 +12,14 @@ export const GRASS_COLOR = '#82bd5a';
 
 const DYKE = { halfWidthM: 0.3, halfLengthM: 0.5, faceM: 0.55, faceColor: '#5a6a40' };
 const FAR_DYKE_SETBACKS_M = [LOT.backM, 25, 36, 50, 66, 84];
-const ROWS = { spacingM: 2, maxDepthM: 68, scale: 0.92 };
+const ROWS = {
+  spacingM: 2.3,
+  outerSpacingM: 3.4,
+  outerSetbackM: 9,
+  offsetM: 1.5,
+  maxDepthM: 64,
+  scale: 0.95,
+};
 const WORKER = { probability: 0.4, scale: 1.2 };
 
 export interface CropStage {
@@ -82,15 +89,23 @@ export function addFarPaddies(roadside: Roadside, stages: CropStage[] = Object.v
   });
 }
 
+function addRiceRows(lot: Roadside, row: Sprite, middleM: number): void {
+  const spacingM = middleM > ROWS.outerSetbackM ? ROWS.outerSpacingM : ROWS.spacingM;
+  // At a junction a field is also seen from its side, where regular rows would merge into two lines.
+  const minOffsetM = lot.section.junction ? 0 : ROWS.offsetM - 0.2;
+  for (const alongM of getEvenPositions({ lengthM: lot.lengthM - 1 }, spacingM)) {
+    for (const sign of [-1, 1])
+      addDetail(lot, row, [alongM, middleM + sign * pickNumber(lot.random, minOffsetM, ROWS.offsetM)], ROWS);
+  }
+}
+
 /** Adds a field with upright rows of rice, and sometimes someone at work in it. */
 export function addPaddy(lot: Roadside, band: Band, stage: CropStage): void {
   const { random, lengthM } = lot;
   const color = pickFieldColor(random, stage);
   const middleM = (band.fromOffsetM + band.toOffsetM) / 2;
   lot.paintGround('verge', (painter) => paintField(painter, lot, band, color));
-  for (const alongM of getEvenPositions({ lengthM: lengthM - 1 }, ROWS.spacingM)) {
-    addDetail(lot, stage.row, [alongM, middleM + pickNumber(random, -0.15, 0.15)], ROWS);
-  }
+  addRiceRows(lot, stage.row, middleM);
   if (random() > WORKER.probability) return;
   const position = [lengthM * pickNumber(random, 0.2, 0.8), middleM + pickNumber(random, -1.8, 1)] as const;
   addDetail(lot, pickItem(random, stage.workers), position, WORKER);

@@ -1,23 +1,40 @@
 import { pickItem, pickNumber } from '../../../content/random';
-import { RURAL_SPRITES } from '../../assets.generated';
+import { RURAL_SPRITES, TREES_SPRITES, VILLAGE_SPRITES } from '../../assets.generated';
 import { createPanel } from '../../props/spriteProps';
 import { getEvenPositions } from '../../world/course';
 import type { Roadside, SettingScenery, Stretch } from '../../world/types';
-import { getDistrict } from '../district';
-import { addBackground, addDetail, fillLot, findLot, LOT } from '../lot';
+import { getDistrict, isBeforeLandmark } from '../district';
+import { addBackground, addDetail, fillLot, findLot, isVergeFree, LOT, plantCorner } from '../lot';
+import { findRepetition } from '../repetition';
 import { addBambooGrove, addBananaOrchard, addCanal, addLotusPond, addRiceFields } from './farmland';
 import { addFarmstead, addVillageGate } from './hamlet';
 import { addFarPaddies, CROP_STAGES, type CropStage, GRASS_COLOR } from './paddies';
 
 const SHOULDER_M = 0.9;
+const ENTRANCE_INTERVAL = 3;
 const GROVE = { probability: 0.3, minSetbackM: 28, maxSetbackM: 66 };
 const KILOMETRE_STONE = { spacingM: 1000, firstM: 60, setbackM: 1.5, scale: 1.15, maxDepthM: 110 };
+const CORNER_PLANTS = {
+  shrubs: [RURAL_SPRITES.grass, TREES_SPRITES.shrubs[0]],
+  trees: [...RURAL_SPRITES.bananaPlants, ...RURAL_SPRITES.coconutPalms],
+};
+const VERGE_FEATURE = {
+  probability: 0.3,
+  setbackM: 1.8,
+  sprites: [
+    ...TREES_SPRITES.shrubs,
+    ...TREES_SPRITES.shrubs,
+    ...VILLAGE_SPRITES.villagers,
+    RURAL_SPRITES.carryingFarmer,
+    RURAL_SPRITES.egrets,
+  ],
+};
 
 interface LandUse {
   /** What grows in its fields. */
   stages: CropStage[];
   addLot(lot: Roadside, stages: CropStage[]): void;
-  /** Replaces the first lot of the district. */
+  /** Replaces the first lot of one such district in `ENTRANCE_INTERVAL`. */
   addEntrance?(lot: Roadside): void;
 }
 
@@ -43,19 +60,21 @@ function addVergeLife(lot: Roadside): void {
     const position = [alongM + pickNumber(random, -2.5, 2.5), pickNumber(random, 1.4, 2)] as const;
     addDetail(lot, RURAL_SPRITES.grass, position, { scale: pickNumber(random, 0.6, 1), maxDepthM: 55 });
   }
+  if (random() < VERGE_FEATURE.probability) {
+    addDetail(lot, pickItem(random, VERGE_FEATURE.sprites), [1, VERGE_FEATURE.setbackM], { scale: 0.9 });
+  }
   if (lot.isNight)
     addDetail(lot, RURAL_SPRITES.fireflies, [lot.lengthM * random(), pickNumber(random, 2.5, 5)]);
 }
 
-function addKilometreStone({ section, strip, startM, lengthM, roadsides }: Stretch): void {
-  const { spacingM, firstM, setbackM } = KILOMETRE_STONE;
+function addKilometreStone(stretch: Stretch): void {
+  const { section, roadsides } = stretch;
   const { kilometreStones } = RURAL_SPRITES;
-  const index = Math.ceil((section.startM + startM - firstM) / spacingM);
-  const alongM = firstM + index * spacingM - section.startM - startM;
-  if (alongM >= lengthM || strip !== section.strips[0] || section.landmark) return;
-  const stone = kilometreStones[index % kilometreStones.length];
-  roadsides.right.addProp(
-    createPanel(stone, roadsides.right.getPose(alongM, setbackM), { ...KILOMETRE_STONE, hasTwoFronts: true }),
+  const repetition = findRepetition(stretch, KILOMETRE_STONE);
+  if (!repetition || section.junction || section.landmark) return;
+  const pose = roadsides.right.getPose(repetition.alongM, KILOMETRE_STONE.setbackM);
+  stretch.addProp(
+    createPanel(kilometreStones[repetition.index % kilometreStones.length], pose, KILOMETRE_STONE),
   );
 }
 
@@ -68,10 +87,9 @@ export const rural: SettingScenery = {
     { widthM: LOT.frontM - SHOULDER_M, color: '#97c964' },
   ],
   decorateRoadside(roadside) {
-    // The curved edges of a junction are too short or too tight to farm.
-    if (!roadside.stretch && roadside.curvature !== 0) return;
+    if (!roadside.stretch && roadside.curvature !== 0) return plantCorner(roadside, CORNER_PLANTS);
     const { random } = roadside;
-    const { kind: landUse, isStart } = getDistrict(roadside, LAND_USES);
+    const { kind: landUse, isStart, cycleIndex } = getDistrict(roadside, LAND_USES);
     addFarPaddies(roadside, [...landUse.stages, green, ripe, flooded]);
     if (random() < GROVE.probability) {
       addBackground(roadside, pickItem(random, RURAL_SPRITES.groves), [
@@ -83,9 +101,10 @@ export const rural: SettingScenery = {
     if (!lot) return;
     // Near a junction, the far fields of another road lie under the lot.
     if (lot.section.junction) fillLot(lot, GRASS_COLOR);
-    if (isStart && landUse.addEntrance) landUse.addEntrance(lot);
+    if (isBeforeLandmark(lot)) addRiceFields(lot, landUse.stages);
+    else if (isStart && cycleIndex % ENTRANCE_INTERVAL === 0 && landUse.addEntrance) landUse.addEntrance(lot);
     else landUse.addLot(lot, landUse.stages);
-    addVergeLife(lot);
+    if (isVergeFree(lot)) addVergeLife(lot);
   },
   decorateStretch: addKilometreStone,
 };

@@ -1,3 +1,2 @@
-// What the baked artwork and the planes around it must agree on.
+/** The baked pole and the wires between poles must agree on these. */
 export const WIRE_HEIGHTS_M = [8.7, 7.9, 6.9, 6.55];
-export const GATE_WIDTH_M = 3.6;

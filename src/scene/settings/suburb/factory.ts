@@ -11,7 +11,7 @@ import { addBuilding, type Building, type Wall } from '../building';
 import { fillWindow } from '../city/facade';
 import { addFence, paintYardWall } from '../fence';
 import { addDetail, fillLot, LOT } from '../lot';
-import { WALL_SORT_BIAS_M } from './homes';
+import { YARD_WALL } from './homes';
 import { SHEET_METAL_COLORS } from './shops';
 
 const WIDTH_M = 10.5;
@@ -57,7 +57,7 @@ export function addFactory(lot: Roadside): void {
     wallColor: pickItem(random, WALL_COLORS),
     roof: {
       shape: 'gable',
-      ridgeAxis: pickItem(random, ['x', 'z', 'z'] as const),
+      ridgeAxis: 'z',
       riseM: 2.4,
       color,
       material: 'sheetMetal',
@@ -68,8 +68,8 @@ export function addFactory(lot: Roadside): void {
   fillLot(lot, '#cfcac6');
   addBuilding(lot, shed, lot.getPose(yardM + shed.lengthM / 2, setbackM + WIDTH_M / 2));
   addFence(lot, {
-    setbackM: LOT.frontM,
-    sortBiasM: WALL_SORT_BIAS_M,
+    ...YARD_WALL,
+    sortBiasM: 2.5,
     paint: (painter, wallM) => paintYardWall(painter, wallM, { wall: '#f4efe6', bars: color, caps: color }),
   });
   addDetail(

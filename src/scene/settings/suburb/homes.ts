@@ -9,13 +9,12 @@ import { addBuilding, type Building } from '../building';
 import { addFence, paintYardWall } from '../fence';
 import { createCottage, createVilla } from '../houses';
 import { addDetail, fillLot, LOT, plantTree } from '../lot';
-import { GATE_WIDTH_M } from './dimensions';
 
-/** Pavement life stands nearer than this along a lot, and whatever is behind the wall stands further. */
-export const WALL_SORT_BIAS_M = 2.5;
+export const YARD_WALL = { setbackM: LOT.frontM, maxDepthM: 100 };
 
 const VILLA_PROBABILITY = 0.35;
-const GATE_START_M = 2.4;
+const GATE = { alongM: 3.2, setbackM: 3.85, scale: 0.88, maxDepthM: 110 };
+const HEDGE_SETBACKS_M = [6.5, 8.5];
 const YARD_COLORS = ['#e0a57c', '#ecd9bc', '#d9cfc4'];
 const BAR_COLORS = ['#1f7f6c', '#2f6f9f', '#fff6e4', '#3d4157'];
 const VEGETABLE_BED = { setbacksM: [4.2, 6.2, 8.2], halfWidthM: 0.7, color: '#a88a62' };
@@ -31,26 +30,28 @@ const YARD_ORNAMENTS = [
   SUBURB_SPRITES.bougainvillea,
   SUBURB_SPRITES.flagpole,
   RURAL_SPRITES.bananaPlants[0],
-  ...TREES_SPRITES.shrubs,
 ];
 
+/** The gate stands across a driveway, because a gate in line with the wall would be seen edge on. */
 function addGatedWall(lot: Roadside, { wallColor, roof }: Building): void {
-  const gate = pickItem(lot.random, SUBURB_SPRITES.gates);
+  const { random } = lot;
   const colors = {
     wall: mixColors(wallColor, '#fff6e4', 0.5),
-    bars: pickItem(lot.random, BAR_COLORS),
+    bars: pickItem(random, BAR_COLORS),
     caps: roof.color,
   };
-  const gateEndM = GATE_START_M + GATE_WIDTH_M;
+  const gatePose = lot.getPose(GATE.alongM, GATE.setbackM);
+  lot.addProp(createPanel(pickItem(random, SUBURB_SPRITES.gates), gatePose, GATE));
+  addLightPool(lot, gatePose, 4.5);
   addFence(lot, {
-    setbackM: LOT.frontM,
-    sortBiasM: WALL_SORT_BIAS_M,
-    paint(painter, lengthM) {
-      paintYardWall(painter, GATE_START_M, colors);
-      painter.paintTransformed({ x: gateEndM }, () => paintYardWall(painter, lengthM - gateEndM, colors));
-      painter.drawDecal(gate, { x: GATE_START_M + GATE_WIDTH_M / 2 });
-    },
+    ...YARD_WALL,
+    startM: GATE.alongM,
+    sortBiasM: 1,
+    paint: (painter, lengthM) => paintYardWall(painter, lengthM, colors),
   });
+  const hedge = pickItem(random, TREES_SPRITES.shrubs);
+  for (const setbackM of HEDGE_SETBACKS_M)
+    addDetail(lot, hedge, [GATE.alongM + 0.2, setbackM], { maxDepthM: 60 });
 }
 
 /** Adds a house at the far end of its yard, where a driver sees it. */
@@ -59,12 +60,11 @@ export function addHome(lot: Roadside): void {
   const house = (random() < VILLA_PROBABILITY ? createVilla : createCottage)(random);
   const yardEndM = lengthM - house.lengthM - 0.8;
   const setbackM = pickNumber(random, 3.8, 6);
-  fillLot(lot, pickItem(random, YARD_COLORS), { startM: GATE_START_M, toOffsetM: setbackM + house.widthM });
+  fillLot(lot, pickItem(random, YARD_COLORS), { toOffsetM: setbackM + house.widthM });
   addBuilding(lot, house, lot.getPose(yardEndM + house.lengthM / 2, setbackM + house.widthM / 2));
   addGatedWall(lot, house);
   addDetail(lot, pickItem(random, YARD_ORNAMENTS), [yardEndM - 1, LOT.frontM + 1.1]);
-  plantTree(lot, pickItem(random, TALL_TREES), [WALL_SORT_BIAS_M, pickNumber(random, 6, 12)], 0.95);
-  addLightPool(lot, lot.getPose(GATE_START_M + GATE_WIDTH_M / 2, LOT.frontM + 1), 4.5);
+  plantTree(lot, pickItem(random, TALL_TREES), [GATE.alongM + 1, pickNumber(random, 7, 12)], 0.95);
 }
 
 export function addGarden(lot: Roadside): void {
@@ -88,12 +88,14 @@ export function addGarden(lot: Roadside): void {
 }
 
 /** Adds a lawn with a slogan, a row of pennants and a shade tree. */
-export function addCommon(lot: Roadside): void {
+export function addSloganLawn(lot: Roadside, sloganIndex: number): void {
   const { random, lengthM } = lot;
   const { pennants, sloganBoards } = SUBURB_SPRITES;
   const boardPose = lot.getPose(lengthM * 0.3, 4.8);
   if (lot.isNearSign(boardPose)) return addGarden(lot);
-  lot.addProp(createPanel(pickItem(random, sloganBoards), boardPose, { hasTwoFronts: true }));
+  lot.addProp(
+    createPanel(sloganBoards[sloganIndex % sloganBoards.length], boardPose, { hasTwoFronts: true }),
+  );
   pennants.forEach((pennant, index) =>
     addDetail(lot, pennant, [lengthM * (0.45 + index * 0.16), LOT.frontM]),
   );

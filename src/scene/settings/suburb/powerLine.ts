@@ -8,9 +8,9 @@ import { addFence } from '../fence';
 import { WIRE_HEIGHTS_M } from './dimensions';
 
 const SETBACK_M = 1;
-const WIRE = { widthM: 0.045, sagM: 0.45, segmentCount: 6, maxDepthM: 120 };
+const WIRE = { widthM: 0.045, sagM: 0.45, segmentCount: 6, maxDepthM: 105 };
 const FLAG = { reachM: 1.1, elevationM: -1.4, maxDepthM: 110, isDecoration: true };
-const PROBABILITIES = { loudspeakers: 0.2, flag: 0.45 };
+const PROBABILITIES = { loudspeakers: 0.2, flag: 0.3 };
 
 function paintWires(painter: Painter, lengthM: number): void {
   WIRE_HEIGHTS_M.forEach((y, index) => {
@@ -29,7 +29,7 @@ function paintWires(painter: Painter, lengthM: number): void {
 export function addPowerLine(lot: Roadside): void {
   const { random, lengthM } = lot;
   const { utilityPole, loudspeakers } = SUBURB_SPRITES;
-  addFence(lot, { setbackM: SETBACK_M, sortBiasM: 1, paint: paintWires });
+  addFence(lot, { setbackM: SETBACK_M, sortBiasM: 1, maxDepthM: WIRE.maxDepthM, paint: paintWires });
   for (const alongM of [0, lengthM])
     lot.addProp(createBillboard(utilityPole, lot.getPose(alongM, SETBACK_M)));
   if (random() < PROBABILITIES.loudspeakers) {

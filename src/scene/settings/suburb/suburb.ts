@@ -3,18 +3,24 @@ import { CITY_SPRITES, SUBURB_SPRITES, TREES_SPRITES } from '../../assets.genera
 import type { Roadside, SettingScenery } from '../../world/types';
 import { getEvenPositions } from '../../world/course';
 import { addMedianShrubs, city } from '../city/city';
-import { getDistrict } from '../district';
-import { addBackground, addDetail, fillLot, findLot, LOT, plantTree } from '../lot';
+import { getDistrict, isBeforeLandmark } from '../district';
+import { addBackground, addDetail, fillLot, findLot, isVergeFree, LOT, plantCorner, plantTree } from '../lot';
+import { findRepetition } from '../repetition';
 import { addLotusPond, addRiceFields } from '../rural/farmland';
 import { addFarPaddies, CROP_STAGES, GRASS_COLOR } from '../rural/paddies';
 import { addStreetLamp } from '../streetLamp';
 import { addFactory } from './factory';
-import { addCommon, addGarden, addHome } from './homes';
+import { addGarden, addHome, addSloganLawn } from './homes';
 import { addPowerLine } from './powerLine';
 import { addShop } from './shops';
 
 const PAVING = { slabM: 1.5, color: '#e9d5b5', alternateColor: '#e1caa8' };
 const PROBABILITIES = { neighborhood: 0.6, streetTree: 0.22, stall: 0.15 };
+const CORNER_PLANTS = {
+  shrubs: TREES_SPRITES.shrubs,
+  trees: [TREES_SPRITES.blossomTree, SUBURB_SPRITES.arecaPalms, ...TREES_SPRITES.greenTrees],
+};
+const SLOGANS = { firstM: 70, spacingM: 310 };
 const CROPS = [CROP_STAGES.green, CROP_STAGES.green, CROP_STAGES.ripe];
 
 const addField = (lot: Roadside) => addRiceFields(lot, CROPS);
@@ -23,8 +29,8 @@ const addField = (lot: Roadside) => addRiceFields(lot, CROPS);
 const DISTRICTS = [
   [addHome],
   [addHome, addHome, addHome, addGarden],
-  [addHome, addHome, addShop, addCommon],
-  [addHome, addHome, addCommon, addLotusPond],
+  [addHome, addHome, addShop, addGarden],
+  [addHome, addHome, addHome, addLotusPond],
   [addShop, addShop, addHome],
   [addFactory, addFactory, addFactory, addGarden],
   [addHome, addField, addGarden],
@@ -42,6 +48,15 @@ function paintPaving(roadside: Roadside): void {
   }
 }
 
+function buildLot(lot: Roadside): void {
+  const slogan =
+    lot.stretch && lot.side === 'right' && !lot.section.junction && findRepetition(lot.stretch, SLOGANS);
+  if (isBeforeLandmark(lot)) addField(lot);
+  else if (lot.lengthM < LOT.minBuildingM) addGarden(lot);
+  else if (slogan) addSloganLawn(lot, slogan.index);
+  else pickItem(lot.random, getDistrict(lot, DISTRICTS).kind)(lot);
+}
+
 function furnishPavement(lot: Roadside): void {
   const { random, side, stretch } = lot;
   if (side === 'left') addPowerLine(lot);
@@ -57,8 +72,7 @@ export const suburb: SettingScenery = {
   kerb: city.kerb,
   verge: [{ widthM: LOT.frontM, color: PAVING.color }],
   decorateRoadside(roadside) {
-    // The curved edges of a junction are too short or too tight to build on.
-    if (!roadside.stretch && roadside.curvature !== 0) return;
+    if (!roadside.stretch && roadside.curvature !== 0) return plantCorner(roadside, CORNER_PLANTS);
     const { random } = roadside;
     addFarPaddies(roadside, CROPS);
     paintPaving(roadside);
@@ -70,10 +84,8 @@ export const suburb: SettingScenery = {
     }
     const lot = findLot(roadside);
     if (!lot) return;
-    const addLot =
-      lot.lengthM < LOT.minBuildingM ? addGarden : pickItem(random, getDistrict(roadside, DISTRICTS).kind);
-    addLot(lot);
-    furnishPavement(lot);
+    buildLot(lot);
+    if (isVergeFree(lot)) furnishPavement(lot);
   },
   decorateStretch: addMedianShrubs,
 };
