@@ -5,8 +5,11 @@ import { toStepCount } from '../../src/simulation/timing';
 import { getFront } from '../../src/simulation/vehicle';
 import { createConstantSpeedDriver } from '../drivers/drivers';
 import { runDriver } from '../drivers/runDriver';
+import type { Driver } from '../drivers/types';
 
 const SPEED_KMH = 60;
+
+const brakingDriver: Driver = () => ({ pedal: 'brake', press: null, answerSignId: null });
 
 /** Returns a gated crossing whose line the car would reach in `remainingSec` at the limit. */
 function approachCrossing(remainingSec: number) {
@@ -15,10 +18,11 @@ function approachCrossing(remainingSec: number) {
     (situation) => situation.crossings.length > 0,
   )!;
   const section = sections.find(({ landmark }) => landmark === 'gatedRailway')!;
-  const driveUntil = (until: () => boolean) =>
-    runDriver(simulation, createConstantSpeedDriver(SPEED_KMH), { until });
-  driveUntil(() => getFront(simulation.car) >= crossings[0].lineM - remainingSec * toMps(SPEED_KMH));
-  return { simulation, driveUntil, train: findTrain(simulation, section)! };
+  runDriver(simulation, createConstantSpeedDriver(SPEED_KMH), {
+    until: () => getFront(simulation.car) >= crossings[0].lineM - remainingSec * toMps(SPEED_KMH),
+  });
+  const brakeUntil = (until: () => boolean) => runDriver(simulation, brakingDriver, { until });
+  return { simulation, brakeUntil, train: findTrain(simulation, section)! };
 }
 
 test('the lamps alternate 5 s before the line', () => {
@@ -40,19 +44,19 @@ test('the exit booms close after the entrance booms', () => {
 });
 
 test('the lamps are off as soon as the train has cleared the road', () => {
-  const { train, driveUntil } = approachCrossing(3);
+  const { train, brakeUntil } = approachCrossing(3);
 
-  driveUntil(() => train.phase === 'cleared');
+  brakeUntil(() => train.phase === 'cleared');
 
   expect(getLitSide(train, 0)).toBeNull();
 });
 
 test('the booms are upright 1 s after the train has cleared the road', () => {
-  const { simulation, train, driveUntil } = approachCrossing(3);
-  driveUntil(() => train.phase === 'cleared');
+  const { simulation, train, brakeUntil } = approachCrossing(3);
+  brakeUntil(() => train.phase === 'cleared');
   const dueStepCount = simulation.stepCount + toStepCount(1);
 
-  driveUntil(() => simulation.stepCount >= dueStepCount);
+  brakeUntil(() => simulation.stepCount >= dueStepCount);
 
   expect(getGateOpenRatio(train, 'entrance')).toBe(1);
 });

@@ -33,7 +33,7 @@ function paintRoof(painter: Painter, halfWidthM: number): void {
     segmentCount: Math.round(halfWidthM),
   });
   for (const [x, y] of roof)
-    painter.fillRect({ x: x - 0.06, y: floorM, width: 0.12, height: y - floorM }, LANDMARK_COLORS.white);
+    painter.fillRect({ x: x - 0.06, y: floorM, width: 0.12, height: y - floorM }, COLORS.girder);
   painter.paintTransformed({ y: 0.26 }, () => fillPolyline(painter, roof, 0.4, COLORS.roof));
   fillPolyline(painter, roof, 0.22, COLORS.girder);
   if (painter.isNight)

@@ -17,7 +17,8 @@ const LEG: Point[] = [[2.1, 0], [1.55, 3.8], [1.05, 7.2], [0.7, 10], [0.66, 11.5
 // prettier-ignore
 const ARM_TIPS: Point[] = [[3, 10], [3.4, 13], [2.6, 16]];
 const INSULATOR_M = 0.9;
-const WIRE = { widthM: 0.075, sagRatio: 0.09, maxSagM: 2.4, segmentCount: 10, markerRadiusM: 0.32 };
+const WIRE = { widthM: 0.075, jumperSagM: 0.5, markerRadiusM: 0.32 };
+const SPANS = { inner: { riseM: -1.2, segmentCount: 10 }, outer: { riseM: -2.4, segmentCount: 6 } };
 
 function paintPylonHalf(painter: Painter): void {
   const { steel, red, white, teal, concrete } = LANDMARK_COLORS;
@@ -43,20 +44,28 @@ const PYLON_ARTWORK: Artwork = {
   },
 };
 
-function getWirePoints(fromX: number, toX: number, y: number): Point[] {
-  const riseM = -Math.min(WIRE.maxSagM, (toX - fromX) * WIRE.sagRatio);
-  return getParabolaPoints({ from: [fromX, y], to: [toX, y], riseM, segmentCount: WIRE.segmentCount });
+/** Returns the wire over the road, and the one that loops under the right pylon and leads to the next. */
+function getWireSpans([armX, armY]: Point, pylonX: number): { inner: Point[]; outer: Point[] } {
+  const y = armY - INSULATOR_M;
+  const innerX = pylonX - armX;
+  const jumper: Point[] = [
+    [innerX, y],
+    [pylonX, y - WIRE.jumperSagM],
+  ];
+  const outerSpan = getParabolaPoints({
+    ...SPANS.outer,
+    from: [pylonX + armX, y],
+    to: [innerX + PYLON.spacingM, y],
+  });
+  return {
+    inner: getParabolaPoints({ ...SPANS.inner, from: [-innerX, y], to: [innerX, y] }),
+    outer: [...jumper, ...outerSpan],
+  };
 }
 
 function paintWires(painter: Painter, pylonX: number): void {
   const color = painter.isNight ? LANDMARK_COLORS.concrete : LANDMARK_COLORS.wire;
-  const spans = ARM_TIPS.map(([x, y]) => ({
-    inner: getWirePoints(x - pylonX, pylonX - x, y - INSULATOR_M),
-    outer: [
-      ...getWirePoints(pylonX - x, pylonX + x, y - INSULATOR_M),
-      ...getWirePoints(pylonX + x, pylonX + PYLON.spacingM - x, y - INSULATOR_M),
-    ],
-  }));
+  const spans = ARM_TIPS.map((tip) => getWireSpans(tip, pylonX));
   for (const { inner, outer } of spans) {
     fillPolyline(painter, inner, WIRE.widthM, color);
     paintMirrored(painter, () => fillPolyline(painter, outer, WIRE.widthM, color));

@@ -43,7 +43,7 @@ export function addRumbleStrips(site: LandmarkSite, positionsM: number[]): void 
     width: site.section.profile.lanes * LANE_WIDTH_M - 2 * marginM,
     height: lengthM,
   };
-  paintGroundAt(site, 'overlay', site.getPose(0, 0), (painter) =>
+  paintGroundAt(site, 'lines', site.getPose(0, 0), (painter) =>
     painter.paintReflective(() => {
       for (const alongM of positionsM) {
         for (let index = 0; index < count; index++)

@@ -21,6 +21,8 @@ interface Handrail {
   postSpacingM: number;
 }
 
+// A segment reaches this share of its width into the next, which closes the notch at a shallow bend.
+const JOINT_OVERLAP_RATIO = 0.2;
 const HANDRAIL_WIDTHS = { postM: 0.07, handrailM: 0.12 };
 
 export function getParabolaPoints({ from, to, riseM, segmentCount }: Parabola): Point[] {
@@ -34,7 +36,13 @@ export function getParabolaPoints({ from, to, riseM, segmentCount }: Parabola): 
 }
 
 export function fillPolyline(painter: Painter, points: readonly Point[], width: number, color: Color): void {
-  points.slice(1).forEach((to, index) => painter.fillLine({ from: points[index], to, width }, color));
+  const overlapM = JOINT_OVERLAP_RATIO * width;
+  points.slice(1).forEach(([x, y], index) => {
+    const from = points[index];
+    const angleRad = Math.atan2(y - from[1], x - from[0]);
+    const to: Point = [x + overlapM * Math.cos(angleRad), y + overlapM * Math.sin(angleRad)];
+    painter.fillLine({ from, to, width }, color);
+  });
 }
 
 export function paintHandrail(

@@ -1,6 +1,5 @@
 import { LANE_WIDTH_M } from '../../../road/crossSection';
 import { offsetPose } from '../../../road/geometry';
-import type { Section } from '../../../road/sectionTypes';
 import type { Side } from '../../../simulation/types';
 import { CROSSINGS_SPRITES } from '../../assets.generated';
 import type { Frame } from '../../frame';
@@ -10,21 +9,14 @@ import { createMastProps } from '../../signs/mast';
 import { getSideSign, SIDES } from '../../world/stripGeometry';
 import type { LandmarkSite } from '../../world/types';
 import { createBoom } from '../parts/boom';
-import { type BoomRole, findTrain, getGateOpenRatio } from './gateState';
+import { type BoomRole, findTrain, getGateOpenRatio, getLitSide } from './gateState';
 import { SIGNAL_HEAD, SIGNAL_POST } from './signalHead';
 
 const GATE = { trackDistanceM: 4, setbackM: 0.55, thicknessM: 0.26, tipGapM: 0.1 };
-const POST = { alongM: -4.6, setbackM: 1.6 };
+const POST = { alongM: -7, setbackM: 2.5 };
 const MAST_ALONG_M = -3;
-const FLASH_SEC = 0.45;
 // Keeps a gate beyond the track behind a carriage, which is sorted by its middle.
 const FAR_GATE_SORT_BIAS_M = 2;
-
-/** Returns the side of the lamp that is lit, or null while the signal is off. */
-function getLitSide({ simulation, timeSec }: Frame, section: Section): Side | null {
-  if (findTrain(simulation, section)?.phase !== 'crossing') return null;
-  return SIDES[Math.floor(timeSec / FLASH_SEC) % SIDES.length];
-}
 
 function addGate(site: LandmarkSite, side: Side, role: BoomRole): void {
   const isNear = (side === 'right') === (role === 'entrance');
@@ -60,8 +52,8 @@ function addSignalPost(site: LandmarkSite, side: Side): void {
     );
   const lamps = { left: [createLamp('left')], right: [createLamp('right')] };
   site.addProp(createBillboard(CROSSINGS_SPRITES.signalPost, pose));
-  site.addAnimation((frame) => {
-    const litSide = getLitSide(frame, site.section);
+  site.addAnimation(({ simulation, timeSec }) => {
+    const litSide = getLitSide(findTrain(simulation, site.section), timeSec);
     return litSide ? lamps[litSide] : [];
   });
 }
@@ -70,7 +62,7 @@ function addOverheadSignal(site: LandmarkSite): void {
   const { section } = site;
   const centerM = (section.profile.lanes * LANE_WIDTH_M) / 2;
   const drawHead = (frame: Frame, head: SpritePlacement) => {
-    const litSide = getLitSide(frame, section);
+    const litSide = getLitSide(findTrain(frame.simulation, section), frame.timeSec);
     drawSprite(frame, CROSSINGS_SPRITES.signalHead, head);
     if (!litSide) return;
     drawSprite(frame, CROSSINGS_SPRITES.signalMessage, head);

@@ -8,8 +8,8 @@ import { LANDMARK_COLORS } from '../parts/palette';
 import { paintSignboard } from '../parts/signboard';
 import { paintFramedWindow } from '../parts/windows';
 
-const HUT_POSITION = { alongM: 7.5, setbackM: 4.2, sortBiasM: 6 };
-const KEEPER_POSITION = { alongM: -5.6, setbackM: 0.9 };
+const HUT_POSITION = { alongM: 7.5, setbackM: 3.7, sortBiasM: 6 };
+const KEEPER_POSITION = { alongM: -5, setbackM: 1.5 };
 
 const HUT: Building = {
   widthM: 4.2,

@@ -15,11 +15,12 @@ import {
   TRACK_REACH_M,
   type TrackLayout,
 } from './track';
+import { plantVerges } from './verges';
 
 // Reaches past the camera of a car that waits at the line, so that no tree hides the crossing.
 const CORRIDOR_M = 44;
 const RUMBLE_STRIP_POSITIONS_M = [-33, -23];
-const GUIDE_POSTS = { positionsM: [-13, -10, -7, 7, 10, 13], setbackM: 0.7, maxDepthM: 90 };
+const GUIDE_POSTS = { positionsM: [-13, -7, 7, 10], setbackM: 0.7, maxDepthM: 90 };
 // The bias keeps the fence behind a carriage at the edge of the view, which is sorted by its middle.
 const LINESIDE = { trackDistanceM: 4.4, sortBiasM: 6 };
 const SINGLE_TRACK: TrackLayout = { offsetsM: [0], yawRad: 0 };
@@ -42,7 +43,7 @@ function addTracks(site: LandmarkSite, layout: TrackLayout): void {
     yawRad: center.yawRad + yawRad,
   });
   paintGroundAt(site, 'verge', getLinePose(0), (painter) => paintTrackBed(painter, layout));
-  paintGroundAt(site, 'overlay', getLinePose(0), (painter) => {
+  paintGroundAt(site, 'lines', getLinePose(0), (painter) => {
     paintDeck(painter, layout, halfWidthM);
     paintRails(painter, layout);
   });
@@ -63,6 +64,7 @@ function createRailway(layout: TrackLayout, addEquipment: (site: LandmarkSite) =
     decorateSite(site) {
       addTracks(site, layout);
       addEquipment(site);
+      plantVerges(site, layout);
     },
   };
 }

@@ -81,7 +81,9 @@ const TOWER_CAB: Building = {
 const TOWER_SHAFT: Artwork = {
   shade: 0.3,
   paint(painter) {
-    fillStripes(painter, getCenteredBox(2.6, 0, 12.5), { ...RED_STRIPES, stripeM: 1.5 });
+    painter.paintReflective(() =>
+      fillStripes(painter, getCenteredBox(2.6, 0, 11), { ...RED_STRIPES, stripeM: 1.1 }),
+    );
     // prettier-ignore
     painter.fillQuad([[-1.3, 9.8], [1.3, 9.8], [2.6, 11.6], [-2.6, 11.6]], LANDMARK_COLORS.concrete);
   },

@@ -90,7 +90,7 @@ export const busStop: LandmarkScenery = {
     addDetail(lot, PEOPLE_SPRITES.vendorWalking[0], [3.5, 1.2]);
     addDetail(lot, PEOPLE_SPRITES.clerkWalking[0], [1, 1.7]);
     addDetail(lot, PEOPLE_SPRITES.pupilWalking[0], [-1.5, 0.9]);
-    paintGroundAt(lot, 'overlay', lot.getPose(2, 0), (painter) =>
+    paintGroundAt(lot, 'lines', lot.getPose(2, 0), (painter) =>
       painter.paintReflective(() => fillPolyline(painter, ZIGZAG, 0.18, ROAD_COLORS.yellowPaint)),
     );
     addLightPool(lot, pose, 6);

@@ -60,7 +60,7 @@ export const checkpoint: LandmarkScenery = {
     addDetail(lot, SERVICES_SPRITES.officer, [-9.5, 2.6]);
     lot.addProp(
       createBillboard(CROSSINGS_SPRITES.flag, lot.getPose(-3, 7.5), {
-        elevationM: POST.heightM,
+        elevationM: POST.heightM - 1.6,
         sortBiasM: 2,
       }),
     );

@@ -16,10 +16,24 @@ import { paintWindowRow } from '../parts/windows';
 
 const SQUARE = { lengthM: 30, widthM: 9, color: '#e8d5bb' };
 const STAIRWELL = { setbackM: 3, widthM: 3.2, lengthM: 4.8, stepCount: 8, stepColor: '#f3e8d8' };
-const DEPTH_COLORS = { day: '#3a3450', night: '#ffcf78' };
+const TUNNEL = {
+  heightM: 2.5,
+  ringCount: 5,
+  mouthColors: { day: '#a89cb0', night: '#ffd98a' },
+  depthColor: '#3f3448',
+};
 
-function getDepthColor({ isNight }: Painter) {
-  return isNight ? DEPTH_COLORS.night : DEPTH_COLORS.day;
+/** Each ring is lower and narrower than the one before, so the tunnel seems to descend. */
+function paintTunnel(painter: Painter): void {
+  const { heightM, ringCount, mouthColors, depthColor } = TUNNEL;
+  const mouthColor = painter.isNight ? mouthColors.night : mouthColors.day;
+  for (let index = 0; index < ringCount; index++) {
+    const ratio = index / (ringCount - 1);
+    painter.fillRect(
+      getCenteredBox(STAIRWELL.widthM * (1 - 0.3 * ratio), -0.05, heightM * (1 - 0.72 * ratio)),
+      mixColors(mouthColor, depthColor, ratio),
+    );
+  }
 }
 
 const PORCH: Building = {
@@ -45,9 +59,7 @@ const PORCH: Building = {
         glassColor: '#7fb9d6',
         isLit: true,
       });
-    painter.paintEmissive(() =>
-      painter.fillRect(getCenteredBox(STAIRWELL.widthM, -0.05, 2.5), getDepthColor(painter)),
-    );
+    painter.paintEmissive(() => paintTunnel(painter));
     paintSignboard(painter, {
       caption: SERVICES_SPRITES.underpassCaption,
       color: LANDMARK_COLORS.blue,
@@ -62,12 +74,12 @@ function paintSteps(painter: Painter): void {
   const { widthM, lengthM, stepCount, stepColor } = STAIRWELL;
   const stepM = lengthM / stepCount;
   fillBoxArea(painter, getCenteredBox(widthM, 0, lengthM), '#5a5068');
-  painter.paintEmissive(() => {
+  painter.paintReflective(() => {
     for (let index = 0; index < stepCount; index++) {
       const ratio = index / (stepCount - 1);
       painter.fillRect(
         getCenteredBox(widthM * (1 - 0.2 * ratio), index * stepM, stepM * 0.68),
-        mixColors(stepColor, getDepthColor(painter), ratio),
+        mixColors(stepColor, TUNNEL.depthColor, ratio),
       );
     }
   });
@@ -94,7 +106,7 @@ function addEntrance(roadside: Roadside): void {
   }
   addBuilding(roadside, PORCH, roadside.getPose(lengthM + PORCH.lengthM / 2, setbackM));
   roadside.addProp(
-    createBillboard(PEOPLE_SPRITES.pupilWalking[2], roadside.getPose(-2, setbackM + 1), {
+    createBillboard(PEOPLE_SPRITES.pupilWalking[2], roadside.getPose(-0.6, setbackM + 0.7), {
       isDecoration: true,
     }),
   );

@@ -61,7 +61,7 @@ export const gravel: LandmarkScenery = {
   decorateStretch(stretch) {
     paintGroundAt(stretch, 'road', stretch.getPose(0, 0), (painter, random) => {
       paintBed(painter, random, stretch);
-      paintStones(painter, random, stretch);
+      painter.paintReflective(() => paintStones(painter, random, stretch));
     });
     const roadside = stretch.roadsides[SIDES[(stretch.index + 1) % SIDES.length]];
     stretch.addProp(

@@ -47,8 +47,8 @@ export const potholes: LandmarkScenery = {
       elongation: 1.5,
     });
     paintGroundAt(stretch, 'road', stretch.getPose(0, 0), (painter, random) => {
-      for (const hole of [...holes, ...holes]) paintCrack(painter, random, hole);
-      for (const hole of holes) paintPothole(painter, random, hole);
+      for (const hole of holes) paintCrack(painter, random, hole);
+      painter.paintReflective(() => holes.forEach((hole) => paintPothole(painter, random, hole)));
     });
   },
 };

@@ -25,7 +25,7 @@ function paintHump(painter: Painter, laneCenterM: number, alongM: number): void 
 export const speedHump: LandmarkScenery = {
   decorateSite(site) {
     addRumbleStrips(site, RUMBLE_STRIP_POSITIONS_M);
-    paintGroundAt(site, 'overlay', site.getPose(0, 0), (painter) =>
+    paintGroundAt(site, 'lines', site.getPose(0, 0), (painter) =>
       painter.paintReflective(() => {
         for (const centerM of getLaneCenters(site.section.profile)) {
           for (const alongM of HUMP_POSITIONS_M) paintHump(painter, centerM, alongM);

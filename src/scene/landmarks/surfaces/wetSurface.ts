@@ -20,7 +20,15 @@ const LAYERS = [
 ];
 const SHEEN_COLORS = { day: '#dff1ffa0', night: '#8f9cf060' };
 const GLINT = { lengthM: 0.1, color: '#ffffffb0' };
-const RAIN = { widthM: 14, heightM: 11, dropCount: 110, frameCount: 3, framesPerSec: 12, color: '#d8ecff' };
+const RAIN = {
+  widthM: 14,
+  heightM: 11,
+  minDepthM: 10,
+  dropCount: 80,
+  frameCount: 3,
+  framesPerSec: 12,
+  color: '#b4d6f5',
+};
 
 function paintPuddles(painter: Painter, random: Random, puddles: Required<Oval>[]): void {
   const outlines = puddles.map(() => createBlob(random, 18));
@@ -50,7 +58,7 @@ function paintRain(painter: Painter, random: Random): void {
     const x = (random() - 0.5) * widthM;
     const y = random() * heightM;
     painter.fillLine(
-      { from: [x, y], to: [x + 0.16, y + 0.85], width: 0.05 },
+      { from: [x, y], to: [x + 0.16, y + 0.85], width: 0.045 },
       setOpacity(color, 0.8 - (0.5 * y) / heightM),
     );
   }
@@ -61,7 +69,7 @@ const RAIN_FRAMES = times(RAIN.frameCount, (seed): Model => ({
   lengthM: 0,
   isDecoration: true,
   planes: [
-    createPlane({ origin: [0, 0, 0], minDepthM: 4 }, (painter) =>
+    createPlane({ origin: [0, 0, 0], minDepthM: RAIN.minDepthM }, (painter) =>
       painter.paintReflective(() => paintRain(painter, createRandom(seed))),
     ),
   ],

@@ -75,5 +75,3 @@ export function paintIsland(painter: Painter, x: number): void {
   fillStripes(painter, getOutline(0), { ...HAZARD_STRIPES, stripeM: 0.7 });
   painter.fillRect(getOutline(0.18), LANDMARK_COLORS.concrete);
 }
-
-export const ISLAND_NOSE_M = ISLAND.startM;

@@ -45,7 +45,7 @@ function paintArch(painter: Painter, halfWidthM: number): void {
   const baseM = CANOPY.heightM + CANOPY.fasciaM;
   const arch = getParabolaPoints({ from: [-halfWidthM, baseM], to: [halfWidthM, baseM], ...ARCH });
   const bracing = arch.map(([x, y], index): Point => [x, index % 2 ? y : baseM]);
-  fillPolyline(painter, bracing, 0.12, LANDMARK_COLORS.white);
+  fillPolyline(painter, bracing, 0.12, LANDMARK_COLORS.steel);
   fillPolyline(painter, arch, 0.36, LANDMARK_COLORS.red);
 }
 
@@ -78,7 +78,7 @@ export function createCanopyModel(profile: RoadProfile, laneCentersM: number[]):
     });
     painter.paintEmissive(() => paintFascia(painter, halfWidthM));
     painter.drawDecal(CROSSINGS_SPRITES.tollCaption, { y: heightM + fasciaM * 0.49, scale: 0.9 });
-    painter.drawDecal(CROSSINGS_SPRITES.flag, { y: heightM + fasciaM });
+    painter.drawDecal(CROSSINGS_SPRITES.flag, { y: heightM + fasciaM + 0.18 });
     for (const lateralM of laneCentersM) {
       painter.drawDecal(selectLaneBoard(profile, lateralM), {
         x: lateralM - getAxisOffset(profile),

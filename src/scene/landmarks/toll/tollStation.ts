@@ -7,9 +7,9 @@ import { createBoom } from '../parts/boom';
 import { addLightPool, addRumbleStrips, addSlabShadow, paintGroundAt } from '../parts/ground';
 import { getLaneCenters } from '../parts/lanes';
 import { fillBoxArea } from '../parts/painting';
-import { getSpan } from '../parts/span';
+import { getSpan, VERGE_CLEARANCE_M } from '../parts/span';
 import { getBarrierOpenRatio } from './barrierState';
-import { createBooth, ISLAND_NOSE_M, paintIsland } from './booth';
+import { createBooth, paintIsland } from './booth';
 import { CANOPY, createCanopyModel } from './canopy';
 
 const PLAZA = { halfLengthM: 13, color: '#8c8d9e' };
@@ -31,7 +31,7 @@ function addPlaza(site: LandmarkSite, laneCentersM: number[]): void {
     fillBoxArea(painter, { ...along, x: leftM, width: -leftM - medianM }, PLAZA.color);
     fillBoxArea(painter, { ...along, x: 0, width: site.getEdge('right', 0) }, PLAZA.color);
   });
-  paintGroundAt(site, 'overlay', origin, (painter) =>
+  paintGroundAt(site, 'lines', origin, (painter) =>
     painter.paintReflective(() =>
       laneCentersM.forEach((centerM) => paintIsland(painter, getIslandOffset(centerM))),
     ),
@@ -44,12 +44,6 @@ function addIslandProps(site: LandmarkSite, laneCenterM: number): void {
   const { maxDepthM } = BARRIER;
   site.addProp(createBooth(getPose(0)));
   site.addProp(createBillboard(CROSSINGS_SPRITES.boomPedestal, getPose(BARRIER.alongM), { maxDepthM }));
-  site.addProp(
-    createBillboard(CROSSINGS_SPRITES.guidePost, getPose(ISLAND_NOSE_M + 0.4), {
-      maxDepthM: maxDepthM / 2,
-      isDecoration: true,
-    }),
-  );
   addLightPool(site, site.getPose(-2, laneCenterM), 6);
 }
 
@@ -73,7 +67,7 @@ function addBarriers(site: LandmarkSite, laneCentersM: number[]): void {
 }
 
 export const tollStation: LandmarkScenery = {
-  plot: { lengthM: 50, leftM: 7, rightM: 7 },
+  plot: { lengthM: 80, leftM: VERGE_CLEARANCE_M, rightM: VERGE_CLEARANCE_M },
   decorateSite(site) {
     const { profile } = site.section;
     const { center } = getSpan(site);
