@@ -1,18 +1,23 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
 import { getOneLineMeaning, SIGNS } from '../../../src/content/signs';
 import type { Flow, PreviewDriver } from '../previewDriver';
 
 const QUESTION_COUNT = 15;
+const MEANING_PATTERN = new RegExp(SIGNS.map((sign) => escapeRegExp(getOneLineMeaning(sign))).join('|'));
 
+/** Both kinds of question expose the sign's meaning: as text, or as the picture's label. */
 async function answerQuestion({ page }: PreviewDriver, { isCorrect }: { isCorrect: boolean }) {
+  const subject = page.getByText(MEANING_PATTERN).or(page.getByAltText(MEANING_PATTERN)).first();
+  const meaning = await subject.evaluate((element) => element.getAttribute('alt') ?? element.textContent);
+  const correctNames = SIGNS.filter((sign) => getOneLineMeaning(sign) === meaning).map(
+    (sign) => sign.shortNameVi,
+  );
   for (const option of await page.getByRole('list').getByRole('button').all()) {
-    const name = await option.getAttribute('aria-label');
-    const meanings = SIGNS.filter(({ shortNameVi }) => shortNameVi === name).map(getOneLineMeaning);
-    const matchCounts = await Promise.all(
-      meanings.map((text) => page.getByText(text).or(page.getByAltText(text)).count()),
-    );
-    if (matchCounts.some((count) => count > 0) === isCorrect) return option.click();
+    if (correctNames.includes((await option.getAttribute('aria-label'))!) === isCorrect)
+      return option.click();
   }
-  throw new Error(`No option satisfies isCorrect = ${isCorrect}`);
+  throw new Error(`No option satisfies isCorrect = ${isCorrect} for meaning "${meaning}"`);
 }
 
 export const captureReview: Flow = async (driver) => {
