@@ -5,9 +5,9 @@ import { getSideSign } from '../../world/stripGeometry';
 import { getWave, type Relief, RIM_M } from '../mountain/relief';
 
 /** A hill rises in each trough of a wave of `spacingM`: `staggerM` earlier on the right, and later on the left. */
-const CUTTING = { spacingM: 1450, staggerM: 35, nearWave: -0.8, startWave: -0.92, fullWave: -0.97 };
-const TUNNEL_RANGE = { fullM: 0, noneM: 60 };
-const FLAT_RANGE = { fullM: 30, noneM: 70 };
+const CUTTING = { spacingM: 1450, staggerM: 35, nearWave: -0.75, startWave: -0.89, fullWave: -0.985 };
+const TUNNEL_RANGE = { fullM: 0, noneM: 75 };
+const FLAT_RANGE = { fullM: 20, noneM: 100 };
 
 function needsFlatLand({ setting, hasSideRoads, landmark }: RouteSpan): boolean {
   return setting !== 'expressway' || hasSideRoads || (landmark !== null && landmark !== 'tunnel');

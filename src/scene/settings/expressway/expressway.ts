@@ -48,6 +48,15 @@ function isRampBend({ curvature, stretch }: Roadside): boolean {
   return curvature !== 0 && stretch?.strip.from === RAMP;
 }
 
+/** A ramp is narrow enough to pass between the front and the back of a lot, which are all that `findLot` tests. */
+function isCrossedByRamp({ section, lengthM, getPose, getClearance }: Roadside): boolean {
+  const middleM = (LOT.frontM + LOT.backM) / 2;
+  return (
+    section.strips.length > 1 &&
+    [0, lengthM].some((alongM) => getClearance(getPose(alongM, middleM)) < middleM - 1)
+  );
+}
+
 function addRail(roadside: Roadside): void {
   const { section, side, lengthM } = roadside;
   const extent = hasOverpass(roadside) ? { startM: 0, endM: lengthM } : findRailExtent(roadside);
@@ -95,7 +104,7 @@ export const expressway: SettingScenery = {
       addHillside(roadside, stations);
       return;
     }
-    const lot = !isRampBend(roadside) && findLot(roadside);
+    const lot = !isRampBend(roadside) && !isCrossedByRamp(roadside) && findLot(roadside);
     if (lot) addLandUse(lot);
     else addRampGarden(roadside);
   },

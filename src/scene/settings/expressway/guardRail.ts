@@ -4,6 +4,7 @@ import type { Painter } from '../../graphics/painter';
 import { getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
 import { addFence } from '../fence';
+import { sortByFarEnd } from './farEndSorting';
 
 export const GUARD_RAIL_SETBACK_M = 0.45;
 
@@ -54,10 +55,10 @@ export function findRailExtent(roadside: Roadside): Extent | null {
 }
 
 export function addGuardRail(roadside: Roadside, extent: Extent): void {
-  addFence(roadside, {
+  addFence(sortByFarEnd(roadside), {
     ...extent,
     setbackM: GUARD_RAIL_SETBACK_M,
-    sortBiasM: 0,
+
     maxDepthM: MAX_DEPTH_M,
     paint: paintGuardRail,
   });

@@ -10,6 +10,7 @@ import { LEFT } from '../../props/vector';
 import { getChord, getEvenPositions } from '../../world/course';
 import { getReferenceOffset } from '../../world/stripGeometry';
 import type { Stretch } from '../../world/types';
+import { sortByFarEnd } from './farEndSorting';
 
 /** All barriers share artwork of `lengthM`, which is stretched to fit. */
 const BARRIER = { lengthM: 18, heightM: 0.9, halfTopM: 0.2, halfFootM: 0.42, blockM: 3, minMedianM: 1 };
@@ -76,7 +77,7 @@ export function addMedianBarrier(stretch: Stretch, { hasGlareScreen }: { hasGlar
     const visibility = { isTwoSided: true, isDecoration: true, maxDepthM: GLARE_SCREEN.maxDepthM };
     planes.push(placeArtwork(SLATS, { ...visibility, origin: [0, heightM, nearZ], xAxis: [0, 0, scale] }));
   }
-  stretch.addProp(createModelProp({ widthM: 2 * halfFootM, lengthM, planes, sortBiasM: lengthM }, pose));
+  sortByFarEnd(stretch).addProp(createModelProp({ widthM: 2 * halfFootM, lengthM, planes }, pose));
 }
 
 export function addMedianShrubs(stretch: Stretch): void {

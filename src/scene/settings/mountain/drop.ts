@@ -50,7 +50,7 @@ export function addValleySlope(roadside: Roadside, { alongM, atM, rimM, terraceR
       createBillboard(tree, roadside.getPose(alongM + pickNumber(random, -4, 4), edgeM + beyondM), {
         ...BELOW_GROUND,
         scale,
-        elevationM: -0.35 * tree.bounds.height * scale - 1.5 * beyondM,
+        elevationM: -0.5 * tree.bounds.height * scale - 1.5 * beyondM,
         isDecoration: true,
       }),
     );

@@ -25,7 +25,7 @@ const CONTOURS = [
   { setbacksM: [13, 7.4], heightsM: [9, 12.4] },
   { setbacksM: [20, 15], heightsM: [14.5, 19] },
 ];
-const JITTER = { setback: 0.26, height: 0.17 };
+const JITTER = { buttress: 0.2, setback: 0.11, height: 0.15 };
 const SWELL = { wavelengthM: 97, ratio: 0.16 };
 const WATERFALL_PROBABILITY = 0.05;
 const MIST = { probability: 0.2, minHeightM: 8, scale: 0.65 };
@@ -36,7 +36,7 @@ function getHillProfile(roadside: Roadside, origin: Pose, station: Station): Vec
   const { alongM, atM, hillRatio, rockRatio, rimM } = station;
   const random = createRandom(Math.round(atM * Math.PI));
   const jitter = (ratio: number) => pickNumber(random, 1 - ratio, 1 + ratio);
-  const heightRatio = hillRatio * (2 - hillRatio) * (1 + SWELL.ratio * getWave(atM, SWELL.wavelengthM));
+  const heightRatio = hillRatio * (1 + SWELL.ratio * getWave(atM, SWELL.wavelengthM));
   const widthRatio = Math.min(1, rimM / RIM_M.hill);
   const getPoint = (setbackM: number, heightM: number): Vector => {
     const { x, z } = getRelativePose(
@@ -45,9 +45,10 @@ function getHillProfile(roadside: Roadside, origin: Pose, station: Station): Vec
     );
     return [x, heightM, z];
   };
+  const buttressRatio = jitter(JITTER.buttress);
   const contours = CONTOURS.map(({ setbacksM, heightsM }) =>
     getPoint(
-      interpolate(setbacksM[0], setbacksM[1], rockRatio) * jitter(JITTER.setback),
+      interpolate(setbacksM[0], setbacksM[1], rockRatio) * buttressRatio * jitter(JITTER.setback),
       interpolate(heightsM[0], heightsM[1], rockRatio) * jitter(JITTER.height) * heightRatio,
     ),
   );

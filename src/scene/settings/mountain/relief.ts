@@ -20,8 +20,9 @@ const HILL_SIDES: Partial<Record<Landmark, Side>> = {
 const LANDMARKS_WITHOUT_MEADOW: Landmark[] = ['tunnel', 'potholes', 'wetSurface', 'gravel', 'speedHump'];
 
 const RANGES = {
-  landmark: { fullM: 30, noneM: 85 },
-  flatLand: { fullM: 0, noneM: 36 },
+  landmark: { fullM: 20, noneM: 100 },
+  sheerDrop: { fullM: 100, noneM: 140 },
+  flatLand: { fullM: 2, noneM: 44 },
   wideLand: { fullM: 6, noneM: 50 },
   // The valley is part of the panorama, which appears only after the car has entered the setting.
   foothills: { fullM: 120, noneM: 170 },
@@ -54,29 +55,45 @@ export function getWave(atM: number, wavelengthM: number): number {
   return Math.cos((2 * Math.PI * atM) / wavelengthM);
 }
 
+/** Returns a value from -1 for a drop to 1 for a hill. A landmark at full influence overrides everything else. */
+function getSlope(
+  naturalSlope: number,
+  { cliffRatio, dropRatio }: { cliffRatio: number; dropRatio: number },
+): number {
+  const cliffWeight = cliffRatio * (1 - dropRatio);
+  const dropWeight = dropRatio * (1 - cliffRatio);
+  const naturalWeight = (1 - cliffRatio) * (1 - dropRatio);
+  const totalWeight = cliffWeight + dropWeight + naturalWeight;
+  return totalWeight > 0 ? (cliffWeight - dropWeight + naturalWeight * naturalSlope) / totalWeight : 0;
+}
+
 export function createReliefSampler(routeSpans: RouteSpan[], side: Side): (atM: number) => Relief {
   const hillSpans = routeSpans.filter((span) => getHillSide(span) === side);
   const dropSpans = routeSpans.filter((span) => getHillSide(span) && getHillSide(span) !== side);
   const flatSpans = routeSpans.filter(needsFlatLand);
-  const wideSpans = routeSpans.filter((span) => needsFlatLand(span) || span.landmark === 'tunnel');
+  const tunnelSpans = routeSpans.filter(({ landmark }) => landmark === 'tunnel');
+  const wideSpans = [...flatSpans, ...tunnelSpans];
+  const sheerSpans = [...dropSpans, ...tunnelSpans];
   const lowlandSpans = routeSpans.filter(({ setting }) => setting !== 'mountain');
 
   return (atM) => {
     const cliffRatio = getSpanInfluence(hillSpans, atM, RANGES.landmark);
     const dropRatio = getSpanInfluence(dropSpans, atM, RANGES.landmark);
-    const meadowRatio = Math.max(
-      getSpanInfluence(wideSpans, atM, RANGES.wideLand),
-      getSpanInfluence(lowlandSpans, atM, RANGES.foothills),
-    );
+    const meadowRatio =
+      (1 - getSpanInfluence(dropSpans, atM, RANGES.wideLand)) *
+      Math.max(
+        getSpanInfluence(wideSpans, atM, RANGES.wideLand),
+        getSpanInfluence(lowlandSpans, atM, RANGES.foothills),
+      );
     const wave =
       HILL_SIDE_WAVE.offset - HILL_SIDE_WAVE.gain * getSideSign(side) * getWave(atM, WAVELENGTHS_M.hillSide);
-    // From -1 for a drop to 1 for a hill.
-    const slope = clamp(clamp(wave, -1, 1) + 2 * (cliffRatio - dropRatio), -1, 1);
+    const slope = getSlope(clamp(wave, -1, 1), { cliffRatio, dropRatio });
     const terraceZoneRatio = getRampRatio(getWave(atM, WAVELENGTHS_M.terraces), -0.05, -0.5);
+    const terraceRoomRatio = 1 - Math.max(getSpanInfluence(sheerSpans, atM, RANGES.sheerDrop), meadowRatio);
     return {
       hillRatio: Math.max(0, slope) * (1 - getSpanInfluence(flatSpans, atM, RANGES.flatLand)),
       rockRatio: Math.max(cliffRatio, getRampRatio(getWave(atM, WAVELENGTHS_M.rock), -0.4, 0.2)),
-      terraceRatio: Math.max(0, -slope) * terraceZoneRatio * (1 - Math.max(dropRatio, meadowRatio)),
+      terraceRatio: Math.max(0, -slope) * terraceZoneRatio * terraceRoomRatio,
       rimM: Math.max(
         interpolate(RIM_M.ledge, RIM_M.hill, Math.min(1, slope + 1) ** 2),
         interpolate(RIM_M.ledge, RIM_M.meadow, meadowRatio ** 2),
