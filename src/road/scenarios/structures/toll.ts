@@ -9,6 +9,8 @@ import { getSignRow, type Scenario, type SignRow } from '../scenario';
 const LANE_CHOICE_KMH = 50;
 const BOOTH_KMH = 30;
 const STATION_M = 54;
+// From the booth. A nearer gantry is seen through the station's canopy.
+const END_SIGN_DISTANCE_M = 85;
 
 const SIGNS: Record<string, SignRow & { distanceM?: number }> = {
   ie472a: { settings: ['expressway'], distanceM: 750 },
@@ -24,7 +26,7 @@ function addStation(layout: Layout): number {
   const atM = addSpeedLimit(layout, BOOTH_KMH);
   addApproach(layout);
   const boothM = addRoad(layout, { lengthM: STATION_M, landmark: 'tollStation' }).startM + STATION_M / 2;
-  addRunOut(layout);
+  addRoad(layout, { lengthM: boothM + END_SIGN_DISTANCE_M - layout.endM });
   postSign(layout, hangAboveLanes(endIds, lanes));
   reserveLanes(layout, { sign: { signId: startIds[0] }, vehicleKinds, lanes, atM, endM: layout.endM });
   layout.checks.push({ kind: 'tollSpeed', atM: boothM });
