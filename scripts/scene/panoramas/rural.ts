@@ -5,7 +5,7 @@ import { createPeak, createRange, KARST_SHAPES } from '../artwork/ridges';
 import { paintTreeLine } from '../artwork/rural/skyline';
 import type { PaintArtwork, PanoramaArtwork } from '../types';
 
-const FLOCK = { x: PANORAMA.width / 2 - 50, y: 92, birdCount: 7 };
+const FLOCK = { x: PANORAMA.width / 2 - 50, y: 128, birdCount: 7 };
 
 const paintEgretFlock: PaintArtwork = (painter, random) => {
   if (painter.isNight) return;
@@ -33,12 +33,12 @@ export default {
   layers: [
     paintLowSky,
     ...createRange(
-      { baseY: -14, maxHeight: 118, halfWidth: 52, peakCount: 15 },
-      createPeak(KARST_SHAPES, { day: '#9dc4d2', night: '#383876' }),
+      { baseY: -14, maxHeight: 150, halfWidth: 64, peakCount: 12 },
+      createPeak(KARST_SHAPES, { day: '#8fbdd0', night: '#2f3272' }),
     ),
     ...createRange(
-      { baseY: -14, maxHeight: 84, halfWidth: 46, peakCount: 11 },
-      createPeak(KARST_SHAPES, { day: '#5ea69a', night: '#282c62' }),
+      { baseY: -14, maxHeight: 108, halfWidth: 56, peakCount: 8 },
+      createPeak(KARST_SHAPES, { day: '#4f9e8e', night: '#1f2858' }),
     ),
     paintTreeLine,
     paintEgretFlock,

@@ -55,8 +55,8 @@ export default {
   layers: [
     paintLowSky,
     ...createRange(
-      { baseY: -12, maxHeight: 78, halfWidth: 130, peakCount: 7 },
-      createPeak(MOUNTAIN_SHAPES, { day: '#a9cdd0', night: '#3a3878' }),
+      { baseY: -12, maxHeight: 96, halfWidth: 130, peakCount: 7 },
+      createPeak(MOUNTAIN_SHAPES, { day: '#97c4cc', night: '#3a3878' }),
     ),
     paintDistantCity,
     paintRoofs,

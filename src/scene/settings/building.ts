@@ -3,11 +3,21 @@ import type { Color } from '../graphics/color';
 import { SHADOW_COLOR, SHADOW_OFFSET } from '../graphics/lighting';
 import type { Painter } from '../graphics/painter';
 import { type Cuboid, getCuboidSides } from '../props/cuboid';
+import { createFacet, drawFacets } from '../props/mesh';
 import { createModelProp } from '../props/model';
 import { createFace, type Plane } from '../props/plane';
+import type { Prop } from '../props/prop';
 import { toGroundPoint } from '../world/course';
 import type { Site } from '../world/types';
-import { createRoof, isGableEnd, paintGable, type Roof, WALL_SIDES, type WallSide } from './roof';
+import {
+  createRoof,
+  getRoofSides,
+  isGableEnd,
+  paintGable,
+  type Roof,
+  WALL_SIDES,
+  type WallSide,
+} from './roof';
 
 const EAVES_SHADOW_M = 0.4;
 
@@ -21,6 +31,8 @@ export interface Wall {
 export interface Building extends Cuboid {
   wallColor: Color;
   roof: Roof;
+  /** Beyond this depth it is drawn in flat colours, with 3 calls instead of about 14. */
+  detailDepthM?: number;
   /** Paints doors and windows, with the origin at the middle of the wall's lower edge. */
   paintWall?(painter: Painter, wall: Wall): void;
 }
@@ -63,9 +75,27 @@ function paintShadow(painter: Painter, { widthM, lengthM, heightM }: Building, p
   painter.fillArea(outline.map(toGroundPoint), SHADOW_COLOR);
 }
 
+function createBuildingProp(building: Building, pose: Pose): Prop {
+  const { widthM, lengthM, wallColor, roof, detailDepthM = Infinity } = building;
+  const detailed = createModelProp({ widthM, lengthM, planes: createBuilding(building), sortBiasM: 2 }, pose);
+  const walls = getCuboidSides(building);
+  const facets = [
+    ...WALL_SIDES.map((side) => createFacet(walls[side], wallColor)),
+    ...getRoofSides(building, roof).map(({ corners, isGable }) =>
+      createFacet(corners, isGable ? wallColor : roof.color),
+    ),
+  ];
+  return {
+    ...detailed,
+    draw(frame, projection) {
+      if (projection.depthM > detailDepthM) drawFacets(frame, facets, projection);
+      else detailed.draw(frame, projection);
+    },
+  };
+}
+
 /** Adds a building that is centred on `pose`, and its shadow by day. `pose` points along the road. */
 export function addBuilding(site: Site, building: Building, pose: Pose): void {
-  const { widthM, lengthM } = building;
-  site.addProp(createModelProp({ widthM, lengthM, planes: createBuilding(building), sortBiasM: 2 }, pose));
+  site.addProp(createBuildingProp(building, pose));
   if (!site.isNight) site.paintGround('overlay', (painter) => paintShadow(painter, building, pose));
 }

@@ -18,7 +18,7 @@ const TOLERANCE_M = 0.4;
 const END_INSET_M = 0.1;
 const VERGE = { setbackM: 1, minClearanceM: 0.8 };
 const CORNER = { spacingM: 3.5, shrubSetbackM: 3.3, treeSetbackM: 5 };
-const DETAIL_MAX_DEPTH_M = 100;
+const DETAIL_MAX_DEPTH_M = 85;
 
 /** A distance along a roadside, and a setback. */
 export type LotPosition = readonly [alongM: number, setbackM: number];

@@ -3,6 +3,7 @@ import type { Painter } from '../graphics/painter';
 import { getQuadPart, type Point } from '../graphics/shapes';
 import { type Cuboid, getCuboidSides } from '../props/cuboid';
 import { createFace, type Plane } from '../props/plane';
+import type { Vector } from '../props/vector';
 
 export const WALL_SIDES = ['far', 'left', 'right', 'near'] as const;
 export type WallSide = (typeof WALL_SIDES)[number];
@@ -53,9 +54,9 @@ function paintSlope(painter: Painter, outline: Point[], { color, material = 'til
   painter.fillLine({ from: outline[3], to: outline[2], width: 0.3 }, mixColors(color, '#fff6e4', 0.45));
 }
 
-/** Returns the slopes of a roof on top of `body`. */
-export function createRoof(body: Cuboid, roof: Roof): Plane[] {
-  const { shape, ridgeAxis, riseM, color, overhangM = DEFAULT_OVERHANG_M } = roof;
+/** Returns the slope or the gable above each wall of `body`. */
+export function getRoofSides(body: Cuboid, roof: Roof): { corners: Vector[]; isGable: boolean }[] {
+  const { shape, ridgeAxis, riseM, overhangM = DEFAULT_OVERHANG_M } = roof;
   const y = (body.y ?? 0) + body.heightM;
   const widthM = body.widthM + (isGableEnd(roof, 'left') ? 0 : 2 * overhangM);
   const lengthM = body.lengthM + (isGableEnd(roof, 'near') ? 0 : 2 * overhangM);
@@ -67,10 +68,20 @@ export function createRoof(body: Cuboid, roof: Roof): Plane[] {
     widthM: ridgeAxis === 'x' ? widthM - hipsM : MIN_RIDGE_M,
     lengthM: ridgeAxis === 'z' ? lengthM - hipsM : MIN_RIDGE_M,
   });
-  return WALL_SIDES.filter((side) => !isGableEnd(roof, side)).map((side) =>
-    createFace([eaves[side][0], eaves[side][1], ridge[side][1], ridge[side][0]], {
-      color,
-      decorate: (painter, outline) => paintSlope(painter, outline, roof),
-    }),
-  );
+  return WALL_SIDES.map((side) => ({
+    corners: [eaves[side][0], eaves[side][1], ridge[side][1], ridge[side][0]],
+    isGable: isGableEnd(roof, side),
+  }));
+}
+
+/** Returns the slopes of a roof on top of `body`. */
+export function createRoof(body: Cuboid, roof: Roof): Plane[] {
+  return getRoofSides(body, roof)
+    .filter(({ isGable }) => !isGable)
+    .map(({ corners }) =>
+      createFace(corners, {
+        color: roof.color,
+        decorate: (painter, outline) => paintSlope(painter, outline, roof),
+      }),
+    );
 }

@@ -15,16 +15,21 @@ const ARCH = { riseM: 9, segmentCount: 14, setbackM: 0.8, hangerM: 0.16, sortBia
 /** The corners of a rib's cross-section. */
 // prettier-ignore
 const RIB_PROFILE: Point[] = [[-0.3, 0], [-0.3, 0.75], [0.3, 0.75], [0.3, 0]];
+/** At night, of the face that starts at each corner. */
+const FLOODLIT_COLORS = ['#d4553f', '#9a3640', '#d4553f', '#ff9a58'];
 
 /** The x of `near` and `far` runs along the road. */
-function createRibSegment(near: Point, far: Point): Facet[] {
+function createRibSegment(near: Point, far: Point, { isNight }: LandmarkSite): Facet[] {
   const getCorner = ([z, y]: Point, [x, riseM]: Point): Vector => [x, y + riseM, z];
   return RIB_PROFILE.map((corner, index) => {
     const next = RIB_PROFILE[(index + 1) % RIB_PROFILE.length];
-    return createFacet(
-      [getCorner(near, corner), getCorner(near, next), getCorner(far, next), getCorner(far, corner)],
-      ARCH.color,
-    );
+    const corners = [
+      getCorner(near, corner),
+      getCorner(near, next),
+      getCorner(far, next),
+      getCorner(far, corner),
+    ];
+    return createFacet(corners, isNight ? FLOODLIT_COLORS[index] : ARCH.color, { isEmissive: isNight });
   });
 }
 
@@ -43,7 +48,7 @@ function paintHangers(painter: Painter, points: Point[]): void {
 function addArches(site: LandmarkSite): void {
   const { lengthM } = site.section;
   const points = getParabolaPoints({ ...ARCH, from: [lengthM / 2, -0.7], to: [-lengthM / 2, -0.7] });
-  const facets = points.slice(1).flatMap((near, index) => createRibSegment(near, points[index]));
+  const facets = points.slice(1).flatMap((near, index) => createRibSegment(near, points[index], site));
   const hangers = createPlane({ origin: [0, 0, 0], xAxis: FORWARD, isTwoSided: true, shade: 0 }, (painter) =>
     paintHangers(painter, points),
   );

@@ -1,5 +1,5 @@
 import { pickItem, pickNumber } from '../../../content/random';
-import { RURAL_SPRITES } from '../../assets.generated';
+import { RURAL_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import { type Band, getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
 import { addDetail, fillLot, isVergeFree, LOT, plantTree } from '../lot';
@@ -12,6 +12,11 @@ const INNER_FIELD = { fromOffsetM: LOT.frontM, toOffsetM: MIDDLE_DYKE_M };
 const OUTER_FIELD = { fromOffsetM: MIDDLE_DYKE_M, toOffsetM: LOT.backM };
 const CANAL = { fromOffsetM: 4, toOffsetM: 8 };
 const BANK = { color: '#a8966a', widthM: 0.5 };
+const AVENUE = {
+  spacingM: 10,
+  setbackM: 2.1,
+  trees: [...TREES_SPRITES.greenTrees, ...TREES_SPRITES.greenTrees, TREES_SPRITES.flameTree],
+};
 const DYKE_TREE_PROBABILITY = 0.35;
 const { coconutPalms, bananaPlants, bamboo, lotuses, ducks } = RURAL_SPRITES;
 
@@ -28,6 +33,15 @@ export function addRiceFields(lot: Roadside, stages: CropStage[]): void {
   const setbackM = pickItem(random, [LOT.frontM + 0.6, MIDDLE_DYKE_M, LOT.backM]);
   plantTree(lot, pickItem(random, coconutPalms), [0.2, setbackM]);
   plantTree(lot, pickItem(random, bananaPlants), [0, setbackM + 1.6], 0.85);
+}
+
+/** Shade trees with whitewashed trunks stand on the verge, in front of the fields. */
+export function addAvenue(lot: Roadside, stages: CropStage[]): void {
+  const { random } = lot;
+  for (const band of [INNER_FIELD, OUTER_FIELD]) addPaddy(lot, band, pickItem(random, stages));
+  if (!isVergeFree(lot)) return;
+  for (const alongM of getEvenPositions(lot, AVENUE.spacingM))
+    plantTree(lot, pickItem(random, AVENUE.trees), [alongM, AVENUE.setbackM]);
 }
 
 export function addCanal(lot: Roadside, stages: CropStage[]): void {

@@ -106,7 +106,7 @@ export function addPaddy(lot: Roadside, band: Band, stage: CropStage): void {
   const middleM = (band.fromOffsetM + band.toOffsetM) / 2;
   lot.paintGround('verge', (painter) => paintField(painter, lot, band, color));
   addRiceRows(lot, stage.row, middleM);
-  if (random() > WORKER.probability) return;
+  if (lot.isNight || random() > WORKER.probability) return;
   const position = [lengthM * pickNumber(random, 0.2, 0.8), middleM + pickNumber(random, -1.8, 1)] as const;
   addDetail(lot, pickItem(random, stage.workers), position, WORKER);
 }

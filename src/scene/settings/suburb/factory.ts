@@ -11,7 +11,7 @@ import { addBuilding, type Building, type Wall } from '../building';
 import { fillWindow } from '../city/facade';
 import { addFence, paintYardWall } from '../fence';
 import { addDetail, fillLot, LOT } from '../lot';
-import { YARD_WALL } from './homes';
+import { DETAIL_DEPTH_M, YARD_WALL } from './homes';
 import { SHEET_METAL_COLORS } from './shops';
 
 const WIDTH_M = 10.5;
@@ -51,6 +51,7 @@ export function addFactory(lot: Roadside): void {
   const yardM = lengthM * 0.36;
   const setbackM = pickNumber(random, 4.2, 5.4);
   const shed: Building = {
+    detailDepthM: DETAIL_DEPTH_M,
     widthM: WIDTH_M,
     lengthM: lengthM - yardM - 0.8,
     heightM: pickNumber(random, 5.4, 6.8),
@@ -69,7 +70,7 @@ export function addFactory(lot: Roadside): void {
   addBuilding(lot, shed, lot.getPose(yardM + shed.lengthM / 2, setbackM + WIDTH_M / 2));
   addFence(lot, {
     ...YARD_WALL,
-    sortBiasM: 2.5,
+
     paint: (painter, wallM) => paintYardWall(painter, wallM, { wall: '#f4efe6', bars: color, caps: color }),
   });
   addDetail(

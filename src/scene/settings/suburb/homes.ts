@@ -2,7 +2,7 @@ import { pickItem, pickNumber } from '../../../content/random';
 import { RURAL_SPRITES, SUBURB_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import { mixColors } from '../../graphics/color';
 import { addLightPool } from '../../landmarks/parts/ground';
-import { createPanel } from '../../props/spriteProps';
+import { createBillboard, createPanel } from '../../props/spriteProps';
 import { getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
 import { addBuilding, type Building } from '../building';
@@ -10,11 +10,13 @@ import { addFence, paintYardWall } from '../fence';
 import { createCottage, createVilla } from '../houses';
 import { addDetail, fillLot, LOT, plantTree } from '../lot';
 
-export const YARD_WALL = { setbackM: LOT.frontM, maxDepthM: 100 };
+/** The bias sorts a wall next to its building, with no sprite between them, so that they share a GPU draw. */
+export const YARD_WALL = { setbackM: LOT.frontM, maxDepthM: 88, sortBiasM: 4 };
+export const DETAIL_DEPTH_M = 100;
 
-const VILLA_PROBABILITY = 0.35;
-const GATE = { alongM: 3.2, setbackM: 3.85, scale: 0.88, maxDepthM: 110 };
-const HEDGE_SETBACKS_M = [6.5, 8.5];
+const PROBABILITIES = { villa: 0.35, ornament: 0.6, tree: 0.7 };
+const GATE = { alongM: 3.2, setbackM: 3.85, scale: 0.88, maxDepthM: 88 };
+const HEDGE = { setbacksM: [6.5, 8.5], maxDepthM: 48 };
 const YARD_COLORS = ['#e0a57c', '#ecd9bc', '#d9cfc4'];
 const BAR_COLORS = ['#1f7f6c', '#2f6f9f', '#fff6e4', '#3d4157'];
 const VEGETABLE_BED = { setbacksM: [4.2, 6.2, 8.2], halfWidthM: 0.7, color: '#a88a62' };
@@ -25,12 +27,7 @@ const TALL_TREES = [
   SUBURB_SPRITES.arecaPalms,
   SUBURB_SPRITES.arecaPalms,
 ];
-const YARD_ORNAMENTS = [
-  SUBURB_SPRITES.bougainvillea,
-  SUBURB_SPRITES.bougainvillea,
-  SUBURB_SPRITES.flagpole,
-  RURAL_SPRITES.bananaPlants[0],
-];
+const YARD_ORNAMENTS = [SUBURB_SPRITES.bougainvillea, SUBURB_SPRITES.bougainvillea, SUBURB_SPRITES.flagpole];
 
 /** The gate stands across a driveway, because a gate in line with the wall would be seen edge on. */
 function addGatedWall(lot: Roadside, { wallColor, roof }: Building): void {
@@ -41,30 +38,42 @@ function addGatedWall(lot: Roadside, { wallColor, roof }: Building): void {
     caps: roof.color,
   };
   const gatePose = lot.getPose(GATE.alongM, GATE.setbackM);
-  lot.addProp(createPanel(pickItem(random, SUBURB_SPRITES.gates), gatePose, GATE));
+  // Only at a junction is a gate seen from its side. Elsewhere a billboard looks the same and saves 3 calls.
+  const createGate = lot.section.junction ? createPanel : createBillboard;
+  lot.addProp(createGate(pickItem(random, SUBURB_SPRITES.gates), gatePose, GATE));
   addLightPool(lot, gatePose, 4.5);
   addFence(lot, {
     ...YARD_WALL,
     startM: GATE.alongM,
-    sortBiasM: 1,
+
     paint: (painter, lengthM) => paintYardWall(painter, lengthM, colors),
   });
   const hedge = pickItem(random, TREES_SPRITES.shrubs);
-  for (const setbackM of HEDGE_SETBACKS_M)
-    addDetail(lot, hedge, [GATE.alongM + 0.2, setbackM], { maxDepthM: 60 });
+  for (const setbackM of HEDGE.setbacksM) addDetail(lot, hedge, [GATE.alongM + 0.2, setbackM], HEDGE);
 }
 
 /** Adds a house at the far end of its yard, where a driver sees it. */
 export function addHome(lot: Roadside): void {
   const { random, lengthM } = lot;
-  const house = (random() < VILLA_PROBABILITY ? createVilla : createCottage)(random);
+  const house = (random() < PROBABILITIES.villa ? createVilla : createCottage)(random);
   const yardEndM = lengthM - house.lengthM - 0.8;
   const setbackM = pickNumber(random, 3.8, 6);
   fillLot(lot, pickItem(random, YARD_COLORS), { toOffsetM: setbackM + house.widthM });
-  addBuilding(lot, house, lot.getPose(yardEndM + house.lengthM / 2, setbackM + house.widthM / 2));
+  addBuilding(
+    lot,
+    { ...house, detailDepthM: DETAIL_DEPTH_M },
+    lot.getPose(yardEndM + house.lengthM / 2, setbackM + house.widthM / 2),
+  );
   addGatedWall(lot, house);
-  addDetail(lot, pickItem(random, YARD_ORNAMENTS), [yardEndM - 1, LOT.frontM + 1.1]);
-  plantTree(lot, pickItem(random, TALL_TREES), [GATE.alongM + 1, pickNumber(random, 7, 12)], 0.95);
+  if (random() < PROBABILITIES.ornament) {
+    addDetail(lot, pickItem(random, YARD_ORNAMENTS), [
+      GATE.alongM + 1,
+      GATE.setbackM + pickNumber(random, -0.4, 1.6),
+    ]);
+  }
+  if (random() < PROBABILITIES.tree) {
+    plantTree(lot, pickItem(random, TALL_TREES), [1, pickNumber(random, 7.5, 12)], 0.95);
+  }
 }
 
 export function addGarden(lot: Roadside): void {
@@ -77,14 +86,10 @@ export function addGarden(lot: Roadside): void {
       fromOffsetM: setbackM - halfWidthM,
       toOffsetM: setbackM + halfWidthM,
     });
-  for (const alongM of getEvenPositions(lot, 6)) {
-    addDetail(lot, pickItem(random, TREES_SPRITES.shrubs), [alongM, LOT.frontM + 0.8], { scale: 0.8 });
-    plantTree(lot, pickItem(random, RURAL_SPRITES.bananaPlants), [
-      alongM,
-      pickItem(random, setbacksM.slice(1)),
-    ]);
-    plantTree(lot, pickItem(random, TALL_TREES), [alongM, pickNumber(random, 10, 14)]);
+  for (const alongM of getEvenPositions(lot, 5)) {
+    plantTree(lot, pickItem(random, RURAL_SPRITES.bananaPlants), [alongM, pickItem(random, setbacksM)]);
   }
+  plantTree(lot, pickItem(random, TALL_TREES), [lot.lengthM / 2, pickNumber(random, 10, 14)]);
 }
 
 /** Adds a lawn with a slogan, a row of pennants and a shade tree. */

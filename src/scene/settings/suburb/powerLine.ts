@@ -2,14 +2,15 @@ import { CITY_SPRITES, SUBURB_SPRITES } from '../../assets.generated';
 import type { Painter } from '../../graphics/painter';
 import { fillPolyline, getParabolaPoints } from '../../landmarks/parts/lines';
 import { LANDMARK_COLORS } from '../../landmarks/parts/palette';
-import { createBillboard, createPanel } from '../../props/spriteProps';
+import { createBillboard } from '../../props/spriteProps';
 import type { Roadside } from '../../world/types';
 import { addFence } from '../fence';
 import { WIRE_HEIGHTS_M } from './dimensions';
 
 const SETBACK_M = 1;
-const WIRE = { widthM: 0.045, sagM: 0.45, segmentCount: 6, maxDepthM: 105 };
-const FLAG = { reachM: 1.1, elevationM: -1.4, maxDepthM: 110, isDecoration: true };
+const POLE = { maxDepthM: 125 };
+const WIRE = { widthM: 0.045, sagM: 0.45, segmentCount: 6, maxDepthM: 105, sortBiasM: 7 };
+const FLAG = { reachM: 1.1, elevationM: -1.4, maxDepthM: 80, isDecoration: true };
 const PROBABILITIES = { loudspeakers: 0.2, flag: 0.3 };
 
 function paintWires(painter: Painter, lengthM: number): void {
@@ -29,12 +30,17 @@ function paintWires(painter: Painter, lengthM: number): void {
 export function addPowerLine(lot: Roadside): void {
   const { random, lengthM } = lot;
   const { utilityPole, loudspeakers } = SUBURB_SPRITES;
-  addFence(lot, { setbackM: SETBACK_M, sortBiasM: 1, maxDepthM: WIRE.maxDepthM, paint: paintWires });
+  addFence(lot, {
+    setbackM: SETBACK_M,
+    sortBiasM: WIRE.sortBiasM,
+    maxDepthM: WIRE.maxDepthM,
+    paint: paintWires,
+  });
   for (const alongM of [0, lengthM])
-    lot.addProp(createBillboard(utilityPole, lot.getPose(alongM, SETBACK_M)));
+    lot.addProp(createBillboard(utilityPole, lot.getPose(alongM, SETBACK_M), POLE));
   if (random() < PROBABILITIES.loudspeakers) {
     lot.addProp(createBillboard(loudspeakers, lot.getPose(0, SETBACK_M), { isDecoration: true }));
   } else if (random() < PROBABILITIES.flag) {
-    lot.addProp(createPanel(CITY_SPRITES.leftFlag, lot.getPose(0, SETBACK_M - FLAG.reachM), FLAG));
+    lot.addProp(createBillboard(CITY_SPRITES.leftFlag, lot.getPose(0, SETBACK_M - FLAG.reachM), FLAG));
   }
 }

@@ -1,6 +1,6 @@
 import { pickItem } from '../../../content/random';
 import { CITY_SPRITES, TREES_SPRITES } from '../../assets.generated';
-import { type Color } from '../../graphics/color';
+import type { Color } from '../../graphics/color';
 import type { Painter } from '../../graphics/painter';
 import { addLightPool } from '../../landmarks/parts/ground';
 import { fillStripes } from '../../landmarks/parts/stripes';
@@ -14,11 +14,11 @@ import { addDetail, fillLot, plantTree } from '../lot';
 
 export const SHEET_METAL_COLORS: Color[] = ['#4f93cf', '#4fae9a', '#c9604c', '#9aa9bb'];
 
-const BODY = { widthM: 5.6, lengthM: 7, heightM: 4.1 };
+const BODY = { widthM: 5.6, lengthM: 7, heightM: 4.1, detailDepthM: 110 };
 const SETBACK_M = 2.9;
 const GOODS_COLORS = ['#ffcb57', '#f2705c', '#86d0bf', '#8fce5e'];
 
-function paintShopFront(painter: Painter, { widthM }: Wall, shopIndex: number): void {
+function paintShopFront(painter: Painter, { widthM, isGableEnd }: Wall, shopIndex: number): void {
   const { color } = SHOPS[shopIndex];
   const getBand = (y: number, height: number, marginM: number) => ({
     x: marginM - widthM / 2,
@@ -39,6 +39,7 @@ function paintShopFront(painter: Painter, { widthM }: Wall, shopIndex: number): 
     stripeColor: HOUSE_COLORS.trim,
     stripeM: 0.45,
   });
+  if (isGableEnd) return;
   painter.paintEmissive(() => painter.fillRect(getBand(2.95, 1, 0.2), color));
   painter.drawDecal(CITY_SPRITES.shopNames[shopIndex], { y: 3.38, scale: 1.1 });
 }
@@ -65,6 +66,6 @@ export function addShop(lot: Roadside): void {
   addDetail(lot, pickItem(random, CITY_SPRITES.stalls), [forecourtM - 4, 5]);
   const bikes = side === 'left' ? CITY_SPRITES.bikesFacingLeft : CITY_SPRITES.bikesFacingRight;
   for (const offsetM of [1, 2.1]) addDetail(lot, pickItem(random, bikes), [forecourtM - offsetM, 2.2]);
-  plantTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [forecourtM - 2, 11]);
+  plantTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [1, 11]);
   addLightPool(lot, lot.getPose(forecourtM, SETBACK_M), 6.5);
 }

@@ -15,7 +15,7 @@ import { addPowerLine } from './powerLine';
 import { addShop } from './shops';
 
 const PAVING = { slabM: 1.5, color: '#e9d5b5', alternateColor: '#e1caa8' };
-const PROBABILITIES = { neighborhood: 0.6, streetTree: 0.22, stall: 0.15 };
+const PROBABILITIES = { neighborhood: 0.5, streetTree: 0.22, stall: 0.15 };
 const CORNER_PLANTS = {
   shrubs: TREES_SPRITES.shrubs,
   trees: [TREES_SPRITES.blossomTree, SUBURB_SPRITES.arecaPalms, ...TREES_SPRITES.greenTrees],
