@@ -22,7 +22,7 @@ function getIslandOffset(laneCenterM: number): number {
   return laneCenterM + (Math.sign(laneCenterM) * LANE_WIDTH_M) / 2;
 }
 
-function addPlaza(site: LandmarkSite, laneCentersM: number[]): void {
+function addPlaza(site: LandmarkSite): void {
   const { medianM } = site.section.profile;
   const origin = site.getPose(0, 0);
   const along = { y: -PLAZA.halfLengthM, height: 2 * PLAZA.halfLengthM };
@@ -31,33 +31,32 @@ function addPlaza(site: LandmarkSite, laneCentersM: number[]): void {
     fillBoxArea(painter, { ...along, x: leftM, width: -leftM - medianM }, PLAZA.color);
     fillBoxArea(painter, { ...along, x: 0, width: site.getEdge('right', 0) }, PLAZA.color);
   });
-  paintGroundAt(site, 'lines', origin, (painter) =>
-    painter.paintReflective(() =>
-      laneCentersM.forEach((centerM) => paintIsland(painter, getIslandOffset(centerM))),
-    ),
-  );
   addRumbleStrips(site, RUMBLE_STRIP_POSITIONS_M);
 }
 
-function addIslandProps(site: LandmarkSite, laneCenterM: number): void {
-  const getPose = (alongM: number) => site.getPose(alongM, getIslandOffset(laneCenterM));
-  const { maxDepthM } = BARRIER;
-  site.addProp(createBooth(getPose(0)));
-  site.addProp(createBillboard(CROSSINGS_SPRITES.boomPedestal, getPose(BARRIER.alongM), { maxDepthM }));
-  addLightPool(site, site.getPose(-2, laneCenterM), 6);
+function addIslands(site: LandmarkSite, laneCentersM: number[]): void {
+  const offsetsM = laneCentersM.map(getIslandOffset);
+  if (site.section.profile.medianM === 0) offsetsM.push(0);
+  for (const offsetM of offsetsM) site.addProp(createBooth(site.getPose(0, offsetM)));
+  paintGroundAt(site, 'lines', site.getPose(0, 0), (painter) =>
+    painter.paintReflective(() => offsetsM.forEach((offsetM) => paintIsland(painter, offsetM))),
+  );
 }
 
 function addBarriers(site: LandmarkSite, laneCentersM: number[]): void {
-  const atM = site.section.startM + site.section.lengthM / 2 + BARRIER.alongM;
-  const barriers = laneCentersM.map((lateralM) => ({
-    atM,
-    lateralM,
-    getBoom: createBoom({
-      ...BARRIER,
-      pose: site.getPose(BARRIER.alongM, getIslandOffset(lateralM)),
-      tipSide: lateralM > 0 ? 'left' : 'right',
-    }),
-  }));
+  const { alongM, maxDepthM } = BARRIER;
+  const atM = site.section.startM + site.section.lengthM / 2 + alongM;
+  const barriers = laneCentersM.map((lateralM) => {
+    const pose = site.getPose(alongM, getIslandOffset(lateralM));
+    return {
+      atM,
+      lateralM,
+      pose,
+      getBoom: createBoom({ ...BARRIER, pose, tipSide: lateralM > 0 ? 'left' : 'right' }),
+    };
+  });
+  for (const { pose } of barriers)
+    site.addProp(createBillboard(CROSSINGS_SPRITES.boomPedestal, pose, { maxDepthM }));
   site.addAnimation(({ simulation: { car, vehicles } }) => {
     const nearbyVehicles = [car, ...vehicles].filter(
       ({ distanceM }) => Math.abs(distanceM - atM) < BARRIER.sensorRangeM,
@@ -73,8 +72,9 @@ export const tollStation: LandmarkScenery = {
     const { center } = getSpan(site);
     const laneCentersM = getLaneCenters(profile);
     const canopy = createCanopyModel(profile, laneCentersM);
-    addPlaza(site, laneCentersM);
-    for (const centerM of laneCentersM) addIslandProps(site, centerM);
+    addPlaza(site);
+    addIslands(site, laneCentersM);
+    for (const centerM of laneCentersM) addLightPool(site, site.getPose(-2, centerM), 6);
     addBarriers(site, laneCentersM);
     site.addProp(createModelProp(canopy, center));
     addSlabShadow(site, center, { ...CANOPY, widthM: canopy.widthM });
