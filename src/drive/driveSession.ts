@@ -14,7 +14,7 @@ import type { RunSummary } from './runSummary';
 import { COUNTDOWN_MS, COUNTDOWN_TICK_MS, ENDING_MS, HUD_INTERVAL_MS, QUIZ_TOUCH_GUARD_SEC } from './timings';
 import { createVoiceGuide } from './voiceGuide';
 
-export type Pedal = Exclude<keyof DriverInput, 'presses'>;
+type Pedal = Exclude<keyof DriverInput, 'presses'>;
 export type DriveSession = ReturnType<typeof createDriveSession>;
 export type HudState = ReturnType<DriveSession['hud']['getState']>;
 

@@ -3,7 +3,7 @@ import type { SimulationEvent } from '../simulation/types';
 
 const REROUTING_TEXT = 'Đang tìm lại đường';
 
-export type Voice = Omit<Utterance, 'text'>;
+type Voice = Omit<Utterance, 'text'>;
 
 export function createVoiceGuide(speech: Speech) {
   let activeVoice: Voice | null = null;

@@ -10,7 +10,7 @@ export interface DayRange {
   endMs: number;
 }
 
-export interface AnswerCounts {
+interface AnswerCounts {
   answerCount: number;
   correctCount: number;
 }

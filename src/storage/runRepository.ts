@@ -8,7 +8,7 @@ import type { LevelProgress, Run } from './types';
 /** A level has a row once it is cleared, so `unlocked` and `cleared` are derived. */
 type LevelRow = Row<Omit<LevelProgress, 'unlocked' | 'cleared'>>;
 
-export interface RunScore {
+interface RunScore {
   stars: number;
   timeSec: number;
   violationFree: boolean;
