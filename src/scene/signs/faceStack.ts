@@ -3,7 +3,6 @@ import type { SkCanvas, SkColor, SkImage, SkPaint } from '@shopify/react-native-
 import type { Frame } from '../frame';
 import { toSkiaColor } from '../graphics/color';
 import { getAmbientLight } from '../graphics/lighting';
-import { selectOpacityPaint } from '../graphics/paints';
 import type { SkiaApi } from '../graphics/resources';
 import type { Box } from '../graphics/shapes';
 import { BLEND_SOURCE_IN, FILTER_LINEAR, MIPMAP_LINEAR } from '../graphics/skiaEnums';
@@ -28,6 +27,11 @@ function createBackPaint(skia: SkiaApi, isNight: boolean): SkPaint {
 
 function createRimPaint(skia: SkiaApi): SkPaint {
   return createSilhouettePaint(skia, toSkiaColor('#ffffff'));
+}
+
+/** Unlike a sprite, a face reaches the edges of its image, which jitter without anti-aliasing. */
+function createFacePaint(skia: SkiaApi): SkPaint {
+  return skia.Paint();
 }
 
 function drawImageInBox(
@@ -59,7 +63,9 @@ export function drawFaceStack(
 ): void {
   const { x, y, size, opacity, isFrontVisible } = placement;
   const platePaint = resources.getPaint(isFrontVisible ? createRimPaint : createBackPaint);
+  const facePaint = resources.getPaint(createFacePaint);
   platePaint.setAlphaf(opacity);
+  facePaint.setAlphaf(opacity);
   const rim = RIM_WIDTH * size;
   for (const face of stack.faces) {
     const image = resources.getImage(face.source);
@@ -73,7 +79,6 @@ export function drawFaceStack(
       { x: box.x - rim, y: box.y - rim, width: width + 2 * rim, height: height + 2 * rim },
       platePaint,
     );
-    if (isFrontVisible)
-      drawImageInBox(canvas, image, box, selectOpacityPaint(resources.opacityPaints, opacity));
+    if (isFrontVisible) drawImageInBox(canvas, image, box, facePaint);
   }
 }

@@ -7,7 +7,8 @@ import { concatYaw } from '../props/spriteProps';
 import { FOCAL_LENGTH, getScreenY } from '../viewport';
 import { createSignalProps, type DrawSignalPart, fillScreenRect } from './signalProps';
 
-const READING_DEPTH_M = 120;
+// About that of a sign, so that the head does not move in front of a nearer one.
+const READING_DEPTH_M = 74;
 /** The head has `unitsPerM` at `depthM`, and changes size more slowly than its surroundings. */
 const HEAD_SCALE = { unitsPerM: 14, depthM: 60, exponent: 0.45, maxUnitsPerM: 22 };
 const MAST = { heightM: 7.3, setbackM: 0.7, widthM: 0.24, armThicknessM: 0.18 };

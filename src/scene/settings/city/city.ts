@@ -7,7 +7,8 @@ import type { SettingScenery, Stretch } from '../../world/types';
 import { addFrontage, PAVEMENT_M } from './frontage';
 import { furnishPavement } from './pavement';
 
-const GARLAND = { probability: 0.75, anchorHeightM: 9.6, maxDepthM: 150 };
+const [LANTERNS, PENNANTS] = CITY_SPRITES.garlands;
+const GARLAND = { probability: 0.8, anchorHeightM: 9.6, maxDepthM: 150 };
 const MEDIAN_SHRUBS = { minMedianM: 1.4, spacingM: 6, maxDepthM: 120 };
 
 function addGarland(stretch: Stretch): void {
@@ -16,8 +17,7 @@ function addGarland(stretch: Stretch): void {
   const leftM = stretch.getEdge('left', lengthM / 2) - PAVEMENT_M;
   const rightM = stretch.getEdge('right', lengthM / 2) + PAVEMENT_M;
   const pose = stretch.getPose(lengthM / 2, (leftM + rightM) / 2);
-  if (stretch.isNearSign(pose)) return;
-  const garland = pickItem(random, CITY_SPRITES.garlands);
+  const garland = pickItem(random, [LANTERNS, LANTERNS, PENNANTS]);
   const scale = (rightM - leftM) / garland.bounds.width;
   stretch.addProp(
     createPanel(garland, pose, {
