@@ -11,8 +11,8 @@ const TOWERS_PER_CLUSTER = 6;
 // prettier-ignore
 const HOUSE_OUTLINE: Point[] = [[-8, -16], [8, -16], [8, 14], [10, 14], [4, 20], [-4, 20], [-10, 14], [-8, 14]];
 const KITES = [
-  { x: 0.56 * PANORAMA.width, y: 104, color: '#f2705c' },
-  { x: 0.59 * PANORAMA.width, y: 88, color: '#ffc233' },
+  { x: 0.8 * PANORAMA.width, y: 104, color: '#f2705c' },
+  { x: 0.83 * PANORAMA.width, y: 88, color: '#ffc233' },
   { x: 0.2 * PANORAMA.width, y: 98, color: '#f2709c' },
 ];
 

@@ -88,7 +88,7 @@ export function addDetail(
 }
 
 /** Adds a tree of about `meanScale`, unless it could hide a sign. */
-export function plantTree(lot: Roadside, sprite: Sprite, position: LotPosition, meanScale = 1): void {
+export function addLotTree(lot: Roadside, sprite: Sprite, position: LotPosition, meanScale = 1): void {
   const pose = lot.getPose(...position);
   if (!lot.isNearSign(pose))
     addTree(lot, sprite, pose, { scale: meanScale * pickNumber(lot.random, 0.85, 1.15) });
@@ -103,7 +103,10 @@ export function addBackground(roadside: Roadside, sprite: Sprite, position: LotP
 }
 
 /** Plants the curved edge of a junction, which is too short or too tight for a lot. */
-export function plantCorner(edge: Roadside, { shrubs, trees }: Record<'shrubs' | 'trees', Sprite[]>): void {
+export function addCornerPlants(
+  edge: Roadside,
+  { shrubs, trees }: Record<'shrubs' | 'trees', Sprite[]>,
+): void {
   const { random } = edge;
   for (const alongM of getEvenPositions(edge, CORNER.spacingM)) {
     addDetail(edge, pickItem(random, shrubs), [alongM, CORNER.shrubSetbackM], {
@@ -111,6 +114,6 @@ export function plantCorner(edge: Roadside, { shrubs, trees }: Record<'shrubs' |
     });
     // Only the outside of a curve has room for trees, and there they hide no traffic.
     if (edge.curvature < 0)
-      plantTree(edge, pickItem(random, trees), [alongM, CORNER.treeSetbackM + 3 * random()], 0.9);
+      addLotTree(edge, pickItem(random, trees), [alongM, CORNER.treeSetbackM + 3 * random()], 0.9);
   }
 }

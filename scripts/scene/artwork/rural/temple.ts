@@ -1,5 +1,4 @@
 // The parts of traditional gates and pagodas, seen from the front.
-import type { Color } from '../../../../src/scene/graphics/color';
 import type { Point } from '../../../../src/scene/graphics/shapes';
 import type { ArtPainter } from '../../artPainter';
 

@@ -1,4 +1,5 @@
 // A lift bridge: the span between two towers rises for ships.
+import { offsetPose } from '../../../road/geometry';
 import type { Painter } from '../../graphics/painter';
 import { addFence } from '../../settings/fence';
 import { getEvenPositions } from '../../world/course';
@@ -10,7 +11,6 @@ import { fillBoxArea, paintMirrored } from '../parts/painting';
 import { LANDMARK_COLORS } from '../parts/palette';
 import { createFlatProp, getSpan } from '../parts/span';
 import { fillStripes, HAZARD_STRIPES } from '../parts/stripes';
-import { offsetPose } from '../../../road/geometry';
 import { FOOTWAY, paintConcreteParapet } from './concreteBridges';
 import { createBridge } from './deck';
 

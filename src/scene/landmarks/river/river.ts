@@ -2,7 +2,7 @@ import { pickItem, pickNumber, type Random } from '../../../content/random';
 import type { Side } from '../../../simulation/types';
 import { RIVER_SPRITES, RURAL_SPRITES } from '../../assets.generated';
 import type { Painter } from '../../graphics/painter';
-import { addDetail, plantTree, sliceRoadside } from '../../settings/lot';
+import { addDetail, addLotTree, sliceRoadside } from '../../settings/lot';
 import { GRASS_COLOR } from '../../settings/rural/paddies';
 import { paintRipples, WATER_COLORS } from '../../settings/water';
 import { fillBand, toGroundPoint } from '../../world/course';
@@ -40,11 +40,11 @@ function paintBanks(painter: Painter, random: Random, shore: Roadside): void {
   }
 }
 
-function plantBanks(shore: Roadside): void {
+function addBankPlants(shore: Roadside): void {
   const { random, lengthM, section } = shore;
   const { bamboo, coconutPalms, grass } = RURAL_SPRITES;
   const trees = section.profile.setting === 'mountain' ? [bamboo] : [bamboo, ...coconutPalms];
-  for (const setbackM of [8, 15, 27]) plantTree(shore, pickItem(random, trees), [lengthM - 0.5, setbackM]);
+  for (const setbackM of [8, 15, 27]) addLotTree(shore, pickItem(random, trees), [lengthM - 0.5, setbackM]);
   for (const setbackM of [3.2, 5.5, 9]) {
     for (const alongM of [BANK_M, lengthM - BANK_M])
       addDetail(shore, grass, [alongM, setbackM], { scale: pickNumber(random, 1.5, 2.2) });
@@ -60,7 +60,7 @@ export function addRiverSide(site: LandmarkSite, side: Side): Roadside {
     paintRipples(painter, random, shore, { fromOffsetM: 0, toOffsetM: RIPPLE_REACH_M });
     paintBanks(painter, random, shore);
   });
-  plantBanks(shore);
+  addBankPlants(shore);
   return shore;
 }
 

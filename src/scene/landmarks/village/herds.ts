@@ -1,7 +1,7 @@
 import { RURAL_SPRITES, TREES_SPRITES, VILLAGE_SPRITES } from '../../assets.generated';
 import type { Sprite } from '../../graphics/sprite';
 import { createBillboard } from '../../props/spriteProps';
-import { addDetail, type LotPosition, plantTree } from '../../settings/lot';
+import { addDetail, addLotTree, type LotPosition } from '../../settings/lot';
 import type { LandmarkScenery, Roadside } from '../../world/types';
 
 const PASTURE = { lengthM: 40, rightM: 16 };
@@ -25,7 +25,7 @@ function addHerd(pasture: Roadside, sprites: Sprite[]): void {
     addDetail(pasture, RURAL_SPRITES.grass, [alongM - 2, setbackM + 1.2], { scale: 1.2 });
   });
   TREE_POSITIONS.forEach((position, index) =>
-    plantTree(pasture, TREES_SPRITES.greenTrees[index % 2], position),
+    addLotTree(pasture, TREES_SPRITES.greenTrees[index % 2], position),
   );
 }
 

@@ -2,7 +2,7 @@ import { RURAL_SPRITES, SUBURB_SPRITES, TREES_SPRITES, VILLAGE_SPRITES } from '.
 import type { Painter } from '../../graphics/painter';
 import { createBillboard, createPanel } from '../../props/spriteProps';
 import { addFence, paintYardWall } from '../../settings/fence';
-import { addDetail, fillLot, type LotPosition, plantTree } from '../../settings/lot';
+import { addDetail, addLotTree, fillLot, type LotPosition } from '../../settings/lot';
 import { paintWater } from '../../settings/water';
 import type { LandmarkScenery } from '../../world/types';
 import { addLightPool } from '../parts/ground';
@@ -36,9 +36,9 @@ export const pagoda: LandmarkScenery = {
       sortBiasM: 3,
       paint: paintPagodaWall,
     });
-    plantTree(court, TREES_SPRITES.greenTrees[1], [8, 16], 1.6);
-    plantTree(court, TREES_SPRITES.blossomTree, [-2, 15]);
-    plantTree(court, SUBURB_SPRITES.arecaPalms, [12, 11], 1.2);
+    addLotTree(court, TREES_SPRITES.greenTrees[1], [8, 16], 1.6);
+    addLotTree(court, TREES_SPRITES.blossomTree, [-2, 15]);
+    addLotTree(court, SUBURB_SPRITES.arecaPalms, [12, 11], 1.2);
     addLightPool(site, gatePose, 8);
   },
 };

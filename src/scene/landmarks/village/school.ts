@@ -4,7 +4,7 @@ import { createBillboard, createPanel } from '../../props/spriteProps';
 import { addBuilding, type Building } from '../../settings/building';
 import { addFence, paintYardWall } from '../../settings/fence';
 import { paintShutteredWall, STOREY_M } from '../../settings/houses';
-import { addDetail, fillLot, type LotPosition, plantTree } from '../../settings/lot';
+import { addDetail, addLotTree, fillLot, type LotPosition } from '../../settings/lot';
 import type { LandmarkScenery } from '../../world/types';
 import { addLightPool } from '../parts/ground';
 import { LANDMARK_COLORS } from '../parts/palette';
@@ -59,9 +59,9 @@ export const school: LandmarkScenery = {
       sortBiasM: 2,
       paint: paintSchoolWall,
     });
-    site.addProp(createBillboard(SUBURB_SPRITES.flagpole, yard.getPose(8, 9.5), { scale: 1.8 }));
-    plantTree(yard, TREES_SPRITES.flameTree, [-2, 12.5], 1.05);
-    plantTree(yard, TREES_SPRITES.flameTree, [-12, 17], 1.15);
+    site.addProp(createBillboard(SUBURB_SPRITES.flagpole, yard.getPose(8, 6.4), { scale: 1.8 }));
+    addLotTree(yard, TREES_SPRITES.flameTree, [-2, 12.5], 1.05);
+    addLotTree(yard, TREES_SPRITES.flameTree, [-12, 17], 1.15);
     for (const setbackM of [9.8, 11.9, 14]) addDetail(yard, TREES_SPRITES.shrubs[1], [-3.4, setbackM]);
     SUBURB_SPRITES.pennants.forEach((pennant, index) =>
       addDetail(yard, pennant, [2 + 2.6 * index, WALL_SETBACK_M + 0.2]),

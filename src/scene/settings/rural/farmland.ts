@@ -2,7 +2,7 @@ import { pickItem, pickNumber } from '../../../content/random';
 import { RURAL_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import { type Band, getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
-import { addDetail, fillLot, isVergeFree, LOT, plantTree } from '../lot';
+import { addDetail, addLotTree, fillLot, isVergeFree, LOT } from '../lot';
 import { addMarkerPosts } from '../mountain/verge';
 import { paintWater } from '../water';
 import { addPaddy, type CropStage } from './paddies';
@@ -31,8 +31,8 @@ export function addRiceFields(lot: Roadside, stages: CropStage[]): void {
   for (const band of [INNER_FIELD, OUTER_FIELD]) addPaddy(lot, band, pickItem(random, stages));
   if (random() > DYKE_TREE_PROBABILITY) return;
   const setbackM = pickItem(random, [LOT.frontM + 0.6, MIDDLE_DYKE_M, LOT.backM]);
-  plantTree(lot, pickItem(random, coconutPalms), [0.2, setbackM]);
-  plantTree(lot, pickItem(random, bananaPlants), [0, setbackM + 1.6], 0.85);
+  addLotTree(lot, pickItem(random, coconutPalms), [0.2, setbackM]);
+  addLotTree(lot, pickItem(random, bananaPlants), [0, setbackM + 1.6], 0.85);
 }
 
 /** Shade trees with whitewashed trunks stand on the verge, in front of the fields. */
@@ -41,7 +41,7 @@ export function addAvenue(lot: Roadside, stages: CropStage[]): void {
   for (const band of [INNER_FIELD, OUTER_FIELD]) addPaddy(lot, band, pickItem(random, stages));
   if (!isVergeFree(lot)) return;
   for (const alongM of getEvenPositions(lot, AVENUE.spacingM))
-    plantTree(lot, pickItem(random, AVENUE.trees), [alongM, AVENUE.setbackM]);
+    addLotTree(lot, pickItem(random, AVENUE.trees), [alongM, AVENUE.setbackM]);
 }
 
 export function addCanal(lot: Roadside, stages: CropStage[]): void {
@@ -51,7 +51,7 @@ export function addCanal(lot: Roadside, stages: CropStage[]): void {
   addPaddy(lot, OUTER_FIELD, pickItem(random, stages));
   getEvenPositions(lot, 6).forEach((alongM, index) => {
     const setbackM = index % 2 ? CANAL.fromOffsetM - 0.9 : MIDDLE_DYKE_M - 0.3;
-    plantTree(lot, pickItem(random, coconutPalms), [alongM + pickNumber(random, -2, 2), setbackM]);
+    addLotTree(lot, pickItem(random, coconutPalms), [alongM + pickNumber(random, -2, 2), setbackM]);
   });
   if (random() < 0.5) addDetail(lot, ducks, [lot.lengthM * random(), 6]);
 }
@@ -65,7 +65,7 @@ export function addLotusPond(lot: Roadside): void {
     const setbackM = 5 + (index % 3) * 3 + pickNumber(random, 0, 2.2);
     addDetail(lot, pickItem(random, lotuses), [alongM, setbackM], { isDecoration: index % 2 === 0 });
   });
-  plantTree(lot, pickItem(random, [bamboo, ...coconutPalms]), [lot.lengthM * random(), LOT.backM + 0.2]);
+  addLotTree(lot, pickItem(random, [bamboo, ...coconutPalms]), [lot.lengthM * random(), LOT.backM + 0.2]);
 }
 
 export function addBananaOrchard(lot: Roadside): void {
@@ -73,7 +73,7 @@ export function addBananaOrchard(lot: Roadside): void {
   for (const setbackM of [5.6, 10, 14]) {
     fillLot(lot, '#b9a06c', { fromOffsetM: setbackM - 1.2, toOffsetM: setbackM + 1.2 });
     for (const alongM of getEvenPositions(lot, setbackM)) {
-      plantTree(lot, pickItem(random, bananaPlants), [
+      addLotTree(lot, pickItem(random, bananaPlants), [
         alongM + pickNumber(random, -1.5, 1.5),
         setbackM + pickNumber(random, 0, 0.6),
       ]);
@@ -84,7 +84,7 @@ export function addBananaOrchard(lot: Roadside): void {
 export function addBambooGrove(lot: Roadside): void {
   const { random } = lot;
   getEvenPositions(lot, 4.5).forEach((alongM, index) =>
-    plantTree(lot, bamboo, [alongM, pickNumber(random, 4.5, 8.5) + (index % 2) * 5]),
+    addLotTree(lot, bamboo, [alongM, pickNumber(random, 4.5, 8.5) + (index % 2) * 5]),
   );
   if (random() < 0.4) addDetail(lot, pickItem(random, RURAL_SPRITES.buffaloes), [0, 3.2], { scale: 1.1 });
 }

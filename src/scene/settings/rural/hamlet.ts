@@ -8,7 +8,7 @@ import type { Roadside } from '../../world/types';
 import { addBuilding } from '../building';
 import { addFence } from '../fence';
 import { createCottage } from '../houses';
-import { addDetail, fillLot, LOT, plantTree } from '../lot';
+import { addDetail, addLotTree, fillLot, LOT } from '../lot';
 import { addBambooGrove } from './farmland';
 
 const YARD_COLOR = '#e0a57c';
@@ -40,11 +40,11 @@ export function addFarmstead(lot: Roadside): void {
     scale: 0.85,
     maxDepthM: 130,
   });
-  plantTree(lot, pickItem(random, [SUBURB_SPRITES.arecaPalms, ...coconutPalms]), [
+  addLotTree(lot, pickItem(random, [SUBURB_SPRITES.arecaPalms, ...coconutPalms]), [
     0.4,
     pickNumber(random, 6, 12),
   ]);
-  plantTree(lot, bamboo, [yardEndM - 2, LOT.backM - 0.5], 1.15);
+  addLotTree(lot, bamboo, [yardEndM - 2, LOT.backM - 0.5], 1.15);
 }
 
 /** Adds a gate beside a banyan, and the brick lane that leads through it. */
@@ -61,7 +61,7 @@ export function addVillageGate(lot: Roadside): void {
   });
   lot.addProp(createPanel(SUBURB_SPRITES.villageGate, lot.getPose(alongM, setbackM), { hasTwoFronts: true }));
   addLightPool(lot, lot.getPose(alongM - 1, setbackM), 7);
-  plantTree(lot, TREES_SPRITES.greenTrees[1], [alongM + 3, setbackM + 4.6], 1.5);
-  plantTree(lot, RURAL_SPRITES.bamboo, [alongM, LOT.backM - 1]);
+  addLotTree(lot, TREES_SPRITES.greenTrees[1], [alongM + 3, setbackM + 4.6], 1.5);
+  addLotTree(lot, RURAL_SPRITES.bamboo, [alongM, LOT.backM - 1]);
   addDetail(lot, RURAL_SPRITES.carryingFarmer, [alongM - 3, setbackM - 1]);
 }

@@ -3,7 +3,7 @@ import { RURAL_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import type { Roadside, SettingScenery } from '../../world/types';
 import { addMedianShrubs } from '../city/city';
 import { getDistrict, isBeforeLandmark } from '../district';
-import { addBackground, addDetail, fillLot, findLot, isVergeFree, LOT, plantCorner } from '../lot';
+import { addBackground, addCornerPlants, fillLot, findLot, isVergeFree } from '../lot';
 import {
   addAvenue,
   addBambooGrove,
@@ -54,7 +54,7 @@ export const rural: SettingScenery = {
   kerb: [],
   verge: VERGE_BANDS,
   decorateRoadside(roadside) {
-    if (!roadside.stretch && roadside.curvature !== 0) return plantCorner(roadside, CORNER_PLANTS);
+    if (!roadside.stretch && roadside.curvature !== 0) return addCornerPlants(roadside, CORNER_PLANTS);
     const { random } = roadside;
     const { kind: landUse, isStart, cycleIndex } = getDistrict(roadside, LAND_USES);
     addFarPaddies(roadside, [...landUse.stages, green, ripe, flooded]);

@@ -8,10 +8,10 @@ import type { Roadside } from '../../world/types';
 import { addBuilding, type Building } from '../building';
 import { addFence, paintYardWall } from '../fence';
 import { createCottage, createVilla } from '../houses';
-import { addDetail, fillLot, LOT, plantTree } from '../lot';
+import { addDetail, addLotTree, fillLot, LOT } from '../lot';
 
 /** The bias sorts a wall next to its building, with no sprite between them, so that they share a GPU draw. */
-export const YARD_WALL = { setbackM: LOT.frontM, maxDepthM: 88, sortBiasM: 4 };
+export const YARD_WALL = { setbackM: LOT.frontM, maxDepthM: 100, sortBiasM: 4 };
 export const DETAIL_DEPTH_M = 100;
 
 const PROBABILITIES = { villa: 0.35, ornament: 0.6, tree: 0.7 };
@@ -19,7 +19,8 @@ const GATE = { alongM: 3.2, setbackM: 3.85, scale: 0.88, maxDepthM: 88 };
 const HEDGE = { setbacksM: [6.5, 8.5], maxDepthM: 48 };
 const YARD_COLORS = ['#e0a57c', '#ecd9bc', '#d9cfc4'];
 const BAR_COLORS = ['#1f7f6c', '#2f6f9f', '#fff6e4', '#3d4157'];
-const VEGETABLE_BED = { setbacksM: [4.2, 6.2, 8.2], halfWidthM: 0.7, color: '#a88a62' };
+const GARDEN_BEDS = { setbacksM: [3.6, 5.8, 8], halfWidthM: 0.7, color: '#a88a62' };
+const BED_PLANTS = { spacingM: 2.4, scale: 0.55, maxDepthM: 56 };
 const TALL_TREES = [
   ...TREES_SPRITES.greenTrees,
   ...RURAL_SPRITES.coconutPalms,
@@ -72,13 +73,13 @@ export function addHome(lot: Roadside): void {
     ]);
   }
   if (random() < PROBABILITIES.tree) {
-    plantTree(lot, pickItem(random, TALL_TREES), [1, pickNumber(random, 7.5, 12)], 0.95);
+    addLotTree(lot, pickItem(random, TALL_TREES), [1, pickNumber(random, 7.5, 12)], 0.95);
   }
 }
 
 export function addGarden(lot: Roadside): void {
   const { random } = lot;
-  const { setbacksM, halfWidthM, color } = VEGETABLE_BED;
+  const { setbacksM, halfWidthM, color } = GARDEN_BEDS;
   for (const setbackM of setbacksM)
     fillLot(lot, color, {
       startM: 0.8,
@@ -87,9 +88,15 @@ export function addGarden(lot: Roadside): void {
       toOffsetM: setbackM + halfWidthM,
     });
   for (const alongM of getEvenPositions(lot, 5)) {
-    plantTree(lot, pickItem(random, RURAL_SPRITES.bananaPlants), [alongM, pickItem(random, setbacksM)]);
+    addLotTree(lot, pickItem(random, RURAL_SPRITES.bananaPlants), [
+      alongM,
+      pickItem(random, setbacksM.slice(1)),
+    ]);
   }
-  plantTree(lot, pickItem(random, TALL_TREES), [lot.lengthM / 2, pickNumber(random, 10, 14)]);
+  const crop = pickItem(random, TREES_SPRITES.shrubs);
+  for (const alongM of getEvenPositions(lot, BED_PLANTS.spacingM))
+    addDetail(lot, crop, [alongM, setbacksM[0]], BED_PLANTS);
+  addLotTree(lot, pickItem(random, TALL_TREES), [lot.lengthM / 2, pickNumber(random, 10, 14)]);
 }
 
 /** Adds a lawn with a slogan, a row of pennants and a shade tree. */
@@ -105,6 +112,6 @@ export function addSloganLawn(lot: Roadside, sloganIndex: number): void {
     addDetail(lot, pennant, [lengthM * (0.45 + index * 0.16), LOT.frontM]),
   );
   addDetail(lot, pickItem(random, TREES_SPRITES.shrubs), [lengthM * 0.25, 4.8]);
-  plantTree(lot, TREES_SPRITES.flameTree, [lengthM * 0.7, 8], 1.1);
-  plantTree(lot, pickItem(random, TALL_TREES), [lengthM * 0.4, 13]);
+  addLotTree(lot, TREES_SPRITES.flameTree, [lengthM * 0.7, 8], 1.1);
+  addLotTree(lot, pickItem(random, TALL_TREES), [lengthM * 0.4, 13]);
 }

@@ -10,7 +10,7 @@ import { WIRE_HEIGHTS_M } from './dimensions';
 const SETBACK_M = 1;
 const POLE = { maxDepthM: 125 };
 const WIRE = { widthM: 0.045, sagM: 0.45, segmentCount: 6, maxDepthM: 105, sortBiasM: 7 };
-const FLAG = { reachM: 1.1, elevationM: -1.4, maxDepthM: 80, isDecoration: true };
+const FLAG = { reachM: 0.95, scale: 0.88, elevationM: -0.6, maxDepthM: 80, isDecoration: true };
 const PROBABILITIES = { loudspeakers: 0.2, flag: 0.3 };
 
 function paintWires(painter: Painter, lengthM: number): void {

@@ -4,18 +4,20 @@ import type { Color } from '../../graphics/color';
 import type { Painter } from '../../graphics/painter';
 import { addLightPool } from '../../landmarks/parts/ground';
 import { fillStripes } from '../../landmarks/parts/stripes';
+import { paintFramedWindow } from '../../landmarks/parts/windows';
 import type { Roadside } from '../../world/types';
 import { addBuilding, type Building, type Wall } from '../building';
 import { fillWindow } from '../city/facade';
 import { HOUSE_COLORS } from '../city/house';
 import { SHOPS } from '../city/shops';
 import { createCottage } from '../houses';
-import { addDetail, fillLot, plantTree } from '../lot';
+import { addDetail, addLotTree, fillLot } from '../lot';
 
 export const SHEET_METAL_COLORS: Color[] = ['#4f93cf', '#4fae9a', '#c9604c', '#9aa9bb'];
 
 const BODY = { widthM: 5.6, lengthM: 7, heightM: 4.1, detailDepthM: 110 };
 const SETBACK_M = 2.9;
+const ATTIC_WINDOW = { x: -0.9, y: 3.4, width: 1.8, height: 0.9 };
 const GOODS_COLORS = ['#ffcb57', '#f2705c', '#86d0bf', '#8fce5e'];
 
 function paintShopFront(painter: Painter, { widthM, isGableEnd }: Wall, shopIndex: number): void {
@@ -39,7 +41,7 @@ function paintShopFront(painter: Painter, { widthM, isGableEnd }: Wall, shopInde
     stripeColor: HOUSE_COLORS.trim,
     stripeM: 0.45,
   });
-  if (isGableEnd) return;
+  if (isGableEnd) return paintFramedWindow(painter, ATTIC_WINDOW);
   painter.paintEmissive(() => painter.fillRect(getBand(2.95, 1, 0.2), color));
   painter.drawDecal(CITY_SPRITES.shopNames[shopIndex], { y: 3.38, scale: 1.1 });
 }
@@ -66,6 +68,6 @@ export function addShop(lot: Roadside): void {
   addDetail(lot, pickItem(random, CITY_SPRITES.stalls), [forecourtM - 4, 5]);
   const bikes = side === 'left' ? CITY_SPRITES.bikesFacingLeft : CITY_SPRITES.bikesFacingRight;
   for (const offsetM of [1, 2.1]) addDetail(lot, pickItem(random, bikes), [forecourtM - offsetM, 2.2]);
-  plantTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [1, 11]);
+  addLotTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [1, 11]);
   addLightPool(lot, lot.getPose(forecourtM, SETBACK_M), 6.5);
 }

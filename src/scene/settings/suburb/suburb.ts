@@ -1,10 +1,19 @@
 import { pickItem, pickNumber } from '../../../content/random';
-import { CITY_SPRITES, SUBURB_SPRITES, TREES_SPRITES } from '../../assets.generated';
+import { CITY_SPRITES, SUBURB_SPRITES, TREES_SPRITES, VILLAGE_SPRITES } from '../../assets.generated';
 import type { Roadside, SettingScenery } from '../../world/types';
 import { getEvenPositions } from '../../world/course';
 import { addMedianShrubs, city } from '../city/city';
 import { getDistrict, isBeforeLandmark } from '../district';
-import { addBackground, addDetail, fillLot, findLot, isVergeFree, LOT, plantCorner, plantTree } from '../lot';
+import {
+  addBackground,
+  addCornerPlants,
+  addDetail,
+  addLotTree,
+  fillLot,
+  findLot,
+  isVergeFree,
+  LOT,
+} from '../lot';
 import { findRepetition } from '../repetition';
 import { addLotusPond, addRiceFields } from '../rural/farmland';
 import { addFarPaddies, CROP_STAGES, GRASS_COLOR } from '../rural/paddies';
@@ -15,11 +24,13 @@ import { addPowerLine } from './powerLine';
 import { addShop } from './shops';
 
 const PAVING = { slabM: 1.5, color: '#e9d5b5', alternateColor: '#e1caa8' };
-const PROBABILITIES = { neighborhood: 0.5, streetTree: 0.22, stall: 0.15 };
+const PROBABILITIES = { neighborhood: 0.5, streetTree: 0.18, streetLife: 0.22 };
 const CORNER_PLANTS = {
   shrubs: TREES_SPRITES.shrubs,
   trees: [TREES_SPRITES.blossomTree, SUBURB_SPRITES.arecaPalms, ...TREES_SPRITES.greenTrees],
 };
+const STREET_LIFE = [...CITY_SPRITES.stalls, ...VILLAGE_SPRITES.villagers, ...VILLAGE_SPRITES.pupils];
+const LAMPS = { firstM: 0, spacingM: 50 };
 const SLOGANS = { firstM: 70, spacingM: 310 };
 const CROPS = [CROP_STAGES.green, CROP_STAGES.green, CROP_STAGES.ripe];
 
@@ -60,10 +71,10 @@ function buildLot(lot: Roadside): void {
 function furnishPavement(lot: Roadside): void {
   const { random, side, stretch } = lot;
   if (side === 'left') addPowerLine(lot);
-  if (side === 'right' && stretch && stretch.index % 2 === 0) addStreetLamp(lot, 0.5, 0.7);
-  else if (random() < PROBABILITIES.stall) addDetail(lot, pickItem(random, CITY_SPRITES.stalls), [1.8, 1.4]);
+  if (side === 'right' && stretch && findRepetition(stretch, LAMPS)) addStreetLamp(lot, 0.5, 0.7);
+  else if (random() < PROBABILITIES.streetLife) addDetail(lot, pickItem(random, STREET_LIFE), [1.8, 1.4]);
   else if (random() < PROBABILITIES.streetTree)
-    plantTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [1.8, 1.5], 0.7);
+    addLotTree(lot, pickItem(random, TREES_SPRITES.greenTrees), [1.8, 1.5], 0.7);
 }
 
 export const suburb: SettingScenery = {
@@ -72,7 +83,7 @@ export const suburb: SettingScenery = {
   kerb: city.kerb,
   verge: [{ widthM: LOT.frontM, color: PAVING.color }],
   decorateRoadside(roadside) {
-    if (!roadside.stretch && roadside.curvature !== 0) return plantCorner(roadside, CORNER_PLANTS);
+    if (!roadside.stretch && roadside.curvature !== 0) return addCornerPlants(roadside, CORNER_PLANTS);
     const { random } = roadside;
     addFarPaddies(roadside, CROPS);
     paintPaving(roadside);
