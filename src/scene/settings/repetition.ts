@@ -1,6 +1,6 @@
 import type { Stretch } from '../world/types';
 
-export interface Repetition {
+interface Repetition {
   index: number;
   alongM: number;
 }

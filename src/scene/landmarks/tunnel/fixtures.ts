@@ -39,8 +39,8 @@ function paintEscapeDoor(painter: Painter): void {
 }
 
 function paintFireCabinet(painter: Painter): void {
-  painter.fillRect({ x: -0.9, y: 1.2, width: 1.8, height: 1.2 }, LANDMARK_COLORS.red);
-  painter.fillRect({ x: -0.6, y: 1.9, width: 1.2, height: 0.25 }, LANDMARK_COLORS.white);
+  for (const x of [-0.95, 0.1])
+    painter.fillRect({ x, y: 1.2, width: 0.85, height: 1.2 }, LANDMARK_COLORS.red);
 }
 
 function paintVent(painter: Painter): void {

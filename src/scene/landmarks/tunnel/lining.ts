@@ -15,7 +15,7 @@ import { createFixtures, RIB_COLOR } from './fixtures';
 const SIDE_COLORS = ['#5c5560', '#d2ae80', '#8f7660', '#655552'];
 const LINING_COLORS = [...SIDE_COLORS, '#51464b', ...[...SIDE_COLORS].reverse()];
 const DIM_LINING_COLORS = LINING_COLORS.map((color) => mixColors(color, RIB_COLOR, 0.12));
-const LAMP = { spacingM: 8, lengthM: 2.4, widthM: 0.42, color: '#fff0bd' };
+const LAMP = { spacingM: 8, lengthM: 2.4, widthM: 0.42, color: '#fff0bd', minHalfWidthForTwoRowsM: 9 };
 const CABLE_TRAY = { widthM: 0.7, color: '#463c46' };
 
 function mirrorOutline(outline: Point[]): Point[] {
@@ -61,6 +61,8 @@ function createFacets(stretch: Stretch, halfWidthM: number): Facet[] {
   const wholeStretch = { middleM: lengthM / 2, lengthM };
   const rightHalf = getBoreOutline(halfWidthM);
   const rightVault = rightHalf.filter(([, y]) => y > BORE.wallM);
+  const rightCrown: Point[] = [rightVault[1], [0, BORE.crownM]];
+  const lampBays = halfWidthM > LAMP.minHalfWidthForTwoRowsM ? [rightVault, rightCrown] : [rightVault];
   const extrusions: Extrusion[] = [
     {
       ...wholeStretch,
@@ -68,17 +70,17 @@ function createFacets(stretch: Stretch, halfWidthM: number): Facet[] {
       colors: index % 2 === 0 ? LINING_COLORS : DIM_LINING_COLORS,
     },
   ];
-  for (const vault of [rightVault, mirrorOutline(rightVault)]) {
+  for (const bay of [...lampBays, ...lampBays.map(mirrorOutline)]) {
     extrusions.push({
       ...wholeStretch,
-      outline: getMiddlePart(vault, CABLE_TRAY.widthM),
+      outline: getMiddlePart(bay, CABLE_TRAY.widthM),
       colors: [CABLE_TRAY.color],
     });
     for (const middleM of getEvenPositions(stretch, LAMP.spacingM)) {
       extrusions.push({
         middleM,
         lengthM: LAMP.lengthM,
-        outline: getMiddlePart(vault, LAMP.widthM),
+        outline: getMiddlePart(bay, LAMP.widthM),
         colors: [LAMP.color],
       });
     }

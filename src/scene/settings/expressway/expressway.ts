@@ -1,22 +1,21 @@
 import { RAMP } from '../../../road/layout/ramps';
-import { EXPRESSWAY_SPRITES } from '../../assets.generated';
 import { addOverpass, OVERPASS_PLOT_M } from '../../landmarks/overpass/overpass';
-import { createPanel } from '../../props/spriteProps';
 import type { Roadside, SettingScenery, Site, Stretch } from '../../world/types';
-import { findLot, LOT } from '../lot';
+import { fillLot, findLot, LOT } from '../lot';
 import { addHillside } from '../mountain/hillside';
 import { getStations } from '../mountain/stations';
-import { findRepetition, getRouteDistance, type Repetition } from '../repetition';
+import { findRepetition, getRouteDistance } from '../repetition';
 import { addFarPaddies, GRASS_COLOR } from '../rural/paddies';
 import { createCuttingSampler, isNearCutting } from './cutting';
 import { addCrashCushion, paintGoreChevrons } from './gore';
 import { addGuardRail, findRailExtent } from './guardRail';
 import { addLandUse, addRampGarden } from './landUses';
 import { addMedianBarrier, addMedianLamp, addMedianShrubs, hasRoomForBarrier } from './medianBarrier';
+import { addPoster } from './poster';
 
 const LAMPS = { firstM: 20, spacingM: 42 };
 const MEDIAN_STYLE_LENGTH_M = 520;
-const POSTER = { firstM: 70, spacingM: 260, setbackM: 7.5, elevationM: 7 };
+const FAR_FIELDS_MIDDLE_M = 48;
 const MIN_OVERPASS_BEND_M = 130;
 
 /** A long bend gets an overpass too: no sign stands on it or soon after it, so the deck hides none. */
@@ -48,13 +47,21 @@ function isRampBend({ curvature, stretch }: Roadside): boolean {
   return curvature !== 0 && stretch?.strip.from === RAMP;
 }
 
-/** A ramp is narrow enough to pass between the front and the back of a lot, which are all that `findLot` tests. */
-function isCrossedByRamp({ section, lengthM, getPose, getClearance }: Roadside): boolean {
-  const middleM = (LOT.frontM + LOT.backM) / 2;
+/** Returns true if the land out to about twice `setbackM` holds another road. */
+function hasRoadBeyond({ section, lengthM, getPose, getClearance }: Roadside, setbackM: number): boolean {
   return (
     section.strips.length > 1 &&
-    [0, lengthM].some((alongM) => getClearance(getPose(alongM, middleM)) < middleM - 1)
+    [0, lengthM].some((alongM) => getClearance(getPose(alongM, setbackM)) < setbackM - 1)
   );
+}
+
+function addFarmland(roadside: Roadside): void {
+  // A ramp is narrow enough to pass between the front and the back of a lot, which are all that `findLot` tests.
+  const lot =
+    !isRampBend(roadside) && !hasRoadBeyond(roadside, (LOT.frontM + LOT.backM) / 2) && findLot(roadside);
+  if (!lot) return addRampGarden(roadside);
+  if (lot.section.strips.length > 1) fillLot(lot, GRASS_COLOR);
+  addLandUse(lot);
 }
 
 function addRail(roadside: Roadside): void {
@@ -66,18 +73,6 @@ function addRail(roadside: Roadside): void {
     painter.paintReflective(() => paintGoreChevrons(painter, roadside)),
   );
   if (extent && extent.startM > 0) addCrashCushion(roadside, extent.startM);
-}
-
-function addPoster(stretch: Stretch, { index, alongM }: Repetition): void {
-  const { posters, posterMast } = EXPRESSWAY_SPRITES;
-  const side = index % 3 === 2 ? 'left' : 'right';
-  const pose = stretch.roadsides[side].getPose(alongM, POSTER.setbackM);
-  const { hillRatio } = createCuttingSampler(stretch.routeSpans, side)(getRouteDistance(stretch, alongM));
-  if (hillRatio > 0 || stretch.getClearance(pose) < POSTER.setbackM - 1) return;
-  stretch.addProp(createPanel(posterMast, pose));
-  stretch.addProp(
-    createPanel(posters[index % posters.length], pose, { elevationM: POSTER.elevationM, hasTwoFronts: true }),
-  );
 }
 
 function furnishMedian(stretch: Stretch): void {
@@ -95,24 +90,19 @@ export const expressway: SettingScenery = {
   kerb: [],
   verge: [{ widthM: LOT.frontM, color: '#74b25a' }],
   decorateRoadside(roadside) {
-    const { routeSpans, side, stretch } = roadside;
-    addFarPaddies(roadside);
+    const { section, routeSpans, side, stretch } = roadside;
+    if (stretch?.strip === section.strips[0] || !hasRoadBeyond(roadside, FAR_FIELDS_MIDDLE_M))
+      addFarPaddies(roadside);
     addRail(roadside);
     if (stretch && isNearOverpass(stretch)) return;
     const stations = getStations(roadside, createCuttingSampler(routeSpans, side));
-    if (stations.some(({ hillRatio }) => hillRatio > 0)) {
-      addHillside(roadside, stations);
-      return;
-    }
-    const lot = !isRampBend(roadside) && !isCrossedByRamp(roadside) && findLot(roadside);
-    if (lot) addLandUse(lot);
-    else addRampGarden(roadside);
+    if (stations.some(({ hillRatio }) => hillRatio > 0)) addHillside(roadside, stations);
+    else addFarmland(roadside);
   },
   decorateStretch(stretch) {
     const { section, strip, lengthM } = stretch;
     if (hasRoomForBarrier(stretch)) furnishMedian(stretch);
-    const poster = strip === section.strips[0] && findRepetition(stretch, POSTER);
-    if (poster && !isNearOverpass(stretch)) addPoster(stretch, poster);
+    if (strip === section.strips[0] && !isNearOverpass(stretch)) addPoster(stretch);
     const isMiddleStretch = stretch.index === Math.floor(section.lengthM / lengthM / 2);
     if (isMiddleStretch && !section.landmark && hasOverpass(stretch))
       addOverpass(stretch, getSectionMiddle(stretch));

@@ -5,7 +5,7 @@ import { createBillboard } from '../../props/spriteProps';
 import { getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
 import { getDistrict } from '../district';
-import { addDetail, plantTree } from '../lot';
+import { addDetail, addLotTree } from '../lot';
 import { addBananaOrchard, addCanal, addLotusPond, addRiceFields } from '../rural/farmland';
 import { CROP_STAGES } from '../rural/paddies';
 import { addWindTurbine } from './windTurbine';
@@ -41,8 +41,8 @@ function addWindFarm(lot: Roadside): void {
 function addTreeBelt(lot: Roadside, trees: Sprite[]): void {
   const { random } = lot;
   for (const alongM of getEvenPositions(lot, TREE_SPACING_M)) {
-    plantTree(lot, pickItem(random, trees), [alongM, pickNumber(random, 4.5, 6)]);
-    plantTree(
+    addLotTree(lot, pickItem(random, trees), [alongM, pickNumber(random, 4.5, 6)]);
+    addLotTree(
       lot,
       pickItem(random, TREES_SPRITES.greenTrees),
       [alongM + 3, pickNumber(random, 10, 15)],

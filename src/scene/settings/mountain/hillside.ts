@@ -15,7 +15,7 @@ import { getWave, RIM_M } from './relief';
 import type { Station } from './stations';
 import { createTerrainFacets, getRockColors } from './terrainFacets';
 import { createSlopeTree } from './trees';
-import { createWaterfallFacets } from './waterfall';
+import { createWaterfall } from './waterfall';
 
 const FOOT_SETBACK_M = 1.7;
 /** From the foot to the crest. Each pair is for a wooded slope and for a cliff. */
@@ -27,7 +27,7 @@ const CONTOURS = [
 ];
 const JITTER = { buttress: 0.2, setback: 0.11, height: 0.15 };
 const SWELL = { wavelengthM: 97, ratio: 0.16 };
-const WATERFALL_PROBABILITY = 0.05;
+const WATERFALL_PROBABILITY = 0.08;
 const MIST = { probability: 0.2, minHeightM: 8, scale: 0.65 };
 const TREE_PROBABILITY = 0.52;
 
@@ -88,18 +88,21 @@ export function addHillside(roadside: Roadside, stations: Station[]): void {
   const origin = roadside.getPose(lengthM / 2, RIM_M.hill / 2);
   const profiles = stations.map((station) => getHillProfile(roadside, origin, station));
   const style = { rockColors: getRockColors(stations[0].atM), random, isNight };
-  const columns = profiles.slice(1).map((far, index) => {
-    const edges = side === 'left' ? [profiles[index], far] : [far, profiles[index]];
-    const { hillRatio, rockRatio } = stations[index];
-    const hasWaterfall = hillRatio * rockRatio === 1 && random() < WATERFALL_PROBABILITY;
-    return [...createTerrainFacets(edges, style), ...(hasWaterfall ? createWaterfallFacets(edges) : [])];
-  });
-  const model = { widthM: RIM_M.hill, lengthM, sortBiasM: lengthM, facets: columns.reverse().flat() };
+  const columns = profiles
+    .slice(1)
+    .map((far, index) => (side === 'left' ? [profiles[index], far] : [far, profiles[index]]));
+  const facets = [...columns].reverse().flatMap((column) => createTerrainFacets(column, style));
   const trees = stations
     .slice(1)
     .flatMap((station, index) => createTrees(roadside, profiles[index + 1], station));
+  const hasWaterfall =
+    stations[0].hillRatio * stations[0].rockRatio === 1 && random() < WATERFALL_PROBABILITY;
   roadside.addProp(
-    createGroupProp(createModelProp(model, origin), [...trees.reverse(), ...createMist(random, profiles[0])]),
+    createGroupProp(createModelProp({ widthM: RIM_M.hill, lengthM, sortBiasM: lengthM, facets }, origin), [
+      ...trees.reverse(),
+      ...(hasWaterfall ? createWaterfall(columns[0]) : []),
+      ...createMist(random, profiles[0]),
+    ]),
   );
   if (side === 'left' && !isNight) addCliffShadow(roadside, stations);
 }

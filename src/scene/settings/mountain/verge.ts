@@ -33,6 +33,8 @@ export function addVergeDetails(roadside: Roadside): void {
 }
 
 export function addMarkerPosts(roadside: Roadside): void {
+  // An expressway has a guard rail instead.
+  if (roadside.section.profile.setting === 'expressway') return;
   const { spacingM, setbackM, maxDepthM } = MARKER_POSTS;
   for (const alongM of getEvenPositions(roadside, spacingM)) {
     roadside.addProp(createBillboard(markerPost, roadside.getPose(alongM, setbackM), { maxDepthM }));
