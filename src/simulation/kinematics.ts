@@ -3,6 +3,7 @@ import { toKmh, toMps } from '../road/units';
 export const MAX_SPEED_KMH = 140;
 export const TURN_SPEED_KMH = 25;
 export const PEDAL_KMH_PER_SEC = { accelerator: 10, decelerator: -10, brake: -30 };
+export const DECELERATOR_MPS2 = toMps(-PEDAL_KMH_PER_SEC.decelerator);
 export const BRAKE_MPS2 = toMps(-PEDAL_KMH_PER_SEC.brake);
 
 const ARRIVAL_TOLERANCE_M = 0.05;

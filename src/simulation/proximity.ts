@@ -1,9 +1,9 @@
-import { getLaneCenter, LANE_WIDTH_M } from '../road/crossSection';
+import { LANE_WIDTH_M } from '../road/crossSection';
 import type { RoutePosition } from '../road/placement';
 import { toMps } from '../road/units';
 import { BRAKE_MPS2, getBrakingDistance } from './kinematics';
 import type { Simulation, Vehicle } from './types';
-import { getFront, getRear, setLane } from './vehicle';
+import { getRear, setLane } from './vehicle';
 
 // Two exits of a junction are a lane apart within this distance of its line; a fork's part slowly.
 const DIVERGENCE_M = { crossroads: 24, medianOpening: 20, roundabout: 45, fork: 45 };

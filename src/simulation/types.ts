@@ -67,10 +67,12 @@ export interface TrafficVehicle extends Vehicle {
   /** The speed that it would hold on an empty road. */
   cruiseSpeedKmh: number;
   targetSpeedKmh: number;
-  /** Negative, as a pedal's rate is. */
-  brakingKmhPerSec: number;
+  /** How hard it slows to `targetSpeedKmh`. */
+  brakingMps2: number;
   /** Where it must have left its lane; infinite while the lane goes on. */
   laneEndM: number;
+  /** Where it will stop on the verge; infinite while it means to drive on. */
+  pullOverM: number;
   /** Where its front must stop; infinite while the road is open. */
   stopM: number;
   script: ScriptedVehicle | null;

@@ -1,14 +1,22 @@
 import { createRandom, pickNumber } from '../../src/content/random';
 import { MAX_LICENCE_POINTS } from '../../src/content/types';
+import { toMps } from '../../src/road/units';
 import type { Simulation } from '../../src/simulation/types';
 import { createLawfulDriver, createRandomDriver } from './drivers';
 import { runDriver } from './runDriver';
 import { createTrafficMonitor } from './trafficMonitor';
 import type { Driver } from './types';
 
+const MIN_MEAN_SPEED_KMH = 5;
+
 function describePosition({ stepCount, situation }: Simulation): string {
   const { scenario, signId } = situation.spec.request;
   return `step ${stepCount}, ${scenario} ${signId}`;
+}
+
+/** Only a deadlock keeps the mean speed this low. */
+function getTimeout({ road }: Simulation, endM: number): number {
+  return Math.min(road.finishM ?? Infinity, endM) / toMps(MIN_MEAN_SPEED_KMH);
 }
 
 function findEndingFaults(simulation: Simulation, endM: number): string[] {
@@ -23,7 +31,7 @@ export function auditLawfulRun(simulation: Simulation, endM = Infinity): string[
   const reportFault = (description: string) =>
     faults.push(`${description} (${describePosition(simulation)})`);
   runDriver(simulation, createLawfulDriver(), {
-    timeoutSec: 3600,
+    timeoutSec: getTimeout(simulation, endM),
     until: ({ car }) => car.distanceM >= endM,
     onStep: () => {
       monitorTraffic(simulation);
@@ -55,7 +63,7 @@ export function auditRandomRun(simulation: Simulation, endM = Infinity): string[
   const { faults, onStep: monitorTraffic } = createTrafficMonitor(simulation);
   simulation.timeLimitSec = null;
   runDriver(simulation, driver, {
-    timeoutSec: 3600,
+    timeoutSec: getTimeout(simulation, endM),
     until: ({ car }) => car.distanceM >= endM,
     onStep: () => {
       monitorTraffic(simulation);

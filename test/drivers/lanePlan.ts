@@ -56,6 +56,7 @@ function chooseLane(perception: Perception): number {
   const { car, world } = perception;
   const { from, to } = getSectionAt(world, car.distanceM);
   const lanes = range(Math.min(from.lanes, to.lanes));
+  if (lanes.length === 1) return 0;
   const laneEndsM = lanes.map((lane) => getLaneEnd(perception, lane));
   const junction = findNextJunction(perception);
   const exit = junction ? chooseExit(perception, junction) : 'straight';

@@ -43,4 +43,3 @@ export function runDriver(simulation: Simulation, driver: Driver, options: RunOp
   }
   return simulation;
 }
-export { createRunSimulation as createRun } from '../../src/drive/runSimulation';

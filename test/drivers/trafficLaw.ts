@@ -1,4 +1,5 @@
 // Judges traffic by its movement alone, without the code that plans it.
+import type { Section } from '../../src/road/sectionTypes';
 import type { Check, VehicleKind } from '../../src/road/types';
 import type { Simulation, TrafficVehicle } from '../../src/simulation/types';
 import { getFront, getOccupiedLane, getRear } from '../../src/simulation/vehicle';
@@ -26,6 +27,10 @@ function isSpeeding({ placement, kind, speedKmh, lane }: TrafficVehicle): boolea
   const isCountry = setting === 'rural' || setting === 'mountain';
   const kindMaxKmh = isCountry ? COUNTRY_MAX_KMH[kind] + (medianM > 0 ? 10 : 0) : Infinity;
   return Math.round(speedKmh) > Math.min(kindMaxKmh, limit.laneMaxKmh?.[lane] ?? limit.maxKmh);
+}
+
+function hasVerge({ profile, landmark, junction }: Section): boolean {
+  return (profile.setting === 'rural' || profile.setting === 'mountain') && !landmark && !junction;
 }
 
 function breaksCheck(vehicle: TrafficVehicle, previous: Trace, check: Check): boolean {
@@ -56,7 +61,7 @@ function breaksCheck(vehicle: TrafficVehicle, previous: Trace, check: Check): bo
 }
 
 function findForwardBreach(simulation: Simulation, vehicle: TrafficVehicle, previous: Trace): string | null {
-  const { profile, strips, closedLanes, next } = vehicle.placement.section;
+  const { profile, strips, closedLanes } = vehicle.placement.section;
   const lane = getOccupiedLane(vehicle);
   const hasCrossed = (lineM: number) => previous.frontM <= lineM && getFront(vehicle) > lineM;
   if (simulation.lights.some(({ lineM, color }) => hasCrossed(lineM) && color !== 'green'))
@@ -67,9 +72,8 @@ function findForwardBreach(simulation: Simulation, vehicle: TrafficVehicle, prev
     return 'did not yield';
   }
   if (lane !== previous.lane && strips[0].hasSolidLaneLines) return 'crossed a solid line';
-  const isBeforeRamp = profile.setting !== 'expressway' && next?.profile.setting === 'expressway';
   if (closedLanes.includes(lane) && vehicle.speedKmh > 0) return 'drove in a closed lane';
-  if (lane >= profile.lanes && !isBeforeRamp) return 'left the road';
+  if (lane >= profile.lanes && !hasVerge(vehicle.placement.section)) return 'left the road';
   if (vehicle.kind === 'motorbike' && profile.setting === 'expressway') return 'entered an expressway';
   const brokenCheck = simulation.checks.find((check) => breaksCheck(vehicle, previous, check));
   return brokenCheck ? `broke ${brokenCheck.kind}` : null;

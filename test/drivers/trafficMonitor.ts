@@ -24,7 +24,7 @@ function getHalfExtent({ kind, pose }: RoadUser, axisRad: number): number {
 }
 
 /** Tests the two oriented boxes for a separating axis. */
-export function areOverlapping(first: RoadUser, second: RoadUser): boolean {
+function areOverlapping(first: RoadUser, second: RoadUser): boolean {
   const eastM = second.pose.x - first.pose.x;
   const northM = second.pose.z - first.pose.z;
   if (eastM * eastM + northM * northM > MAX_CONTACT_RANGE_M ** 2) return false;

@@ -52,7 +52,7 @@ const OFFENCES: [fineRuleId: string, scenario: string, offender: Offender, field
     ['failingToYieldToPriorityRoad', 'minorRoad', keepSpeed(50)],
     ['failingToYieldToRight', 'equalJunction', keepSpeed(50)],
     ['failingToYieldAtRoundabout', 'roundabout', keepSpeed(50)],
-    ['turningWithoutYieldingToOncoming', 'leftTurn', changeSpeedAt(-150, 50)],
+    ['turningWithoutYieldingToOncoming', 'leftTurn', pressAt(-60, 'left', 50), ONE_LANE],
     ['failingToYieldAtCrosswalkGoingStraight', 'pedestrianCrossing', keepSpeed(50)],
     ['failingToYieldOnNarrowRoadOrSlope', 'narrowBridge', keepSpeed(60)],
 
@@ -63,7 +63,7 @@ const OFFENCES: [fineRuleId: string, scenario: string, offender: Offender, field
     ['disobeyingSignOrMarking', 'obstacle', keepSpeed(50), { signId: 'r302a', initialLane: 0 }],
     ['laneChangeWhereProhibited', 'solidLines', pressAt(10, 'left', 50)],
     ['expresswayLaneChangeWhereProhibited', 'solidLines', pressAt(10, 'left', 100), EXPRESSWAY],
-    ['drivingInOncomingLane', 'solidLines', pressAt(10, 'left', 50), ONE_LANE],
+    ['drivingInOncomingLane', 'followingGap', pressAt(10, 'left', 50)],
     ['expresswayEmergencyLaneDriving', 'openRoad', pressAt(0, 'right', 80), EXPRESSWAY],
     ['overtakingProhibitedBySign', 'overtaking', ignoreSigns],
     ['followingCloserThanSignedDistance', 'followingGap', ignoreSigns],

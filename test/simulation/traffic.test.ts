@@ -1,7 +1,12 @@
+import times from 'lodash/times';
+
+import { addRoad } from '../../src/road/layout/carriageway';
 import { addDirection } from '../../src/road/layout/directions';
 import { MEDIAN_OPENING_ARMS } from '../../src/road/layout/junction';
 import type { Layout } from '../../src/road/layout/layout';
 import { getFront, getRear } from '../../src/simulation/vehicle';
+import { createLawfulDriver } from '../drivers/drivers';
+import { runDriver } from '../drivers/runDriver';
 import {
   addTestJunction,
   addTestVehicle,
@@ -131,4 +136,28 @@ test("after the player's U-turn, an oncoming vehicle that has passed is traffic 
   drivePast(simulation, LINE_M + 45);
 
   expect(vehicle).toMatchObject({ isOncoming: false, exit: { direction: 'uturn' } });
+});
+
+describe('on a single country lane', () => {
+  function followVehicles(vehicleCount: number) {
+    const simulation = createTestSimulation({
+      setting: 'rural',
+      speedMax: 80,
+      build: (layout) => {
+        addRoad(layout, { lengthM: 300 });
+        times(vehicleCount, (index) => addOrdinaryVehicle(layout, { kind: 'lorry', atM: 30 + 20 * index }));
+      },
+    });
+    const vehicles = [...simulation.vehicles];
+    runDriver(simulation, createLawfulDriver(), { timeoutSec: 60 });
+    return { car: simulation.car, vehicles };
+  }
+
+  test('a vehicle ahead stops on the verge to let the player by', () => {
+    expect(followVehicles(1).vehicles).toMatchObject([{ lane: 1, speedKmh: 0 }]);
+  });
+
+  test('vehicles that find the verge full drive on', () => {
+    expect(followVehicles(7).car.distanceM).toBeGreaterThan(400);
+  });
 });

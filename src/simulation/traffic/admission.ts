@@ -4,17 +4,19 @@ import type { Section } from '../../road/sectionTypes';
 import type { Situation } from '../../road/types';
 import { findSectionAhead, getSituationsBetween } from '../lookahead';
 import { isOverCenterLine } from '../oncomingConflict';
-import { isLaneClear } from '../proximity';
+import { isLaneClear, isOnSameRoute } from '../proximity';
 import type { Car, Simulation, TrafficVehicle } from '../types';
-import { getLawfulLaneEnd, PLANNING_RANGE_M } from './lawfulRoute';
+import { VIEW_DISTANCE_M } from '../view';
+import { getLawfulLaneEnd, isBeforeSingleLane, PLANNING_RANGE_M } from './lawfulRoute';
 import { isClosedToKind } from './trafficMix';
 
-const SPAWN_GAP = { minGapM: 7, reactionSec: 3 };
-const ONCOMING_SPACING = { minM: 12, perKmhM: 0.5 };
+const SPAWN_GAP = { minGapM: 5, reactionSec: 3 };
+const ONCOMING_SPACING = { minM: 5, perKmhM: 0.5 };
+// Across all lanes, so that traffic arrives steadily and not in waves.
+const DISTANT_SPACING_M = 16;
 const LINE_CLEARANCE_M = 20;
 // About as far as a new vehicle drives before a player at the limit has passed it.
 const LIFETIME_RANGE_M = 500;
-const NARROWING_RANGE_M = 300;
 
 export function isOpenRoad(
   { closedCrossings }: Simulation,
@@ -61,14 +63,23 @@ function hasOncomingWay({ car, closedCrossings }: Simulation, vehicle: TrafficVe
   return true;
 }
 
+function isSpacedOut({ car, vehicles }: Simulation, vehicle: TrafficVehicle, spacingM: number): boolean {
+  return !vehicles.some(
+    (other) =>
+      other.isOncoming === vehicle.isOncoming &&
+      Math.abs(other.distanceM - vehicle.distanceM) < spacingM &&
+      isOnSameRoute(car, other),
+  );
+}
+
 function canAddOncoming(simulation: Simulation, vehicle: TrafficVehicle): boolean {
-  const { road, car, vehicles } = simulation;
+  const { road, car } = simulation;
   const { distanceM, speedKmh } = vehicle;
   const spacingM = ONCOMING_SPACING.minM + speedKmh * ONCOMING_SPACING.perKmhM;
   return (
     distanceM > car.distanceM &&
     !isOverCenterLine(car) &&
-    !vehicles.some((other) => other.isOncoming && Math.abs(other.distanceM - distanceM) < spacingM) &&
+    isSpacedOut(simulation, vehicle, spacingM) &&
     hasOncomingWay(simulation, vehicle) &&
     getSituationsBetween(road, Math.max(0, car.distanceM - LINE_CLEARANCE_M), distanceM).every(admitsOncoming)
   );
@@ -83,12 +94,13 @@ function isInForeignLane({ checks }: Simulation, { distanceM, lane, kind }: Traf
   );
 }
 
-/** On a single lane, a vehicle ahead would only hold the player up. */
 function canAddForward(simulation: Simulation, vehicle: TrafficVehicle): boolean {
-  const { road, checks } = simulation;
+  const { road, checks, car } = simulation;
   const { distanceM, lane, kind } = vehicle;
   return (
-    !findSectionAhead(vehicle, NARROWING_RANGE_M, ({ profile }) => profile.lanes === 1) &&
+    (distanceM < car.distanceM + VIEW_DISTANCE_M / 2 ||
+      isSpacedOut(simulation, vehicle, DISTANT_SPACING_M)) &&
+    !isBeforeSingleLane(vehicle) &&
     !isInForeignLane(simulation, vehicle) &&
     getLawfulLaneEnd(vehicle, lane, checks) === Infinity &&
     isLaneClear(simulation, vehicle, lane, SPAWN_GAP) &&

@@ -1,5 +1,5 @@
 // Traffic makes room for a lane change that the player needs, and stays out of the camera's way.
-import { PEDAL_KMH_PER_SEC } from '../kinematics';
+import { BRAKE_MPS2 } from '../kinematics';
 import { isOnSameRoute } from '../proximity';
 import { toStepCount } from '../timing';
 import type { Car, Simulation, TrafficVehicle } from '../types';
@@ -36,7 +36,8 @@ function getYieldingSpeed(car: Car, vehicle: TrafficVehicle): number {
   if (gapM > MIN_WAITING_GAP_M) {
     // A follower or a heavy vehicle that came past the camera would fill the screen.
     const staysBehind = car.needsLaneChange || vehicle.leader === car || isHeavy(vehicle.kind);
-    return staysBehind ? getFollowingSpeed(car.speedKmh, gapM, GAP_BEHIND_CAMERA_M) : Infinity;
+    const expectedCarKmh = car.isBraking ? 0 : car.speedKmh;
+    return staysBehind ? getFollowingSpeed(expectedCarKmh, gapM, GAP_BEHIND_CAMERA_M) : Infinity;
   }
   const isPassing = vehicle.speedKmh > car.speedKmh + DROP_BACK_KMH / 2;
   const dropsBack = car.needsLaneChange && car.speedKmh > DROP_BACK_KMH && !isPassing;
@@ -49,5 +50,5 @@ export function yieldToCar({ car }: Simulation, vehicle: TrafficVehicle): void {
   const speedKmh = getYieldingSpeed(car, vehicle);
   if (speedKmh >= vehicle.targetSpeedKmh) return;
   vehicle.targetSpeedKmh = speedKmh;
-  vehicle.brakingKmhPerSec = PEDAL_KMH_PER_SEC.brake;
+  vehicle.brakingMps2 = BRAKE_MPS2;
 }

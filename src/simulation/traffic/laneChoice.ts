@@ -7,12 +7,11 @@ import { changeLane, isInPath, isLaneClear } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getLaneChangeSide, LANE_CHANGE_SEC } from '../vehicle';
 import { getLawfulLaneEnd, getLawfulSpeed, isOwnLane, PLANNING_RANGE_M } from './lawfulRoute';
+import { pullOver } from './pullOver';
 
 const MOVING_GAP = { minGapM: 8, reactionSec: 3 };
 const CRAWLING_GAP = { minGapM: 4, reactionSec: 4 };
-const VERGE_GAP = { minGapM: 1, reactionSec: 0 };
 const CRAWLING_SPEED_KMH = 10;
-const PULL_OVER_RANGE_M = 35;
 
 function getLaneCount({ placement: { section } }: TrafficVehicle): number {
   return Math.min(section.profile.lanes, section.endCrossSection.lanes);
@@ -68,21 +67,8 @@ function choosePreferredLane(simulation: Simulation, vehicle: TrafficVehicle): b
   return wouldShield && tryOptionalLane(simulation, vehicle, lane - 1);
 }
 
-/** Motorbikes may not use an expressway, and its ramp is the only way on, so they pull onto the verge. */
-function pullOverBeforeRamp(simulation: Simulation, vehicle: TrafficVehicle, rampM: number): void {
-  const vergeLane = getLaneCount(vehicle);
-  const isDue = vehicle.lane < vergeLane && rampM - getFront(vehicle) < PULL_OVER_RANGE_M;
-  if (isDue && isLaneClear(simulation, vehicle, vergeLane, VERGE_GAP))
-    changeLane(simulation, vehicle, vergeLane);
-  vehicle.laneEndM = rampM;
-}
-
 export function chooseLane(simulation: Simulation, vehicle: TrafficVehicle): void {
-  const ramp =
-    vehicle.kind === 'motorbike' &&
-    findSectionAhead(vehicle, PLANNING_RANGE_M, ({ profile }) => profile.setting === 'expressway');
-  if (ramp && vehicle.placement.section.profile.lanes === 1)
-    return pullOverBeforeRamp(simulation, vehicle, ramp.startM);
+  if (pullOver(simulation, vehicle)) return;
   vehicle.laneEndM = getLawfulLaneEnd(vehicle, vehicle.lane, simulation.checks);
   if (getLaneChangeSide(vehicle) || isInJunction(vehicle)) return;
   const hasChanged =

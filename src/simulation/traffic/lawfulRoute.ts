@@ -4,11 +4,13 @@ import { getTurnLane } from '../../road/layout/junctionShapes';
 import type { RoadProfile, Section, SectionExit } from '../../road/sectionTypes';
 import { getDefaultLimit, getLaneSpeedMax } from '../../road/speedLimits';
 import type { Check, VehicleKind } from '../../road/types';
+import { findSectionAhead } from '../lookahead';
 import type { Vehicle } from '../types';
 import { getFront } from '../vehicle';
 
 export const PLANNING_RANGE_M = 160;
 
+const SINGLE_LANE_RANGE_M = 380;
 /** Outside built-up areas and expressways, relative to a car (Circular 38/2024, Article 6). */
 const LIMIT_REDUCTION_KMH: Record<VehicleKind, number> = {
   car: 0,
@@ -23,6 +25,11 @@ export function getLawfulSpeed(profile: RoadProfile, kind: VehicleKind, lane: nu
   const postedKmh = getLaneSpeedMax(limit, lane);
   if (setting !== 'rural' && setting !== 'mountain') return postedKmh;
   return Math.min(postedKmh, getDefaultLimit(setting, profile).maxKmh - LIMIT_REDUCTION_KMH[kind]);
+}
+
+/** Traffic that entered a single lane ahead of the player could not be passed. */
+export function isBeforeSingleLane(vehicle: Vehicle): boolean {
+  return findSectionAhead(vehicle, SINGLE_LANE_RANGE_M, ({ profile }) => profile.lanes === 1) !== null;
 }
 
 export function isExitBanned(checks: Check[], lineM: number, { direction }: SectionExit): boolean {

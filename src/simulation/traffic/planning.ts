@@ -3,7 +3,8 @@ import type { ScriptedVehicle } from '../../road/types';
 import type { Car, Simulation, TrafficVehicle } from '../types';
 import { VIEW_DISTANCE_M } from '../view';
 import { getLawfulSpeed } from './lawfulRoute';
-import { planForwardRoute, planForwardSpeed } from './planForward';
+import { planForwardRoute } from './planForwardRoute';
+import { planForwardSpeed } from './planForwardSpeed';
 import { planOncomingRoute, planOncomingSpeed } from './planOncoming';
 
 const BRAKE_LIGHT_THRESHOLD_KMH = 0.5;

@@ -21,8 +21,10 @@ const SPAWN_RANGE = {
   aheadM: VIEW_DISTANCE_M + 40,
 };
 const REMOVAL_RANGE = { behindCameraM: 20, behindM: 42, aheadM: VIEW_DISTANCE_M + 60 };
-// Clearly below the limit, so that no vehicle lingers beside a player who drives at it.
-const CRUISE_RATIO = { min: 0.66, max: 0.84 };
+const CRUISE_RATIO = { min: 0.88, max: 0.95 };
+const ONCOMING_CRUISE_RATIO = { min: 0.6, max: 0.8 };
+// A car below this share of the limit is overtaken.
+const SLOW_CAR_RATIO = 0.6;
 // Two motorbikes fit side by side in one lane.
 const MOTORBIKE_OFFSETS_M = [-0.7, 0.7];
 const MOTORBIKE_KERB_LANE_SHARE = 0.75;
@@ -33,7 +35,7 @@ const VIEW_MARGIN_M = 5;
 // Few enough to leave a gap for the player's left turn.
 const ONCOMING_COUNT_BEFORE_LEFT_TURN = 2;
 const SCRIPT_GAP = { minGapM: 1, reactionSec: 1 };
-const INITIAL_NEAR = { attemptCount: 16, rangeM: 55 };
+const INITIAL_NEAR = { attemptCount: 30, rangeM: 30 };
 const INITIAL_FAR = { attemptCount: 36, rangeM: SPAWN_RANGE.aheadM };
 
 function mayBeSeen(car: Car, { pose, halfLengthM }: TrafficVehicle): boolean {
@@ -54,17 +56,24 @@ function pickForwardLane(
 }
 
 function getMaxCount({ car, direction }: Simulation, isOncoming: boolean): number {
-  const { forwardCount, oncomingCount } = TRAFFIC_MIXES[car.placement.section.profile.setting];
+  const { setting, lanes } = car.placement.section.profile;
+  const { forwardCount, oncomingCount } = TRAFFIC_MIXES[setting];
   if (!isOncoming) return forwardCount;
   const isDirectedLeft = direction?.maneuver === 'left' || direction?.maneuver === 'uturn';
   const isBeforeLeftTurn = isDirectedLeft && car.exit.direction === 'straight';
-  return isBeforeLeftTurn ? ONCOMING_COUNT_BEFORE_LEFT_TURN : oncomingCount;
+  if (isBeforeLeftTurn) return ONCOMING_COUNT_BEFORE_LEFT_TURN;
+  // On a single lane, oncoming traffic is all the traffic that there is.
+  return lanes === 1 ? oncomingCount + forwardCount / 2 : oncomingCount;
 }
 
-function hasVacancy(simulation: Simulation, isOncoming: boolean): boolean {
+/** Traffic that the car has passed takes no room from the road ahead. */
+function hasVacancy(simulation: Simulation, isOncoming: boolean, atM: number): boolean {
   const { car, vehicles } = simulation;
   const maxCount = getMaxCount(simulation, isOncoming);
-  const sameWay = vehicles.filter((vehicle) => vehicle.isOncoming === isOncoming);
+  const sameWay = vehicles.filter(
+    (vehicle) =>
+      vehicle.isOncoming === isOncoming && (vehicle.distanceM > car.distanceM || atM < car.distanceM),
+  );
   if (sameWay.length < maxCount) return true;
   // Traffic on the road that the car turns off is about to be removed, so it counts half.
   const isTurning = car.exit.direction !== 'straight';
@@ -77,7 +86,7 @@ function hasVacancy(simulation: Simulation, isOncoming: boolean): boolean {
 function createCandidate(simulation: Simulation, distanceM: number): TrafficVehicle | null {
   const { car, random } = simulation;
   const isOncoming = random() < ONCOMING_SHARE;
-  const position = hasVacancy(simulation, isOncoming) && findRoutePosition(car, distanceM);
+  const position = hasVacancy(simulation, isOncoming, distanceM) && findRoutePosition(car, distanceM);
   if (!position || !isOpenRoad(simulation, position, distanceM)) return null;
   const { profile } = position.placement.section;
   const kind = pickItem(random, TRAFFIC_MIXES[profile.setting].kinds);
@@ -85,7 +94,8 @@ function createCandidate(simulation: Simulation, distanceM: number): TrafficVehi
     ? -(kind === 'car' ? 1 : Math.max(1, profile.oncomingLanes))
     : pickForwardLane(simulation, kind, profile, distanceM);
   if (lane === null) return null;
-  const cruiseRatio = pickNumber(random, CRUISE_RATIO.min, CRUISE_RATIO.max);
+  const { min, max } = isOncoming ? ONCOMING_CRUISE_RATIO : CRUISE_RATIO;
+  const cruiseRatio = pickNumber(random, min, max);
   return createTrafficVehicle({
     id: simulation.nextRoadUserId,
     kind,
@@ -118,7 +128,7 @@ export function populateRoad(simulation: Simulation): void {
   for (const { attemptCount, rangeM } of [INITIAL_NEAR, INITIAL_FAR]) {
     for (let attempt = 0; attempt < attemptCount; attempt++) {
       const vehicle = createCandidate(simulation, pickNumber(random, 0, rangeM));
-      if (!vehicle) continue;
+      if (!vehicle || (isHeavy(vehicle.kind) && vehicle.distanceM < INITIAL_NEAR.rangeM)) continue;
       // Traffic beside the car pulls away with it, or it would be gone before the car is under way.
       const isBesideCar = !vehicle.isOncoming && vehicle.distanceM < INITIAL_NEAR.rangeM;
       const minKmh = vehicle.placement.section.profile.limit.minKmh ?? 0;
@@ -133,7 +143,7 @@ function pickSpawnOffset({ car, random }: Simulation): number {
   const { behindM, sideRoadM, minAheadM, aheadM } = SPAWN_RANGE;
   const isTurning = car.exit.direction !== 'straight' && car.distanceM < car.exit.clearM;
   if (isTurning) return pickNumber(random, sideRoadM, aheadM);
-  const canBePassed = car.speedKmh < car.placement.section.profile.limit.maxKmh * CRUISE_RATIO.min;
+  const canBePassed = car.speedKmh < car.placement.section.profile.limit.maxKmh * SLOW_CAR_RATIO;
   return canBePassed && random() < FROM_BEHIND_SHARE ? -behindM : pickNumber(random, minAheadM, aheadM);
 }
 
@@ -161,7 +171,7 @@ export function removeDistantTraffic(simulation: Simulation): void {
   const { car } = simulation;
   simulation.vehicles = simulation.vehicles.filter((vehicle) => {
     const aheadM = vehicle.distanceM - car.distanceM;
-    const canCatchUp = !vehicle.isOncoming && vehicle.leader !== car;
+    const canCatchUp = !vehicle.isOncoming && vehicle.leader !== car && vehicle.cruiseSpeedKmh > car.speedKmh;
     const behindM = canCatchUp ? REMOVAL_RANGE.behindM : REMOVAL_RANGE.behindCameraM;
     const isInRange = aheadM > -behindM && (aheadM < REMOVAL_RANGE.aheadM || vehicle.script !== null);
     return (isInRange && isOnSameRoute(car, vehicle)) || mayBeSeen(car, vehicle);

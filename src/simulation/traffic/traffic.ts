@@ -1,4 +1,4 @@
-import { toMps } from '../../road/units';
+import { toKmh, toMps } from '../../road/units';
 import { PEDAL_KMH_PER_SEC } from '../kinematics';
 import { getLeaderGap } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
@@ -10,7 +10,7 @@ import { getStopDistance, moveOncoming } from './trafficVehicle';
 import { joinUTurn } from './uTurn';
 
 // Each vehicle plans on its own steps, so that no single step carries all the planning.
-const INTERVAL_STEPS = { route: 30, speed: 10, spawn: 12, removal: 31, courtesy: 29 };
+const INTERVAL_STEPS = { route: 30, speed: 15, spawn: 12, removal: 31, courtesy: 29 };
 const BODY_CLEARANCE_M = 0.8;
 
 /** Returns the distance that `vehicle` covers in this step. */
@@ -19,7 +19,7 @@ function updateSpeed(vehicle: TrafficVehicle, deltaSec: number): number {
   if (speedKmh < targetSpeedKmh) {
     vehicle.speedKmh = Math.min(targetSpeedKmh, speedKmh + PEDAL_KMH_PER_SEC.accelerator * deltaSec);
   } else if (speedKmh > targetSpeedKmh) {
-    vehicle.speedKmh = Math.max(targetSpeedKmh, speedKmh + vehicle.brakingKmhPerSec * deltaSec);
+    vehicle.speedKmh = Math.max(targetSpeedKmh, speedKmh - toKmh(vehicle.brakingMps2 * deltaSec));
   }
   const travelM = toMps(vehicle.speedKmh) * deltaSec;
   // Only something that no plan foresees gets this close, such as the car stopping dead after a collision.

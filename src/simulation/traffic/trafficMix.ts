@@ -16,15 +16,15 @@ function repeatKinds(shares: Partial<Record<VehicleKind, number>>): VehicleKind[
 }
 
 export const TRAFFIC_MIXES: Record<Setting, TrafficMix> = {
-  city: { forwardCount: 9, oncomingCount: 5, kinds: repeatKinds({ motorbike: 13, car: 5, bus: 1 }) },
-  suburb: { forwardCount: 5, oncomingCount: 5, kinds: repeatKinds({ motorbike: 6, car: 3, lorry: 1 }) },
+  city: { forwardCount: 11, oncomingCount: 5, kinds: repeatKinds({ motorbike: 18, car: 6, bus: 1 }) },
+  suburb: { forwardCount: 6, oncomingCount: 5, kinds: repeatKinds({ motorbike: 6, car: 3, lorry: 1 }) },
   rural: { forwardCount: 3, oncomingCount: 3, kinds: repeatKinds({ motorbike: 3, car: 2, lorry: 1 }) },
   mountain: {
     forwardCount: 2,
     oncomingCount: 2,
     kinds: repeatKinds({ motorbike: 2, car: 2, lorry: 1, coach: 1 }),
   },
-  expressway: { forwardCount: 4, oncomingCount: 3, kinds: repeatKinds({ car: 3, lorry: 1, coach: 1 }) },
+  expressway: { forwardCount: 4, oncomingCount: 4, kinds: repeatKinds({ car: 3, lorry: 1, coach: 1 }) },
 };
 
 const BANNING_SIGN_IDS: Record<VehicleKind, string[]> = {

@@ -1,6 +1,6 @@
 import { getLaneCenter, LANE_WIDTH_M } from '../../road/crossSection';
 import type { Pose } from '../../road/geometry';
-import { PEDAL_KMH_PER_SEC } from '../kinematics';
+import { DECELERATOR_MPS2 } from '../kinematics';
 import { findTrack, getTrackPose } from '../track';
 import type { TrafficVehicle } from '../types';
 import { createVehicle, getFront, getRear, type VehicleOptions } from '../vehicle';
@@ -32,8 +32,9 @@ export function createTrafficVehicle(options: TrafficVehicleOptions): TrafficVeh
     script,
     cruiseSpeedKmh: speedKmh,
     targetSpeedKmh: speedKmh,
-    brakingKmhPerSec: PEDAL_KMH_PER_SEC.decelerator,
+    brakingMps2: DECELERATOR_MPS2,
     laneEndM: Infinity,
+    pullOverM: Infinity,
     stopM: isOncoming ? -Infinity : Infinity,
     servedLineM: null,
   });

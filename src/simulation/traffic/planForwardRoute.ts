@@ -1,39 +1,23 @@
-// Decisions of a vehicle that drives the player's way.
+// The lane, the exit and the cruising speed of a vehicle that drives the player's way.
+import { getLaneCenter } from '../../road/crossSection';
 import type { JunctionSection } from '../../road/layout/junction';
 import type { SectionExit } from '../../road/sectionTypes';
-import type { Check } from '../../road/types';
 import { toMps } from '../../road/units';
 import { getApproachSpeed, TURN_SPEED_KMH } from '../kinematics';
 import { findJunctionAhead, isInJunction } from '../lookahead';
-import { hasOncomingVehicle } from '../oncomingConflict';
-import { findLeader } from '../proximity';
 import { getTurnSide } from '../steering';
-import type { Car, Simulation, TrafficVehicle } from '../types';
+import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getLaneChangeSide, setExit } from '../vehicle';
-import { yieldToCar } from './courtesy';
-import { COMFORTABLE_MPS2, followRoad, shouldStopAtLight } from './following';
+import { COMFORTABLE_MPS2 } from './following';
 import { chooseLane } from './laneChoice';
 import { getLaneExits, getLawfulSpeed, PLANNING_RANGE_M } from './lawfulRoute';
+import { getPreferredSpeed } from './preferredSpeed';
+import { isHeavy } from './trafficMix';
 
-const LINE_CLEARANCE_M = 1;
-const LANE_END_CLEARANCE_M = 4;
-// Distant traffic drives slowly, so that a player at the limit catches up with it.
-const DISTANT_CRUISE_RATIO = 0.75;
-const NEAR_RANGE_M = 20;
-const NEAR_RANGE_SEC = 3;
 // The time until the next route plan, with a margin.
 const PLAN_LEAD_SEC = 0.8;
-const PASSAGE_VIEW_RANGE_M = 150;
-
-function getPreferredSpeed(car: Car, vehicle: TrafficVehicle): number {
-  const { profile } = vehicle.placement.section;
-  const maxKmh = getLawfulSpeed(profile, vehicle.kind, vehicle.lane);
-  const isNear = vehicle.distanceM - car.distanceM < NEAR_RANGE_M + toMps(maxKmh) * NEAR_RANGE_SEC;
-  // Traffic never dawdles in front of the player.
-  if (profile.lanes === 1 || vehicle.lane === car.lane) return maxKmh;
-  const cruiseKmh = maxKmh * vehicle.cruiseRatio * (isNear ? 1 : DISTANT_CRUISE_RATIO);
-  return Math.min(maxKmh, Math.max(cruiseKmh, profile.limit.minKmh ?? 0));
-}
+// The tail of a long vehicle swings into the next lane unless it keeps to the inside of a turn.
+const HEAVY_TURN_OFFSET_M = { left: -0.4, right: 0.7 };
 
 /** Returns the speed from which `vehicle` slows to `speedKmh` by `atM`. */
 function getSpeedBefore(vehicle: TrafficVehicle, atM: number, speedKmh: number): number {
@@ -83,48 +67,19 @@ function planTurn(simulation: Simulation, vehicle: TrafficVehicle): number {
   return isTurning ? getSpeedBefore(vehicle, lineM, TURN_SPEED_KMH) : Infinity;
 }
 
+function keepInsideOfTurn(vehicle: TrafficVehicle): void {
+  const { placement, exit, distanceM, lane } = vehicle;
+  const isTight = placement.section.junction?.kind === 'crossroads' && distanceM < exit.clearM;
+  const side = isTight ? getTurnSide(exit.direction) : null;
+  vehicle.targetLateralM = getLaneCenter(lane) + (side ? HEAVY_TURN_OFFSET_M[side] : 0);
+}
+
 export function planForwardRoute(simulation: Simulation, vehicle: TrafficVehicle): void {
   chooseLane(simulation, vehicle);
+  if (isHeavy(vehicle.kind)) keepInsideOfTurn(vehicle);
   vehicle.cruiseSpeedKmh = Math.min(
     getPreferredSpeed(simulation.car, vehicle),
     getSpeedForNextLimits(vehicle),
     planTurn(simulation, vehicle),
   );
-}
-
-function isClosedByCheck(simulation: Simulation, vehicle: TrafficVehicle, check: Check): boolean {
-  if (check.kind === 'stopLine') return vehicle.servedLineM !== check.atM;
-  return (
-    check.kind === 'narrowPassage' &&
-    hasOncomingVehicle(simulation, { entryM: check.atM, farEntryM: check.endM + PASSAGE_VIEW_RANGE_M })
-  );
-}
-
-function getClosedLine(simulation: Simulation, vehicle: TrafficVehicle): number {
-  const frontM = getFront(vehicle);
-  let closedM = Infinity;
-  for (const check of simulation.checks) {
-    if (check.atM >= frontM && isClosedByCheck(simulation, vehicle, check))
-      closedM = Math.min(closedM, check.atM);
-  }
-  for (const light of simulation.lights) {
-    const distanceM = light.lineM - frontM;
-    if (distanceM >= 0 && shouldStopAtLight(vehicle, light, distanceM))
-      closedM = Math.min(closedM, light.lineM);
-  }
-  for (const { lineM } of simulation.closedCrossings) {
-    if (lineM >= frontM) closedM = Math.min(closedM, lineM);
-  }
-  return closedM;
-}
-
-export function planForwardSpeed(simulation: Simulation, vehicle: TrafficVehicle): void {
-  const lineM = getClosedLine(simulation, vehicle);
-  if (vehicle.speedKmh === 0 && lineM - getFront(vehicle) < 2 * LINE_CLEARANCE_M) vehicle.servedLineM = lineM;
-  // A vehicle that is already beyond the end of its lane drives on until it can leave it.
-  const laneEndM = vehicle.laneEndM > getFront(vehicle) ? vehicle.laneEndM : Infinity;
-  vehicle.stopM = Math.min(laneEndM - LANE_END_CLEARANCE_M, lineM - LINE_CLEARANCE_M);
-  vehicle.leader = findLeader(simulation, vehicle);
-  followRoad(vehicle);
-  yieldToCar(simulation, vehicle);
 }
