@@ -8,7 +8,7 @@ import type { SpriteArtwork } from '../../types';
 import { paintFoliage } from '../foliage';
 
 const { sandstone, forest } = MOUNTAIN_COLORS;
-const ESCARPMENT = { widthM: 9, heightM: 15, columnCount: 3 };
+const ESCARPMENT = { widthM: 9, heightM: 15 };
 
 function paintBoulder(painter: ArtPainter): void {
   painter.fillOval({ x: 0.12, y: 0.02, radius: 0.62, radiusY: 0.1 }, '#2b2a6630');
@@ -31,6 +31,17 @@ export function createRockPile(boulders: [x: number, widthM: number][]): SpriteA
   };
 }
 
+function fillMistyFacet(painter: ArtPainter, corners: Point[], brightness: number): void {
+  const { heightM } = ESCARPMENT;
+  const color = mixColors(sandstone.dark, sandstone.light, brightness);
+  const mistColor = mixColors(color, getHazeColor(false), 0.6);
+  painter.fillGradient(corners, [
+    { y: -heightM, color: setOpacity(mistColor, 0) },
+    { y: -heightM * 0.62, color: setOpacity(mistColor, 0.8) },
+    { y: -heightM * 0.25, color },
+  ]);
+}
+
 /** The rock face under the rim of a drop. It hangs from its anchor and fades into the valley's mist. */
 export const escarpment: SpriteArtwork = {
   bounds: {
@@ -41,28 +52,25 @@ export const escarpment: SpriteArtwork = {
   },
   pixelsPerM: 12,
   paint(painter, random) {
-    const { widthM, heightM, columnCount } = ESCARPMENT;
-    const fillFacet = (corners: Point[], brightness: number) => {
-      const color = mixColors(sandstone.dark, sandstone.light, brightness);
-      const mistColor = mixColors(color, getHazeColor(false), 0.6);
-      painter.fillGradient(corners, [
-        { y: -heightM, color: setOpacity(mistColor, 0) },
-        { y: -heightM * 0.62, color: setOpacity(mistColor, 0.8) },
-        { y: -heightM * 0.25, color },
-      ]);
-    };
-    const columnM = widthM / columnCount;
-    for (let x = -widthM / 2; x < widthM / 2; x += columnM) {
-      const middle: Point = [x + pickNumber(random, 0.3, 0.7) * columnM, -pickNumber(random, 3, 7)];
-      fillFacet([[x, 0], [x + columnM, 0], middle], pickNumber(random, 0.3, 0.6));
-      fillFacet([[x, 0], middle, [middle[0], -heightM], [x, -heightM]], pickNumber(random, 0.5, 0.85));
-      fillFacet(
-        [[x + columnM, 0], middle, [middle[0], -heightM], [x + columnM, -heightM]],
-        pickNumber(random, 0, 0.3),
-      );
-    }
+    const { widthM, heightM } = ESCARPMENT;
+    const getSide = (x: number): Point[] => [
+      [x, 0],
+      [x, -pickNumber(random, 3, 8)],
+      [x, -heightM],
+    ];
+    const outline = [...getSide(widthM / 2), ...getSide(-widthM / 2).reverse()];
+    const middle: Point = [pickNumber(random, -2, 2), -pickNumber(random, 4, 7)];
+    outline.forEach((corner, index) =>
+      fillMistyFacet(
+        painter,
+        [corner, outline[(index + 1) % outline.length], middle],
+        pickNumber(random, 0.05, 0.6),
+      ),
+    );
     for (let x = -widthM / 2; x <= widthM / 2; x += 1.5) {
-      paintFoliage(painter, random, { x, y: 0, radius: 1.1, radiusY: pickNumber(random, 0.7, 2.4) }, forest);
+      paintFoliage(painter, random, { x, y: 0, radius: 1.2, radiusY: pickNumber(random, 0.5, 1.1) }, forest);
     }
+    for (const y of [-1.2, -2.4])
+      paintFoliage(painter, random, { x: middle[0] + random(), y, radius: 2 + y / 2.5 }, forest);
   },
 };

@@ -13,6 +13,7 @@ import type { Vector } from '../../props/vector';
 import { RIM_M } from '../../settings/mountain/relief';
 import { createTerrainFacets, getRockColors } from '../../settings/mountain/terrainFacets';
 import { createSlopeTree } from '../../settings/mountain/trees';
+import { getEvenPositions } from '../../world/course';
 import type { Stretch } from '../../world/types';
 import { getCenteredBox, paintMirrored } from '../parts/painting';
 import { LANDMARK_COLORS } from '../parts/palette';
@@ -38,6 +39,7 @@ const FLANK_LINES = [
   { reachRatio: 0.9, heightRatio: 0, recessM: 14 },
 ];
 const SUMMIT_LINE = { heightRatio: 1.12, recessM: 0 };
+const SUMMIT_LINE_SPACING_M = 8;
 const TREE_PROBABILITY = 0.75;
 // Any nearer, the opening fills the view, and the hill behind it would be drawn over the lining.
 const MIN_DEPTH_M = 3.2;
@@ -85,13 +87,16 @@ function getHillLines(random: Random, halfWidthM: number): Vector[][] {
     FLANK_LINES.map((line) =>
       getHillLine(random, sign * (halfWidthM + 1 + line.reachRatio * RIM_M.hill), line),
     );
-  return [...getFlank(-1).reverse(), getHillLine(random, 0, SUMMIT_LINE).slice(1), ...getFlank(1)];
+  const summit = getEvenPositions({ lengthM: 2 * halfWidthM }, SUMMIT_LINE_SPACING_M).map((offsetM) =>
+    getHillLine(random, (offsetM - halfWidthM) * 0.8, SUMMIT_LINE).slice(1),
+  );
+  return [...getFlank(-1).reverse(), ...summit, ...getFlank(1)];
 }
 
 function createHillFacets({ random, section, isNight }: Stretch, lines: Vector[][]): Facet[] {
   const style = { rockColors: getRockColors(section.startM), random, isNight };
   return lines.slice(1).flatMap((right, index) => {
-    // The summit's line has no foot, which leaves the opening for the headwall.
+    // The summit's lines have no foot, which leaves the opening for the headwall.
     const pointCount = Math.min(lines[index].length, right.length);
     return createTerrainFacets([lines[index].slice(-pointCount), right.slice(-pointCount)], style);
   });

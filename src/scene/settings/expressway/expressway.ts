@@ -25,7 +25,7 @@ function hasOverpass({ section, routeSpans }: Site): boolean {
   const isOpenBend = strips[0].curvature !== 0 && lengthM >= MIN_OVERPASS_BEND_M && signs.length === 0;
   return (
     isOpenBend &&
-    !routeSpans.some((span) => span.landmark === 'overpass') &&
+    !routeSpans.some((span) => span.landmark !== null) &&
     !isNearCutting(section.startM + lengthM / 2)
   );
 }
