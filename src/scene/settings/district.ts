@@ -9,7 +9,7 @@ const DISTRICT_LENGTHS_M = { left: 72, right: 58 };
 const STRIP_OFFSET_M = 1000;
 const LANDMARK_VIEW_M = 38;
 
-export interface District<Kind> {
+interface District<Kind> {
   kind: Kind;
   /** True for the first roadside of the district. */
   isStart: boolean;

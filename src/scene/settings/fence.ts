@@ -45,7 +45,7 @@ export function addFence(roadside: Roadside, fence: Fence): void {
   roadside.addProp(createModelProp({ widthM: 0, lengthM, planes: [plane], sortBiasM }, pose));
 }
 
-export interface YardWallColors {
+interface YardWallColors {
   wall: Color;
   bars: Color;
   caps: Color;

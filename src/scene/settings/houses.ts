@@ -20,7 +20,7 @@ const OPENINGS = {
   window: { widthM: 0.75, shutterM: 0.36, y: 1, height: 1.25 },
 };
 
-export interface Facade {
+interface Facade {
   shutterColor: Color;
   /** Selects the windows that are lit at night. */
   seed: number;

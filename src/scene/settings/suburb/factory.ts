@@ -16,7 +16,7 @@ import { SHEET_METAL_COLORS } from './shops';
 
 const WIDTH_M = 10.5;
 const WALL_COLORS = ['#f4efe6', '#dfe8ee', '#f3e4c4'];
-const TOWER = { probability: 0.5, setbackM: 12, maxDepthM: 180 };
+const TOWER = { probability: 0.3, setbackM: 12, maxDepthM: 180 };
 
 function paintShedWall(
   painter: Painter,
