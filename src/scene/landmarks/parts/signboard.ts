@@ -6,7 +6,7 @@ import { LANDMARK_COLORS } from './palette';
 /** In heights of a capital. */
 const BOARD = { bottom: -1, height: 2.3, margin: 0.2, border: 0.16 };
 
-export interface Signboard {
+interface Signboard {
   /** Baked with capitals 1 m high. */
   caption: Sprite;
   color: Color;

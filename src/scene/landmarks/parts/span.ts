@@ -10,7 +10,7 @@ import type { LandmarkSite } from '../../world/types';
 export const VERGE_CLEARANCE_M = 0.3;
 
 /** The whole carriageway at the middle of a landmark's section. */
-export interface Span {
+interface Span {
   center: Pose;
   halfWidthM: number;
 }
