@@ -23,7 +23,10 @@ function fillBands(painter: Painter, roadside: Roadside, bands: EdgeBand[]): voi
 
 export function paintEdge(roadside: Roadside, { kerb, verge }: Pick<SettingScenery, 'kerb' | 'verge'>): void {
   if (verge.length > 0) roadside.paintGround('verge', (painter) => fillBands(painter, roadside, verge));
-  roadside.paintGround('lines', (painter) =>
+  const { strips, junction } = roadside.section;
+  // A ramp's edges lie on the main road, where they must stay under its markings.
+  const hasRamp = strips.length > 1 && !junction?.arms.length;
+  roadside.paintGround(hasRamp ? 'road' : 'lines', (painter) =>
     fillBands(painter, roadside, kerb.length > 0 ? kerb : BARE_EDGE),
   );
 }
