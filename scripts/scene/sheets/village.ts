@@ -1,6 +1,7 @@
 import { createCaption } from '../artwork/caption';
+import { VILLAGERS } from '../artwork/rural/farmers';
 import { CATTLE, DEER } from '../artwork/village/herds';
-import { createVillager, createProduceStall } from '../artwork/village/market';
+import { createProduceStall } from '../artwork/village/market';
 import { PAGODA_GATE, PAGODA_TOWER } from '../artwork/village/pagoda';
 import { PUPILS, SCHOOL_GATE } from '../artwork/village/school';
 import type { SheetArtwork } from '../types';
@@ -16,7 +17,7 @@ export default {
     createProduceStall({ canopy: '#2f7fd0', produce: ['#f2584a', '#7cc552', '#ffc233'] }),
     createProduceStall({ canopy: '#e2453a', produce: ['#3f9d58', '#ff9a3c', '#ee4f93'] }),
   ],
-  villagers: [createVillager('#22a8a0', 60), createVillager('#f78fb0', 130)],
+  villagers: VILLAGERS,
   pagodaGate: PAGODA_GATE,
   pagodaTower: PAGODA_TOWER,
   cattle: CATTLE,

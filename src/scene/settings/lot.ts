@@ -19,6 +19,7 @@ const END_INSET_M = 0.1;
 const VERGE = { setbackM: 1, minClearanceM: 0.8 };
 const CORNER = { spacingM: 3.5, shrubSetbackM: 3.3, treeSetbackM: 5 };
 const DETAIL_MAX_DEPTH_M = 85;
+const TREE_MAX_DEPTH_M = 145;
 
 /** A distance along a roadside, and a setback. */
 export type LotPosition = readonly [alongM: number, setbackM: number];
@@ -91,7 +92,10 @@ export function addDetail(
 export function addLotTree(lot: Roadside, sprite: Sprite, position: LotPosition, meanScale = 1): void {
   const pose = lot.getPose(...position);
   if (!lot.isNearSign(pose))
-    addTree(lot, sprite, pose, { scale: meanScale * pickNumber(lot.random, 0.85, 1.15) });
+    addTree(lot, sprite, pose, {
+      scale: meanScale * pickNumber(lot.random, 0.85, 1.15),
+      maxDepthM: TREE_MAX_DEPTH_M,
+    });
 }
 
 /** Adds a wide billboard behind the lots, unless it would reach those of another road. */

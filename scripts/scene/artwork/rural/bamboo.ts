@@ -23,7 +23,7 @@ function paintSpray(painter: ArtPainter, random: Random, [x, y]: Point, brightne
 
 export const BAMBOO: SpriteArtwork = {
   bounds: { x: -3.6, y: -0.1, width: 7.2, height: 9.1 },
-  pixelsPerM: 34,
+  pixelsPerM: 31,
   paint(painter, random) {
     CULM_TIPS.forEach(([tipX, tipY], index) => {
       const nearness = index / CULM_TIPS.length;

@@ -27,7 +27,7 @@ export function createTuftRow(row: Tuft & { tuftCount: number; spacingM: number 
   const spanM = (tuftCount - 1) * spacingM;
   return {
     bounds: { x: -spanM / 2 - 0.6 * heightM, y: -0.1, width: spanM + 1.2 * heightM, height: heightM + 0.2 },
-    pixelsPerM: 50,
+    pixelsPerM: 42,
     paint(painter, random) {
       for (let index = 0; index < tuftCount; index++) {
         const position = { x: index * spacingM - spanM / 2, y: pickNumber(random, -0.08, 0.08) };

@@ -50,3 +50,13 @@ export function createCarryingFarmer(shirt: Color, azimuthDeg: number): SpriteAr
     azimuthDeg,
   });
 }
+
+export function createVillager(shirt: Color, azimuthDeg: number): SpriteArtwork {
+  return createFigure(createPerson({ shirt, hat: 'conical' }, 0.6), {
+    azimuthDeg,
+    pixelsPerM: 54,
+    footprint: PERSON_FOOTPRINT,
+  });
+}
+
+export const VILLAGERS = [createVillager('#22a8a0', 60), createVillager('#f78fb0', 130)];

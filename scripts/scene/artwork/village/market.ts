@@ -1,16 +1,7 @@
 import { type Color, mixColors } from '../../../../src/scene/graphics/color';
 import type { ArtPainter } from '../../artPainter';
 import type { SpriteArtwork } from '../../types';
-import { createFigure } from '../capsules';
-import { createPerson, PERSON_FOOTPRINT } from '../person';
-
-export function createVillager(shirt: Color, azimuthDeg: number): SpriteArtwork {
-  return createFigure(createPerson({ shirt, hat: 'conical' }, 0.6), {
-    azimuthDeg,
-    pixelsPerM: 54,
-    footprint: PERSON_FOOTPRINT,
-  });
-}
+import { createVillager } from '../rural/farmers';
 
 function paintProduce(painter: ArtPainter, color: Color): void {
   [0, -0.13, 0.13, -0.25, 0.25, 0].forEach((x, index) =>

@@ -3,7 +3,6 @@ import { RURAL_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import { type Band, getEvenPositions } from '../../world/course';
 import type { Roadside } from '../../world/types';
 import { addDetail, addLotTree, fillLot, isVergeFree, LOT } from '../lot';
-import { addMarkerPosts } from '../mountain/verge';
 import { paintWater } from '../water';
 import { addPaddy, type CropStage } from './paddies';
 
@@ -17,13 +16,17 @@ const AVENUE = {
   setbackM: 2.1,
   trees: [...TREES_SPRITES.greenTrees, ...TREES_SPRITES.greenTrees, TREES_SPRITES.flameTree],
 };
+const MARKER_POSTS = { spacingM: 6, setbackM: 1 };
 const DYKE_TREE_PROBABILITY = 0.35;
 const { coconutPalms, bananaPlants, bamboo, lotuses, ducks } = RURAL_SPRITES;
 
 /** Marker posts line the road wherever it runs beside water. */
 function addWaterside(lot: Roadside, band: Band): void {
   lot.paintGround('verge', (painter, random) => paintWater(painter, random, lot, band));
-  if (isVergeFree(lot)) addMarkerPosts(lot);
+  if (!isVergeFree(lot)) return;
+  for (const alongM of getEvenPositions(lot, MARKER_POSTS.spacingM)) {
+    addDetail(lot, RURAL_SPRITES.markerPost, [alongM, MARKER_POSTS.setbackM]);
+  }
 }
 
 export function addRiceFields(lot: Roadside, stages: CropStage[]): void {

@@ -12,14 +12,11 @@ export const GRASS_COLOR = '#82bd5a';
 
 const DYKE = { halfWidthM: 0.3, halfLengthM: 0.5, faceM: 0.55, faceColor: '#5a6a40' };
 const FAR_DYKE_SETBACKS_M = [LOT.backM, 25, 36, 50, 66, 84];
-const ROWS = {
-  spacingM: 2.3,
-  outerSpacingM: 3.4,
-  outerSetbackM: 9,
-  offsetM: 1.5,
-  maxDepthM: 64,
-  scale: 0.95,
-};
+const ROWS = { spacingM: 2.3, scale: 1, maxOffsetM: 0.15, maxDepthM: 64 };
+// At a junction a field is also seen from its side, where aligned rows would merge into one line.
+const JUNCTION_ROWS = { ...ROWS, spacingM: 1.9, scale: 0.62, maxOffsetM: 1.4 };
+const OFFSET_RATIOS = [-1, 1, -0.3, 0.4];
+const OUTER_FIELD = { minSetbackM: 9, spacingRatio: 1.45 };
 const WORKER = { probability: 0.4, scale: 1.2 };
 
 export interface CropStage {
@@ -90,13 +87,12 @@ export function addFarPaddies(roadside: Roadside, stages: CropStage[] = Object.v
 }
 
 function addRiceRows(lot: Roadside, row: Sprite, middleM: number): void {
-  const spacingM = middleM > ROWS.outerSetbackM ? ROWS.outerSpacingM : ROWS.spacingM;
-  // At a junction a field is also seen from its side, where regular rows would merge into two lines.
-  const minOffsetM = lot.section.junction ? 0 : ROWS.offsetM - 0.2;
-  for (const alongM of getEvenPositions({ lengthM: lot.lengthM - 1 }, spacingM)) {
-    for (const sign of [-1, 1])
-      addDetail(lot, row, [alongM, middleM + sign * pickNumber(lot.random, minOffsetM, ROWS.offsetM)], ROWS);
-  }
+  const rows = lot.section.junction ? JUNCTION_ROWS : ROWS;
+  const spacingM = rows.spacingM * (middleM > OUTER_FIELD.minSetbackM ? OUTER_FIELD.spacingRatio : 1);
+  getEvenPositions({ lengthM: lot.lengthM - 1 }, spacingM).forEach((alongM, index) => {
+    const offsetM = OFFSET_RATIOS[index % OFFSET_RATIOS.length] * rows.maxOffsetM;
+    addDetail(lot, row, [alongM, middleM + offsetM], rows);
+  });
 }
 
 /** Adds a field with upright rows of rice, and sometimes someone at work in it. */

@@ -1,5 +1,5 @@
 import { pickItem, pickNumber, type Random } from '../../../content/random';
-import { RURAL_SPRITES, TREES_SPRITES, VILLAGE_SPRITES } from '../../assets.generated';
+import { RURAL_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import type { Painter } from '../../graphics/painter';
 import { createPanel } from '../../props/spriteProps';
 import { getEvenPositions, toGroundPoint } from '../../world/course';
@@ -17,7 +17,7 @@ const VERGE_FEATURE = {
   sprites: [
     ...TREES_SPRITES.shrubs,
     ...TREES_SPRITES.shrubs,
-    ...VILLAGE_SPRITES.villagers,
+    ...RURAL_SPRITES.villagers,
     RURAL_SPRITES.carryingFarmer,
     RURAL_SPRITES.egrets,
   ],
@@ -45,7 +45,7 @@ export function paintOvergrowth(painter: Painter, random: Random, roadside: Road
 
 export function addVergeLife(lot: Roadside): void {
   const { random } = lot;
-  for (const alongM of getEvenPositions(lot, 6)) {
+  for (const alongM of getEvenPositions(lot, 8)) {
     const position = [alongM + pickNumber(random, -2.5, 2.5), pickNumber(random, 1.4, 2)] as const;
     addDetail(lot, RURAL_SPRITES.grass, position, { scale: pickNumber(random, 0.6, 1), maxDepthM: 55 });
   }

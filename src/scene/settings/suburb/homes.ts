@@ -16,11 +16,11 @@ export const DETAIL_DEPTH_M = 100;
 
 const PROBABILITIES = { villa: 0.35, ornament: 0.6, tree: 0.7 };
 const GATE = { alongM: 3.2, setbackM: 3.85, scale: 0.88, maxDepthM: 88 };
-const HEDGE = { setbacksM: [6.5, 8.5], maxDepthM: 48 };
+const HEDGE = { setbackM: 6.7, scale: 1.15, maxDepthM: 48 };
 const YARD_COLORS = ['#e0a57c', '#ecd9bc', '#d9cfc4'];
 const BAR_COLORS = ['#1f7f6c', '#2f6f9f', '#fff6e4', '#3d4157'];
 const GARDEN_BEDS = { setbacksM: [3.6, 5.8, 8], halfWidthM: 0.7, color: '#a88a62' };
-const BED_PLANTS = { spacingM: 2.4, scale: 0.55, maxDepthM: 56 };
+const BED_PLANTS = { spacingM: 3.2, scale: 0.62, maxDepthM: 56 };
 const TALL_TREES = [
   ...TREES_SPRITES.greenTrees,
   ...RURAL_SPRITES.coconutPalms,
@@ -49,8 +49,7 @@ function addGatedWall(lot: Roadside, { wallColor, roof }: Building): void {
 
     paint: (painter, lengthM) => paintYardWall(painter, lengthM, colors),
   });
-  const hedge = pickItem(random, TREES_SPRITES.shrubs);
-  for (const setbackM of HEDGE.setbacksM) addDetail(lot, hedge, [GATE.alongM + 0.2, setbackM], HEDGE);
+  addDetail(lot, pickItem(random, TREES_SPRITES.shrubs), [GATE.alongM + 0.2, HEDGE.setbackM], HEDGE);
 }
 
 /** Adds a house at the far end of its yard, where a driver sees it. */
@@ -87,7 +86,7 @@ export function addGarden(lot: Roadside): void {
       fromOffsetM: setbackM - halfWidthM,
       toOffsetM: setbackM + halfWidthM,
     });
-  for (const alongM of getEvenPositions(lot, 5)) {
+  for (const alongM of getEvenPositions(lot, 7)) {
     addLotTree(lot, pickItem(random, RURAL_SPRITES.bananaPlants), [
       alongM,
       pickItem(random, setbacksM.slice(1)),

@@ -1,5 +1,5 @@
 import { pickItem, pickNumber } from '../../../content/random';
-import { CITY_SPRITES, SUBURB_SPRITES, TREES_SPRITES, VILLAGE_SPRITES } from '../../assets.generated';
+import { CITY_SPRITES, RURAL_SPRITES, SUBURB_SPRITES, TREES_SPRITES } from '../../assets.generated';
 import type { Roadside, SettingScenery } from '../../world/types';
 import { getEvenPositions } from '../../world/course';
 import { addMedianShrubs, city } from '../city/city';
@@ -29,7 +29,7 @@ const CORNER_PLANTS = {
   shrubs: TREES_SPRITES.shrubs,
   trees: [TREES_SPRITES.blossomTree, SUBURB_SPRITES.arecaPalms, ...TREES_SPRITES.greenTrees],
 };
-const STREET_LIFE = [...CITY_SPRITES.stalls, ...VILLAGE_SPRITES.villagers, ...VILLAGE_SPRITES.pupils];
+const STREET_LIFE = [...CITY_SPRITES.stalls, ...RURAL_SPRITES.villagers];
 const LAMPS = { firstM: 0, spacingM: 50 };
 const SLOGANS = { firstM: 70, spacingM: 310 };
 const CROPS = [CROP_STAGES.green, CROP_STAGES.green, CROP_STAGES.ripe];
