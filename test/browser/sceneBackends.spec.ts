@@ -7,7 +7,7 @@ import type { DriveSpec } from '../../scripts/scene/drives';
 // The backends select different mipmap levels for decals, which accounts for up to 0.5%.
 const MAX_DIFFERING_PERCENT = 1;
 const DRIVES: Record<string, DriveSpec> = {
-  'a right turn in the city': { scenario: 'trafficLight', variant: 'green', exit: 'right' },
+  'a right turn in the city': { scenario: 'trafficLight', variant: 'green', lane: 2, exit: 'right' },
   'a U-turn at night': { scenario: 'uTurn', sign: 'p124a', lanes: 2, exit: 'uturn', night: true },
   'a roundabout in the suburb': { scenario: 'roundabout', sign: 'r303', setting: 'suburb', exit: 'left' },
   'a railway in the countryside': { sign: 'w210', setting: 'rural' },

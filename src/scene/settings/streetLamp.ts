@@ -10,7 +10,7 @@ export function addStreetLamp(roadside: Roadside, alongM: number, setbackM: numb
   const pose = roadside.getPose(alongM, setbackM);
   if (roadside.isNearSign(pose)) return;
   const lamp = roadside.side === 'left' ? ROAD_SPRITES.leftStreetLamp : ROAD_SPRITES.rightStreetLamp;
-  roadside.addProp(createPanel(lamp, pose, { maxDepthM: MAX_DEPTH_M }));
+  roadside.addProp(createPanel(lamp, pose, { maxDepthM: MAX_DEPTH_M, isDecoration: !roadside.isNight }));
   if (!roadside.isNight) return;
   const { x, z } = roadside.getPose(alongM, setbackM - LIGHT_POOL.reachM);
   roadside.paintGround('overlay', (painter) =>

@@ -4,7 +4,7 @@ import type { Painter } from '../graphics/painter';
 import { getQuadPart, type Point } from '../graphics/shapes';
 import type { Sprite } from '../graphics/sprite';
 import { createFace, createPlane, type FaceOptions, type Plane } from '../props/plane';
-import { LEFT, type Vector } from '../props/vector';
+import { LEFT, RIGHT, type Vector } from '../props/vector';
 import {
   createBodyPlane,
   createDetailLevels,
@@ -127,16 +127,16 @@ function paintRearTrim(painter: Painter, lightColor: Color): void {
   painter.fillRect({ x: -0.5, y: 0.81, width: 1, height: 0.05 }, '#4a1622');
 }
 
-function createRoofSign({ color, label }: NonNullable<CarOptions['roofSign']>): Plane {
-  return createPlane(
-    { origin: [0, RIBS.roofRear.y, -0.3], isTwoSided: true, maxDepthM: 2 * DETAIL_DEPTH_M },
-    (painter) =>
+function createRoofSign({ color, label }: NonNullable<CarOptions['roofSign']>): Plane[] {
+  const { width } = label.bounds;
+  return [RIGHT, LEFT].map((xAxis) =>
+    createPlane({ origin: [0, RIBS.roofRear.y, -0.3], xAxis, maxDepthM: 2 * DETAIL_DEPTH_M }, (painter) =>
       painter.paintEmissive(() => {
-        const { width } = label.bounds;
         painter.fillRect({ x: -width / 2, y: 0, width, height: 0.34 }, mixColors(color, '#ffffff', 0.45));
         painter.fillRect({ x: -width / 2, y: 0, width, height: 0.29 }, color);
         painter.drawDecal(label, { y: 0.135 });
       }),
+    ),
   );
 }
 
@@ -181,7 +181,7 @@ export function createCarModel({ color, plate, roofSign, beamM = 9 }: CarOptions
       paintTailLamps(painter, TAIL_LAMP, isDetailed);
       if (isDetailed) painter.drawDecal(plate, { y: 0.655 });
     }),
-    ...(roofSign ? [createRoofSign(roofSign)] : []),
+    ...(roofSign ? createRoofSign(roofSign) : []),
   ];
   const { brakeLamps, indicators } = createSignalLamps({
     halfLengthM: HALF_LENGTH_M,

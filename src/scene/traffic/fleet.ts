@@ -24,7 +24,7 @@ export const FLEET: Record<Exclude<RoadUserKind, 'motorbike' | 'pedestrian'>, Ve
       plate: ROAD_SPRITES.commercialPlate,
       roofSign: { color: '#fffaf0', label: ROAD_SPRITES.taxiLabel },
     }),
-    ...['#f1efe9', '#ffc145', '#4a86d8', '#b9c2cf', '#47506a', '#7fc47a'].map((color, index) =>
+    ...['#f1efe9', '#ffc145', '#4a86d8', '#b9c2cf', '#a58ad8', '#7fc47a'].map((color, index) =>
       createCarModel({ color, plate: ROAD_SPRITES.privatePlates[index] }),
     ),
   ],

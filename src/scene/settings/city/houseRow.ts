@@ -35,6 +35,7 @@ function createCornerPlanes(house: House, x: number, sign: number): Plane[] {
         yAxis: [-sign * AWNING_RUN, AWNING_RISE, 0],
         shade,
         maxDepthM: DEPTHS.awningM,
+        isDecoration: true,
       },
       (painter) =>
         getCornerFronts(house).forEach((front) => paintAwning(painter, front, AWNING.slopeLengthM)),
@@ -81,6 +82,7 @@ function createStreetFront({ houses, shade }: HouseRow): Plane[] {
         yAxis: [0, AWNING_RISE, AWNING_RUN],
         shade: shade / 2,
         maxDepthM: DEPTHS.awningM,
+        isDecoration: true,
       },
       (painter) => houses.forEach((house) => paintAwning(painter, house, AWNING.slopeLengthM)),
     ),
