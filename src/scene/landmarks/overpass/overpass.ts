@@ -30,7 +30,7 @@ const { commuter, courier, flowerSeller, student, couple, worker } = PEOPLE_SPRI
 const RIDERS = [commuter, courier, flowerSeller, student, couple, worker].map(
   (views) => views[RIDER_AZIMUTHS_DEG.indexOf(90)],
 );
-const TRAFFIC = { riderCount: 12, speedMps: 8, maxDepthM: 140 };
+const TRAFFIC = { riderCount: 8, speedMps: 8, maxDepthM: 140 };
 
 /** Offsets from the middle of the carriageway. A pier on the median stands on its barrier. */
 function getPiers(crossSection: CrossSection): { x: number; y: number }[] {

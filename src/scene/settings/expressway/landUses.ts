@@ -12,7 +12,7 @@ import { addWindTurbine } from './windTurbine';
 
 const { flooded, green, ripe } = CROP_STAGES;
 const KARST = { minGapM: 7, maxGapM: 20 };
-const TREE_SPACING_M = 9;
+const TREE_SPACING_M = 10;
 // A lot beyond the oncoming carriageway leaves the view at about this depth.
 const FAR_SIDE_MIN_DEPTH_M = 70;
 const SHRUB_SPACING_M = 4;

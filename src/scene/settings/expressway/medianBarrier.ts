@@ -14,9 +14,10 @@ import { sortByFarEnd } from './farEndSorting';
 
 /** All barriers share artwork of `lengthM`, which is stretched to fit. */
 const BARRIER = { lengthM: 18, heightM: 0.9, halfTopM: 0.2, halfFootM: 0.42, blockM: 3, minMedianM: 1 };
-const TOP_MAX_DEPTH_M = 110;
+const TOP_MAX_DEPTH_M = 90;
 const GLARE_SCREEN = { spacingM: 1, widthM: 0.36, heightM: 0.62, maxDepthM: 110 };
 const SHRUBS = { spacingM: 4.2, maxDepthM: 72 };
+const LAMP_MAX_DEPTH_M = 150;
 const LIGHT_POOL = { offsetM: 3.4, radiusM: 9, color: '#ffc47760' };
 const COLORS = { top: '#fbf4e8', side: '#e3dcd6', foot: '#c4bdc0', reflector: '#ffb02e', screen: '#2fa877' };
 
@@ -99,7 +100,7 @@ export function addMedianLamp(stretch: Stretch, alongM: number): void {
   const pose = getMedianPose(stretch, alongM);
   if (stretch.isNearSign(pose)) return;
   for (const lamp of [ROAD_SPRITES.leftStreetLamp, ROAD_SPRITES.rightStreetLamp]) {
-    stretch.addProp(createPanel(lamp, pose, { elevationM: BARRIER.heightM }));
+    stretch.addProp(createPanel(lamp, pose, { elevationM: BARRIER.heightM, maxDepthM: LAMP_MAX_DEPTH_M }));
   }
   if (!stretch.isNight) return;
   for (const offsetM of [-LIGHT_POOL.offsetM, LIGHT_POOL.offsetM]) {

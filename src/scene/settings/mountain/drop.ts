@@ -13,7 +13,8 @@ import { getTerraceSetback, TERRACE_COUNT } from './terraces';
 import { pickTree } from './trees';
 
 const BELOW_GROUND = { sortBiasM: BELOW_GROUND_BIAS_M, maxDepthM: 140 };
-const TREE_PROBABILITY = 0.6;
+const TREE_PROBABILITY = 0.5;
+const TREE_MAX_DEPTH_M = 110;
 const MIST_PROBABILITY = 0.35;
 
 /** Hangs a rock face under the rim between `from` and `to`. The ground hides its back, which is not drawn. */
@@ -49,6 +50,7 @@ export function addValleySlope(roadside: Roadside, { alongM, atM, rimM, terraceR
     roadside.addProp(
       createBillboard(tree, roadside.getPose(alongM + pickNumber(random, -4, 4), edgeM + beyondM), {
         ...BELOW_GROUND,
+        maxDepthM: TREE_MAX_DEPTH_M,
         scale,
         elevationM: -0.5 * tree.bounds.height * scale - 1.5 * beyondM,
         isDecoration: true,

@@ -4,7 +4,7 @@ import type { Roadside } from '../../world/types';
 import { getRouteDistance } from '../repetition';
 import type { Relief } from './relief';
 
-const MAX_SPACING_M = 9;
+const MAX_SPACING_M = 12;
 
 /** The relief at one position of a roadside. */
 export interface Station extends Relief {

@@ -6,7 +6,7 @@ import { createBillboard } from '../../props/spriteProps';
 import type { Vector } from '../../props/vector';
 
 const { pines, forestTree, peachTree, mapleTree } = MOUNTAIN_SPRITES;
-const SLOPE_TREE = { rootDepthM: 0.2, minScale: 0.5, maxScale: 0.9, maxDepthM: 150, decorationShare: 0.6 };
+const SLOPE_TREE = { rootDepthM: 0.2, minScale: 0.5, maxScale: 0.9, maxDepthM: 130, decorationShare: 0.6 };
 const FOREST_LENGTH_M = 210;
 const FORESTS = [
   [...pines, ...pines, forestTree, forestTree, peachTree],
