@@ -20,7 +20,7 @@ const loadFont = memoize((skia: SkiaApi): SkFont => {
   return skia.Font(skia.Typeface.MakeFreeTypeFaceFromData(data) ?? undefined, FONT_SIZE);
 });
 
-export interface Label {
+interface Label {
   text: string;
   /** The middle of the capitals. Both default to 0. */
   x?: number;

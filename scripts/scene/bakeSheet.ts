@@ -17,7 +17,7 @@ const MIN_LEVEL_SIDE_PX = 20;
 const PADDING_PX = 4;
 
 /** The rectangles of each sprite's levels in the sheet. */
-export interface SheetLayout {
+interface SheetLayout {
   widthPx: number;
   heightPx: number;
   levelsByArtwork: Map<SpriteArtwork, Box[]>;

@@ -5,7 +5,7 @@ import { build, type BuildOptions } from 'esbuild';
 
 const BUNDLE_DIRECTORY = 'artifacts/scene';
 
-export interface Bundle {
+interface Bundle {
   bundlePath: string;
   /** By asset id, relative to the project's root. */
   assetPaths: string[];

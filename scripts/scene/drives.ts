@@ -43,7 +43,7 @@ export interface DriveSpec {
   seed?: number;
 }
 
-export interface Drive {
+interface Drive {
   simulation: Simulation;
   /** Lets the driver decide, which is not part of the app's frame. */
   poll(): void;

@@ -9,7 +9,7 @@ import { ArtPainter } from './artPainter';
 // Supersampling hides the seams between neighbouring anti-aliased shapes.
 const SUPERSAMPLING = 3;
 
-export interface RasterOptions {
+interface RasterOptions {
   skia: SkiaApi;
   isNight: boolean;
   bounds: Box;

@@ -23,7 +23,7 @@ import { collectPlacement, drawGround, type World } from './world/world';
 const CLIP_SCALES = { gpu: 2 ** -14, cpu: 1 };
 const SWEEP_INTERVAL_SEC = 0.5;
 
-export interface SceneOptions {
+interface SceneOptions {
   skia: SkiaApi;
   simulation: Simulation;
   loadImage: ImageLoader;

@@ -22,7 +22,7 @@ interface CountingImage {
   source: number;
 }
 
-export interface CountingSkia {
+interface CountingSkia {
   skia: SkiaApi;
   canvas: SkCanvas;
   loadImage: ImageLoader;

@@ -28,7 +28,7 @@ interface ProjectedCapsule extends Omit<Capsule, 'from' | 'to'> {
   depthM: number;
 }
 
-export interface FigureView {
+interface FigureView {
   /** The figure's heading: 0 is away from the camera and 90 is to the right. */
   azimuthDeg: number;
   pixelsPerM: number;

@@ -8,7 +8,7 @@ const TYRE_COLOR = '#252836';
 
 export const MOTORBIKE_FOOTPRINT = { widthM: 0.95, lengthM: 2.2 };
 
-export interface RiderColors {
+interface RiderColors {
   shirt: Color;
   helmet: Color;
 }

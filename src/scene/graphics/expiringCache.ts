@@ -1,4 +1,4 @@
-export interface ExpiringCache<Key, Value> {
+interface ExpiringCache<Key, Value> {
   /** Returns the value for `key`, creating it on first use. */
   get(key: Key): Value;
   /** Disposes every value that was not used in the last `maxIdleSweepCount` sweeps. */

@@ -25,7 +25,7 @@ export interface PainterTools {
   decalPaints: Partial<Record<string, SkPaint>>;
 }
 
-export interface Transform {
+interface Transform {
   x?: number;
   y?: number;
   scale?: number;

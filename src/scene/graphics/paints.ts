@@ -13,7 +13,7 @@ export interface GradientStop {
 }
 
 /** Takes ownership of `shader`. */
-export function createShaderPaint(skia: SkiaApi, shader: SkShader): SkPaint {
+function createShaderPaint(skia: SkiaApi, shader: SkShader): SkPaint {
   const paint = skia.Paint();
   paint.setShader(shader);
   shader.dispose();

@@ -11,7 +11,7 @@ export interface Cuboid {
 }
 
 /** `near` faces -z: an approaching driver, or the road in front of a roadside model. */
-export type CuboidSide = 'near' | 'far' | 'left' | 'right' | 'top' | 'bottom';
+type CuboidSide = 'near' | 'far' | 'left' | 'right' | 'top' | 'bottom';
 
 /** Returns the corners of each side for `createFace` or `createFacet`, starting with its lower edge. */
 export function getCuboidSides(cuboid: Cuboid): Record<CuboidSide, Vector[]> {

@@ -25,7 +25,7 @@ export interface Facet {
   nightColor: SkColor;
 }
 
-export interface FacetOptions {
+interface FacetOptions {
   /** Defaults to the shade of the facet's normal. */
   shade?: number;
   isEmissive?: boolean;
@@ -90,9 +90,12 @@ interface MeshCache {
   batch: TriangleBatch | null;
 }
 
-const cacheByFacets = new WeakMap<Facet[], MeshCache>();
+// A model may outlive its scene, and a batch holds the colours of one time of day.
+const dayCaches = new WeakMap<Facet[], MeshCache>();
+const nightCaches = new WeakMap<Facet[], MeshCache>();
 
-function getMeshCache(facets: Facet[]): MeshCache {
+function getMeshCache(facets: Facet[], isNight: boolean): MeshCache {
+  const cacheByFacets = isNight ? nightCaches : dayCaches;
   let cache = cacheByFacets.get(facets);
   if (!cache) {
     const vertices = [...new Set(facets.flatMap(({ corners }) => corners))];
@@ -137,7 +140,7 @@ export function drawFacets({ canvas, resources }: Frame, facets: Facet[], projec
   const { rightM, depthM, yawRad } = projection;
   const sin = Math.sin(yawRad);
   const cos = Math.cos(yawRad);
-  const cache = getMeshCache(facets);
+  const cache = getMeshCache(facets, resources.isNight);
   const createBatch = (getOutline: (corners: readonly Vector[]) => SkPoint[]) => {
     const batch = createTriangleBatch();
     facets.forEach(({ corners, dayColor, nightColor }, index) => {

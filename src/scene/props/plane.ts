@@ -23,7 +23,7 @@ import {
 const FACE_OUTSET_M = 0.014;
 
 /** Seen from the plane's front, `xAxis` points right and `yAxis` up. The default faces -z. */
-export interface PlaneBasis {
+interface PlaneBasis {
   origin: Vector;
   xAxis?: Vector;
   yAxis?: Vector;

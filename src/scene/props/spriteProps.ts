@@ -73,7 +73,7 @@ export function concatYaw({ canvas, clipScale }: Frame, { rightM, depthM, yawRad
   ]);
 }
 
-export interface PanelOptions extends SpriteOptions {
+interface PanelOptions extends SpriteOptions {
   /** Shows the front from behind too, so that lettering is never mirrored. */
   hasTwoFronts?: boolean;
 }

@@ -47,7 +47,7 @@ function drawImageInBox(
   canvas.restore();
 }
 
-export interface StackPlacement {
+interface StackPlacement {
   /** The middle of the stack's lower edge. */
   x: number;
   y: number;

@@ -23,7 +23,7 @@ const WINDOW = { spacingM: 1.4, widthM: 1.26, heightM: 1.05, roofMarginM: 0.34 }
 const TAIL_LAMP = { x: 0.8, y: 0.8, width: 0.32, height: 0.42 };
 const HEADLAMP = { x: 0.68, y: 0.7, width: 0.42, height: 0.22 };
 
-export interface BusOptions {
+interface BusOptions {
   kind: 'bus' | 'coach';
   heightM: number;
   upperColor: Color;

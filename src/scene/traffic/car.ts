@@ -46,7 +46,7 @@ const RIBS = {
   nose: { z: HALF_LENGTH_M, y: 0.84, halfWidthM: HALF_WIDTH_M },
 } satisfies Record<string, Rib>;
 
-export interface CarOptions {
+interface CarOptions {
   color: Color;
   plate: Sprite;
   roofSign?: { color: Color; label: Sprite };

@@ -25,7 +25,7 @@ const TAIL_LAMP = { x: 0.68, y: 0.66, width: 0.42, height: 0.2 };
 const HEADLAMP = { x: 0.68, y: 0.78, width: 0.38, height: 0.24 };
 const ACROSS = { x: -WIDTH_M / 2, width: WIDTH_M };
 
-export interface LorryOptions {
+interface LorryOptions {
   cabColor: Color;
   coverColor: Color;
 }

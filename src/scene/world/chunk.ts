@@ -33,7 +33,7 @@ export interface Chunk {
   propOverhangM: number;
 }
 
-export interface SectionContext {
+interface SectionContext {
   section: Section;
   isNight: boolean;
   runSeed: number;

@@ -32,7 +32,7 @@ export function createRoadside(
   };
 }
 
-export type StretchRange = Pick<Stretch, 'strip' | 'index' | 'startM' | 'lengthM'>;
+type StretchRange = Pick<Stretch, 'strip' | 'index' | 'startM' | 'lengthM'>;
 
 export function createStretch(site: Site, range: StretchRange): Stretch {
   const { strip, startM, lengthM } = range;

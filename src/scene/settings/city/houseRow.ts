@@ -14,7 +14,7 @@ const SIDE_WALL_SHADE = 0.3;
 const SORT_BIAS_M = 18;
 const [, AWNING_RISE, AWNING_RUN] = normalizeVector([0, 0.7, AWNING.reachM]);
 
-export interface HouseRow {
+interface HouseRow {
   houses: House[];
   widthM: number;
   /** Of the facades. */
