@@ -2,7 +2,7 @@ import { getAxisOffset, getHalfWidth, getLaneCenter, LANE_WIDTH_M } from '../cro
 import { type ArcShape, createStraight, createTurn, getPathLength } from '../geometry';
 import type { CrossSection, ExitDirection } from '../sectionTypes';
 
-export const KERB_RADIUS_M = 4.4;
+const KERB_RADIUS_M = 4.4;
 export const ROUNDABOUT = { islandRadiusM: 8.5, laneRadiusM: 11.5, outerRadiusM: 14.5, entryRadiusM: 9 };
 
 /** Distance that a U-turn drives beyond the mouth and back. It is whole, as all route distances are. */
