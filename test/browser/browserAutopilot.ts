@@ -13,6 +13,8 @@ async function playFrames({ frameCount, deltaMs }: { frameCount: number; deltaMs
     window.manualFrames.advanceFrames(1, deltaMs);
     await Promise.resolve();
   }
+  // Reanimated applies the last picture in one display frame, and Skia draws it in the next.
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
 /** Real touch points, which Playwright's own API offers only one at a time. */

@@ -62,7 +62,7 @@ export function createAutopilot({ touchscreen, t, request, seed }: AutopilotOpti
     park: [t('drive.maneuver.park')],
   };
   let heldPedal: Controls['pedal'] = null;
-  /** How far the app is behind the twin. It catches up only before a touch. */
+  /** How far the app is behind the twin. It catches up before a touch and at a violation. */
   let lagMs = COUNTDOWN_MS;
 
   async function synchronizeApp(): Promise<void> {
@@ -112,8 +112,10 @@ export function createAutopilot({ touchscreen, t, request, seed }: AutopilotOpti
       const controls = restrictControls(driver(createView(twin)));
       await touchControls(controls);
       applyControls(twin, controls);
-      advanceSimulation(twin, DECISION_INTERVAL_MS);
+      const events = advanceSimulation(twin, DECISION_INTERVAL_MS);
       lagMs += DECISION_INTERVAL_MS;
+      // The snapshot is taken asynchronously, and would otherwise show a later frame.
+      if (events.some(({ type }) => type === 'violationRecorded')) await synchronizeApp();
     }
     await synchronizeApp();
   }
