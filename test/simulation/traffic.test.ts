@@ -18,6 +18,7 @@ import {
   LINE_M,
   OFFENCE,
   pressButton,
+  stopAt,
 } from './testSimulation';
 
 const THREE_LANES = { lanes: 3, initialLane: 1, initialSpeedKmh: 50 };
@@ -160,4 +161,20 @@ describe('on a single country lane', () => {
   test('vehicles that find the verge full drive on', () => {
     expect(followVehicles(7).car.distanceM).toBeGreaterThan(400);
   });
+});
+
+test('a vehicle that cannot leave a turn lane leaves room for the player to enter it at the line', () => {
+  const simulation = createTestSimulation({
+    ...THREE_LANES,
+    initialSpeedKmh: 30,
+    build: (layout) => {
+      addTestJunction(layout, { laneArrows: [['left'], ['straight'], ['straight']] });
+      addOrdinaryVehicle(layout, { atM: LINE_M - 25, lane: 0, speedKmh: 0, triggerGapM: 25 });
+    },
+  });
+  stopAt(simulation, LINE_M - 2);
+
+  pressButton(simulation, 'left');
+
+  expect(simulation.car.lane).toBe(0);
 });

@@ -8,7 +8,7 @@ import { isLaneClear, isOnSameRoute } from '../proximity';
 import type { Car, Simulation, TrafficVehicle } from '../types';
 import { VIEW_DISTANCE_M } from '../view';
 import { getLawfulLaneEnd, isBeforeSingleLane, PLANNING_RANGE_M } from './lawfulRoute';
-import { isClosedToKind } from './trafficMix';
+import { isClosedToKind, isHeavy } from './trafficMix';
 
 const SPAWN_GAP = { minGapM: 5, reactionSec: 3 };
 const ONCOMING_SPACING = { minM: 5, perKmhM: 0.5 };
@@ -94,13 +94,23 @@ function isInForeignLane({ checks }: Simulation, { distanceM, lane, kind }: Traf
   );
 }
 
+/** Two heavy vehicles do not fit side by side where one of them turns. */
+function isSecondHeavyVehicle({ vehicles }: Simulation, { kind, placement }: TrafficVehicle): boolean {
+  return (
+    isHeavy(kind) &&
+    placement.section.profile.setting !== 'expressway' &&
+    vehicles.some((other) => !other.isOncoming && isHeavy(other.kind))
+  );
+}
+
 function canAddForward(simulation: Simulation, vehicle: TrafficVehicle): boolean {
   const { road, checks, car } = simulation;
   const { distanceM, lane, kind } = vehicle;
   return (
     (distanceM < car.distanceM + VIEW_DISTANCE_M / 2 ||
       isSpacedOut(simulation, vehicle, DISTANT_SPACING_M)) &&
-    !isBeforeSingleLane(vehicle) &&
+    !isBeforeSingleLane(vehicle, checks) &&
+    !isSecondHeavyVehicle(simulation, vehicle) &&
     !isInForeignLane(simulation, vehicle) &&
     getLawfulLaneEnd(vehicle, lane, checks) === Infinity &&
     isLaneClear(simulation, vehicle, lane, SPAWN_GAP) &&

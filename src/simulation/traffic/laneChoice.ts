@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { toMps } from '../../road/units';
-import { findSectionAhead, isInJunction } from '../lookahead';
+import { findJunctionAhead, findSectionAhead, isInJunction } from '../lookahead';
 import { changeLane, isInPath, isLaneClear } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getLaneChangeSide, LANE_CHANGE_SEC } from '../vehicle';
@@ -11,6 +11,8 @@ import { pullOver } from './pullOver';
 
 const MOVING_GAP = { minGapM: 8, reactionSec: 3 };
 const CRAWLING_GAP = { minGapM: 4, reactionSec: 4 };
+// Time to finish a lane change and slow for the turn that the new lane may demand.
+const JUNCTION_APPROACH_SEC = 2.5;
 const CRAWLING_SPEED_KMH = 10;
 
 function getLaneCount({ placement: { section } }: TrafficVehicle): number {
@@ -46,6 +48,7 @@ function tryOptionalLane(simulation: Simulation, vehicle: TrafficVehicle, lane: 
   return (
     lane >= 0 &&
     lane < getLaneCount(vehicle) &&
+    !findJunctionAhead(vehicle, toMps(vehicle.speedKmh) * JUNCTION_APPROACH_SEC) &&
     getLawfulLaneEnd(vehicle, lane, simulation.checks) === Infinity &&
     tryLaneChange(simulation, vehicle, lane)
   );

@@ -11,6 +11,8 @@ import { getFront } from '../vehicle';
 export const PLANNING_RANGE_M = 160;
 
 const SINGLE_LANE_RANGE_M = 380;
+// A vehicle that waits to leave a turn lane keeps this much of it free for a player who waits to enter it.
+const TURN_LANE_ENTRY_M = 14;
 /** Outside built-up areas and expressways, relative to a car (Circular 38/2024, Article 6). */
 const LIMIT_REDUCTION_KMH: Record<VehicleKind, number> = {
   car: 0,
@@ -27,9 +29,15 @@ export function getLawfulSpeed(profile: RoadProfile, kind: VehicleKind, lane: nu
   return Math.min(postedKmh, getDefaultLimit(setting, profile).maxKmh - LIMIT_REDUCTION_KMH[kind]);
 }
 
-/** Traffic that entered a single lane ahead of the player could not be passed. */
-export function isBeforeSingleLane(vehicle: Vehicle): boolean {
-  return findSectionAhead(vehicle, SINGLE_LANE_RANGE_M, ({ profile }) => profile.lanes === 1) !== null;
+/** Where the road or a sign leaves one lane, traffic ahead of the player would jam and could not be passed. */
+export function isBeforeSingleLane(vehicle: Vehicle, checks: Check[]): boolean {
+  const { distanceM } = vehicle;
+  return (
+    findSectionAhead(vehicle, SINGLE_LANE_RANGE_M, ({ profile }) => profile.lanes === 1) !== null ||
+    checks.some(
+      ({ kind, atM }) => kind === 'requiredLane' && atM > distanceM && atM < distanceM + SINGLE_LANE_RANGE_M,
+    )
+  );
 }
 
 export function isExitBanned(checks: Check[], lineM: number, { direction }: SectionExit): boolean {
@@ -101,7 +109,7 @@ export function getLawfulLaneEnd(vehicle: Vehicle, lane: number, checks: Check[]
     if (closedLanes.length > 0 && restrictionM < startM + section.lengthM) return startM;
     const isJunctionAhead = junction && junction.lineM >= frontM && junction.lineM <= horizonM;
     if (isJunctionAhead && getLaneExits(section as JunctionSection, shiftedLane, checks).length === 0) {
-      return junction.lineM;
+      return junction.lineM - TURN_LANE_ENTRY_M;
     }
   }
   return restrictionM;

@@ -78,7 +78,7 @@ export function planForwardRoute(simulation: Simulation, vehicle: TrafficVehicle
   chooseLane(simulation, vehicle);
   if (isHeavy(vehicle.kind)) keepInsideOfTurn(vehicle);
   vehicle.cruiseSpeedKmh = Math.min(
-    getPreferredSpeed(simulation.car, vehicle),
+    getPreferredSpeed(simulation, vehicle),
     getSpeedForNextLimits(vehicle),
     planTurn(simulation, vehicle),
   );
