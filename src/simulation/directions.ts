@@ -5,8 +5,8 @@ import { toStepCount } from './timing';
 import type { Simulation } from './types';
 import { getFront, getOccupiedLane, hasJustCrossed } from './vehicle';
 
-export const MISSED_DIRECTION_PENALTY_SEC = 15;
-export const STOP_TASK_SEC = 3;
+const MISSED_DIRECTION_PENALTY_SEC = 15;
+const STOP_TASK_SEC = 3;
 
 const SLOW_HINT_LEAD_SEC = 2;
 

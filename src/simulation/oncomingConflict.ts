@@ -18,7 +18,7 @@ const OWN_SIDE_LATERAL_M = 1;
 
 const TURN_OFFENCE: Offence = { fineRuleId: 'turningWithoutYieldingToOncoming', sign: null };
 
-export interface OncomingConflict {
+interface OncomingConflict {
   eventM: number;
   entryM: number;
   /** Where oncoming vehicles enter. */

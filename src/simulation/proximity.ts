@@ -59,7 +59,7 @@ export function getLeaderGap({ leader, distanceM, halfLengthM }: Vehicle): numbe
   return leader ? Math.abs(leader.distanceM - distanceM) - leader.halfLengthM - halfLengthM : Infinity;
 }
 
-export interface GapRequirement {
+interface GapRequirement {
   minGapM: number;
   /** The faster vehicle must also have this long to react, and then room to brake. */
   reactionSec: number;

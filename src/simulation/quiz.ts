@@ -4,7 +4,7 @@ import type { Quiz, Simulation } from './types';
 import { getFront } from './vehicle';
 
 export const QUIZ_DURATION_SEC = 8;
-export const QUIZ_TIME_SCALE = 0.3;
+const QUIZ_TIME_SCALE = 0.3;
 
 const CORRECT_FEEDBACK_SEC = 0.8;
 const WRONG_FEEDBACK_SEC = 4;

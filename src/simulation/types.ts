@@ -159,7 +159,7 @@ export type SimulationEvent =
   | { type: 'runEnded'; outcome: RunOutcome };
 
 /** What the rules remember between steps. */
-export interface RuleMemory {
+interface RuleMemory {
   /** Consecutive steps for which a timed condition has held, by timer name. */
   stepCounts: Record<string, number>;
   speedingEpisode: { eventKey: string; speedMaxKmh: number } | null;

@@ -52,7 +52,7 @@ function hasSlowLeader(perception: Perception, lane: number): boolean {
 }
 
 /** Each criterion, from the most important one, narrows the lanes unless it would leave none. */
-function chooseLane(perception: Perception): number {
+export function chooseLane(perception: Perception): number {
   const { car, world } = perception;
   const { from, to } = getSectionAt(world, car.distanceM);
   const lanes = range(Math.min(from.lanes, to.lanes));

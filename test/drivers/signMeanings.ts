@@ -21,7 +21,7 @@ export interface Regulations {
   yieldsToOncoming: boolean;
 }
 
-export interface SignContext {
+interface SignContext {
   regulations: Regulations;
   /** The sign at the top of the post, which its plates qualify. */
   parentId: string;

@@ -1,4 +1,5 @@
 import { toKmh, toMps } from '../../src/road/units';
+import { chooseLane } from './lanePlan';
 import { getGap, getLaneAt, getSectionAt, getVehiclesInLane, type Perception } from './perception';
 import { getRegulations, getSpeedMax } from './signMemory';
 import type { Controls, VehicleView } from './types';
@@ -10,6 +11,9 @@ const STOP_MARGIN_M = 2;
 const LIMIT_MARGIN_M = 4;
 const STANDING_GAP_M = 4;
 const HEADWAY_SEC = 1.2;
+// A slower or nearer vehicle is easier to pass than to follow.
+const MIN_MERGING_KMH = 50;
+const MIN_MERGING_GAP_M = 10;
 
 function getApproachSpeed(distanceM: number, endSpeedKmh: number): number {
   return toKmh(Math.sqrt(Math.max(0, toMps(endSpeedKmh) ** 2 + 2 * PLANNED_DECELERATION_MPS2 * distanceM)));
@@ -44,15 +48,24 @@ function getFollowingSpeed({ car, timeline }: Perception, leader: VehicleView): 
   return getApproachSpeed(getGap(car, leader) - desiredGapM, leader.velocityKmh);
 }
 
+/** A driver who needs another lane for an exit falls in behind the traffic there. */
+function getLeaders(perception: Perception): VehicleView[] {
+  const { car, world } = perception;
+  const nextLane = car.lane + (world.direction ? Math.sign(chooseLane(perception) - car.lane) : 0);
+  const neighbours = nextLane === car.lane ? [] : getVehiclesInLane(perception, nextLane);
+  return [
+    ...getVehiclesInLane(perception, car.lane),
+    ...neighbours.filter(
+      (vehicle) => vehicle.velocityKmh > MIN_MERGING_KMH && getGap(car, vehicle) > MIN_MERGING_GAP_M,
+    ),
+  ].filter(({ distanceM }) => distanceM > car.distanceM);
+}
+
 export function getTargetSpeed(perception: Perception, stopM: number): number {
-  const { car } = perception;
-  const leaders = getVehiclesInLane(perception, car.lane).filter(
-    ({ distanceM }) => distanceM > car.distanceM,
-  );
   return Math.min(
     getLawfulSpeed(perception),
-    getApproachSpeed(stopM - STOP_MARGIN_M - car.frontM, 0),
-    ...leaders.map((leader) => getFollowingSpeed(perception, leader)),
+    getApproachSpeed(stopM - STOP_MARGIN_M - perception.car.frontM, 0),
+    ...getLeaders(perception).map((leader) => getFollowingSpeed(perception, leader)),
   );
 }
 

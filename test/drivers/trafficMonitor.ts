@@ -10,7 +10,7 @@ const MAX_STEP_M = 0.8;
 // Half the diagonals of the two longest road users.
 const MAX_CONTACT_RANGE_M = 15;
 
-export interface TrafficMonitor {
+interface TrafficMonitor {
   /** One description for each fault and road user. */
   faults: string[];
   onStep: (simulation: Simulation) => void;

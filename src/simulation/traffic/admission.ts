@@ -7,6 +7,7 @@ import { isOverCenterLine } from '../oncomingConflict';
 import { isLaneClear, isOnSameRoute } from '../proximity';
 import type { Car, Simulation, TrafficVehicle } from '../types';
 import { VIEW_DISTANCE_M } from '../view';
+import { getSafeGap } from './following';
 import { getLawfulLaneEnd, isBeforeSingleLane, PLANNING_RANGE_M } from './lawfulRoute';
 import { isClosedToKind, isHeavy } from './trafficMix';
 
@@ -105,10 +106,10 @@ function isSecondHeavyVehicle({ vehicles }: Simulation, { kind, placement }: Tra
 
 function canAddForward(simulation: Simulation, vehicle: TrafficVehicle): boolean {
   const { road, checks, car } = simulation;
-  const { distanceM, lane, kind } = vehicle;
+  const { distanceM, lane, kind, placement } = vehicle;
+  const spacingM = Math.max(DISTANT_SPACING_M, getSafeGap(placement.section.profile.limit.maxKmh));
   return (
-    (distanceM < car.distanceM + VIEW_DISTANCE_M / 2 ||
-      isSpacedOut(simulation, vehicle, DISTANT_SPACING_M)) &&
+    (distanceM < car.distanceM + VIEW_DISTANCE_M / 2 || isSpacedOut(simulation, vehicle, spacingM)) &&
     !isBeforeSingleLane(vehicle, checks) &&
     !isSecondHeavyVehicle(simulation, vehicle) &&
     !isInForeignLane(simulation, vehicle) &&

@@ -17,10 +17,13 @@ const MIN_ARRIVAL_SPEED_KMH = 15;
 const HEADWAY_SEC = 0.7;
 /** Fitted to Circular 38/2024, Article 11: 35 m at 60 km/h, 55 m at 80 and 100 m at 120. */
 const STATUTORY_GAP = { fromKmh: 60, gapM: 35, perKmhM: 1.1 };
+// A gap that jumped at 60 km/h would hold a column just below that speed.
+const TRANSITION_PER_KMH_M = 2.5;
 
-function getSafeGap(speedKmh: number): number {
+export function getSafeGap(speedKmh: number): number {
   const { fromKmh, gapM, perKmhM } = STATUTORY_GAP;
-  return speedKmh < fromKmh ? toMps(speedKmh) * HEADWAY_SEC : gapM + (speedKmh - fromKmh) * perKmhM;
+  const slope = speedKmh < fromKmh ? TRANSITION_PER_KMH_M : perKmhM;
+  return Math.max(toMps(speedKmh) * HEADWAY_SEC, gapM + (speedKmh - fromKmh) * slope);
 }
 
 /** Returns the speed that settles at `standingGapM` plus a safe headway behind a vehicle `gapM` ahead. */

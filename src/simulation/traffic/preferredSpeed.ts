@@ -36,7 +36,7 @@ export function getPreferredSpeed(simulation: Simulation, vehicle: TrafficVehicl
   const aheadM = vehicle.distanceM - car.distanceM;
   const aheadSec = aheadM / toMps(Math.max(maxKmh, car.speedKmh));
   // Traffic never dawdles in front of the player, nor where the player is about to be.
-  const opensGap = car.needsLaneChange && aheadM > 0 && aheadSec < FAR_SEC;
+  const opensGap = car.needsLaneChange && aheadM > 0;
   if (profile.lanes === 1 || vehicle.lane === car.lane || opensGap) return maxKmh;
   const cruiseKmh = maxKmh * vehicle.cruiseRatio * getSpeedRatio(simulation, vehicle, aheadM, aheadSec);
   return Math.min(maxKmh, Math.max(cruiseKmh, profile.limit.minKmh ?? 0));
