@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StartBarProps {
   title: string;
@@ -16,10 +17,11 @@ interface StartBarProps {
 /** The footer of a setup screen: a summary of the run beside its Start button. */
 export function StartBar({ title, detail, isBlocked, onStart }: StartBarProps) {
   const { t } = useTranslation();
+  useAnnouncement(isBlocked ? title : null);
 
   return (
     <View style={styles.bar}>
-      <View accessible aria-live="polite" style={styles.summary}>
+      <View accessible style={styles.summary}>
         <AppText variant={isBlocked ? 'footnoteStrong' : 'section'} color={isBlocked ? 'danger' : 'text'}>
           {title}
         </AppText>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -14,6 +14,8 @@ const TABS = {
   Mistakes: { key: 'mistakes', icon: 'alert-circle' },
   Progress: { key: 'progress', icon: 'stats-chart' },
 } as const;
+/** iOS has no trait for `tab`, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The default bar has a fixed height, which clips Vietnamese accents at a large text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -33,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <PressableScale
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(`common.tab.${key}`)}
             aria-selected={isActive}
             onPress={() => selectTab(route)}

@@ -10,7 +10,7 @@ test('a speeding mistake shows its snapshot, sign, correct handling, fine and de
   fireEvent.press(screen.getByRole('button', { name: 'Quit' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Mistakes' }));
+  fireEvent.press(await screen.findByLabelText('Mistakes'));
   fireEvent.press(await screen.findByRole('button', { name: /^Speeding by 10–20 km\/h/ }));
 
   expect(await screen.findByText(getFineRule('speedingFrom10To20').correctHandlingEn)).toBeOnTheScreen();

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Reveal } from '../../components/Reveal';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 
@@ -17,13 +18,13 @@ export function SaveFailureToast() {
   const insets = useSafeAreaInsets();
   const { hasFailed, dismiss } = useSaveFailure();
   const message = t('launch.saveFailed');
+  useAnnouncement(hasFailed ? message : null);
 
   useEffect(() => {
     if (!hasFailed) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(dismiss, VISIBLE_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [hasFailed, dismiss, message]);
+  }, [hasFailed, dismiss]);
 
   if (!hasFailed) return null;
   return (

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Reveal } from '../../components/Reveal';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getLookAlikes } from '../../content/lookAlikes';
 import { getOneLineMeaning, getSign } from '../../content/signs';
 import type { ReviewQuestion } from '../../learning/reviewSession';
@@ -20,10 +20,7 @@ export function AnswerExplanation({ question, chosenSignId }: AnswerExplanationP
   const isCorrect = chosenSignId === question.signId;
   const verdict = isCorrect ? t('review.verdict.correct') : t('review.verdict.wrong');
   const explanation = getExplanation(question, chosenSignId);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${shortNameVi}. ${explanation}`);
-  }, [verdict, shortNameVi, explanation]);
+  useAnnouncement(`${verdict}. ${shortNameVi}. ${explanation}`);
 
   return (
     <Reveal accessible style={styles.container}>

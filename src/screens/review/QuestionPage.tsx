@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,6 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Reveal } from '../../components/Reveal';
 import { SignImage } from '../../components/SignImage';
 import { SignPanel } from '../../components/SignPanel';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getOneLineMeaning, getSign } from '../../content/signs';
 import type { ReviewQuestion } from '../../learning/reviewSession';
 import { colors, radius, spacing } from '../../theme';
@@ -35,10 +36,7 @@ export function QuestionPage(props: QuestionPageProps) {
   const isAnswered = chosenSignId !== null;
   const progressLabel = t('review.progress', { questionNumber, questionCount });
   const nextLabel = questionNumber === questionCount ? t('review.showSummary') : t('review.next');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(progressLabel);
-  }, [progressLabel]);
+  useAnnouncement(progressLabel);
 
   function revealExplanation() {
     if (isAnswered) scrollViewRef.current?.scrollToEnd();
