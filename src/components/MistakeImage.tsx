@@ -31,7 +31,6 @@ export function MistakeImage({ mistake, style = styles.thumbnail }: MistakeImage
           accessible
           accessibilityLabel={t('mistakes.snapshot')}
           source={{ uri: snapshotUri }}
-          recyclingKey={snapshotUri}
           // A disk cache would keep a copy of the snapshot after its mistake is deleted.
           cachePolicy="memory"
           contentPosition={SNAPSHOT_FOCUS}

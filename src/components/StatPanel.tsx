@@ -21,7 +21,6 @@ export function StatPanel({ statistics }: { statistics: Statistic[] }) {
           <AppText
             variant="statistic"
             numberOfLines={1}
-            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             isCentered
           >
