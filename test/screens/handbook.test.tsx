@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getFineRule } from '../../src/content/fineRules';
 import { getLookAlikes } from '../../src/content/lookAlikes';
@@ -108,5 +108,18 @@ describe('sign detail', () => {
     await pressControls('P.131a');
 
     expect(screen.getByText(sign.meaningVi)).toBeOnTheScreen();
+  });
+
+  test('a double tap on a look-alike opens one detail', async () => {
+    await openSign('P.130');
+    const card = getControl('P.131a');
+
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+    await pressControls('Back');
+
+    expect(screen.getByText(getSign('p130').meaningVi)).toBeOnTheScreen();
   });
 });

@@ -26,6 +26,11 @@ export function SignDetailScreen({ navigation, route }: RootScreenProps<'SignDet
   const progress = useSignProgress()[sign.id];
   const setSignsLearned = useSetSignsLearned();
 
+  // After the first tap of a double tap, this screen is no longer focused.
+  function openLookAlike(signId: string) {
+    if (navigation.isFocused()) navigation.push('SignDetail', { signId });
+  }
+
   const footer = (
     <View style={styles.toggle}>
       <ToggleRow
@@ -65,7 +70,7 @@ export function SignDetailScreen({ navigation, route }: RootScreenProps<'SignDet
               key={lookAlike.sign.id}
               sign={sign}
               lookAlike={lookAlike}
-              onPress={() => navigation.push('SignDetail', { signId: lookAlike.sign.id })}
+              onPress={() => openLookAlike(lookAlike.sign.id)}
             />
           ))}
         </Section>
