@@ -9,7 +9,7 @@ import {
 } from './drive';
 import { captureFailures } from './failures';
 import { captureHandbook, captureSignDetail } from './handbook';
-import { captureMistakes } from './mistakes';
+import { captureDeletedMistake, captureMistakes } from './mistakes';
 import { capturePlay, captureSetup } from './play';
 import { captureProgress } from './progress';
 import { captureReview } from './review';
@@ -21,6 +21,7 @@ export const FLOWS: Record<string, Flow> = {
   sign: captureSignDetail,
   review: captureReview,
   mistakes: captureMistakes,
+  deleted: captureDeletedMistake,
   progress: captureProgress,
   failures: captureFailures,
   drive: captureDrive,

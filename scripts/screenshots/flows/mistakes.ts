@@ -1,21 +1,26 @@
 import { getFineRule } from '../../../src/content/fineRules';
 import { getLocalizedText } from '../../../src/i18n/localizedContent';
-import type { Flow } from '../previewDriver';
+import { waitForDrive } from '../../../test/browser/browserAutopilot';
+import { createPedalDriver, hasViolation } from '../../../test/support/autopilot';
+import type { Flow, PreviewDriver } from '../previewDriver';
+
+async function swipeRowLeft({ page, findControl }: PreviewDriver, title: string) {
+  const row = (await findControl(title).boundingBox())!;
+  await page.mouse.move(row.width - 40, row.y + row.height / 2);
+  await page.mouse.down();
+  await page.mouse.move(row.width / 2, row.y + row.height / 2, { steps: 8 });
+  await page.mouse.up();
+}
 
 export const captureMistakes: Flow = async (driver) => {
-  const { page, t, language, openPreview, findControl, pressControl, scrollToHeading, saveScreenshot } =
-    driver;
+  const { t, language, openPreview, pressControl, scrollToHeading, saveScreenshot } = driver;
   const getTitle = (fineRuleId: string) => getLocalizedText(getFineRule(fineRuleId), 'title', language);
 
   await openPreview('data=sample');
   await pressControl(t('common.tab.mistakes'), 'tab');
   await saveScreenshot('mistakes');
 
-  const row = (await findControl(getTitle('runningRedLight')).boundingBox())!;
-  await page.mouse.move(row.width - 40, row.y + row.height / 2);
-  await page.mouse.down();
-  await page.mouse.move(row.width / 2, row.y + row.height / 2, { steps: 8 });
-  await page.mouse.up();
+  await swipeRowLeft(driver, getTitle('runningRedLight'));
   await saveScreenshot('mistakes-swiped');
   await pressControl(t('mistakes.delete'));
 
@@ -41,4 +46,25 @@ export const captureMistakes: Flow = async (driver) => {
   await saveScreenshot('mistakes-clear');
   await pressControl(t('mistakes.clearConfirm'));
   await saveScreenshot('mistakes-empty');
+};
+
+export const captureDeletedMistake: Flow = async (driver) => {
+  const { page, t, language, openPreview, pressControl, saveScreenshot } = driver;
+
+  await openPreview('frames=manual&data=empty');
+  await pressControl(t('common.mode.endless'));
+  await pressControl(t('common.start'));
+  const { twin, driveWith, tapButton } = await waitForDrive(page, t, { mode: 'endless' });
+  await driveWith(createPedalDriver('accelerator'), { until: hasViolation });
+  await tapButton(t('drive.pause'));
+  await pressControl(t('drive.pauseMenu.quit'));
+  const title = getLocalizedText(getFineRule(twin.violations[0].fineRuleId), 'title', language);
+
+  await pressControl(t('result.reviewMistakes'));
+  await swipeRowLeft(driver, title);
+  await pressControl(t('mistakes.delete'));
+  await saveScreenshot('run-mistakes-empty');
+  await pressControl(t('common.back'));
+  await page.getByRole('button', { name: title }).click();
+  await saveScreenshot('mistake-not-found');
 };
