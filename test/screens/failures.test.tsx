@@ -21,6 +21,15 @@ test('Retry opens the app after saved data failed to open', async () => {
   expect(getControl('Start driving')).toBeOnTheScreen();
 });
 
+test('saved data from a newer version asks for an update', async () => {
+  const services = await createFakeServices();
+  await services.database.execAsync('PRAGMA user_version = 99');
+
+  await renderApp(services);
+
+  expect(screen.getByText(/^A newer version saved this data/)).toBeOnTheScreen();
+});
+
 test('a render error is logged and offers a way back to Play', async () => {
   const services = await createFakeServices();
   const error = new Error('Injected render error');

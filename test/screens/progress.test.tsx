@@ -94,6 +94,16 @@ describe('settings', () => {
   });
 });
 
+test('About names the sources, the date of the legal data and that no data is collected', async () => {
+  await renderApp();
+
+  await pressControls('Progress', 'About');
+
+  for (const text of ['Decree 168/2024/NĐ-CP', /^Legal data as of \d/, 'No data is collected']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
 describe('Reset all progress', () => {
   async function passFirstConfirmation() {
     const services = await createFakeServices();
