@@ -12,8 +12,7 @@ import { getNearbyImageSources } from './nearbyImages';
 import { BELOW_GROUND_BIAS_M, type DrawItem } from './props/prop';
 import { collectRoadUsers } from './traffic/roadUsers';
 import { createView, type Viewport } from './viewport';
-import { getNearbyPlacements } from './world/nearbyPlacements';
-import { collectPlacement, drawGround, type World } from './world/world';
+import { collectWorld, createWorld, drawGround, type World } from './world/world';
 
 /**
  * Skia clips perspective geometry at w = 2^-14, so close to the camera that the GPU backend loses precision.
@@ -60,11 +59,9 @@ function drawFarToNear(frame: Frame, drawList: DrawItem[]): void {
 }
 
 function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
-  const { canvas, view, simulation } = frame;
+  const { canvas, view } = frame;
   const drawList: DrawItem[] = [];
-  const grounds = getNearbyPlacements(simulation.car).map((placement) =>
-    collectPlacement(drawList, world, placement, frame),
-  );
+  collectWorld(drawList, world, frame);
   collectRoadUsers(drawList, frame);
   collectFog(drawList, frame, backdrop);
   drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
@@ -74,7 +71,7 @@ function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   canvas.translate(view.halfWidth, -view.top);
   drawBackdrop(frame, backdrop);
   drawBelowGround(frame, drawList);
-  drawGround(frame, grounds);
+  drawGround(frame, world);
   drawGroundHaze(frame);
   drawFarToNear(frame, drawList);
   canvas.restore();
@@ -89,7 +86,7 @@ export async function createScene({
 }: SceneOptions): Promise<Scene> {
   const resources = await loadResources(skia, loadImage, simulation.road.isNight);
   await resources.preloadImages(getNearbyImageSources(simulation));
-  const world: World = { sceneryBySection: new WeakMap(), buildBudget: 0 };
+  const world = createWorld();
   let camera = createCamera(simulation);
   let backdrop = createBackdrop(simulation.car.placement.section.profile.setting);
   let drawnAtSec = -Infinity;

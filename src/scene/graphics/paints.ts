@@ -53,5 +53,5 @@ export function createOpacityPaints(skia: SkiaApi): SkPaint[] {
 }
 
 export function selectOpacityPaint(opacityPaints: SkPaint[], opacity: number): SkPaint {
-  return opacityPaints[Math.round(opacity * OPACITY_STEP_COUNT)];
+  return opacityPaints[opacity === 1 ? OPACITY_STEP_COUNT : Math.round(opacity * OPACITY_STEP_COUNT)];
 }

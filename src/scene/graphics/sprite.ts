@@ -53,6 +53,18 @@ export function drawSpriteInBox(frame: Frame, sprite: Sprite, destination: Box, 
   frame.canvas.drawImageRectOptions(image, levels[index], destination, FILTER_LINEAR, MIPMAP_NONE, paint);
 }
 
+export function drawMirroredSpriteInBox(
+  frame: Frame,
+  sprite: Sprite,
+  { x, y, width, height }: Box,
+  opacity = 1,
+): void {
+  const { canvas } = frame;
+  canvas.scale(-1, 1);
+  drawSpriteInBox(frame, sprite, { x: -x - width, y, width, height }, opacity);
+  canvas.scale(-1, 1);
+}
+
 export interface SpritePlacement {
   /** The anchor, in screen coordinates. */
   x: number;
@@ -62,19 +74,19 @@ export interface SpritePlacement {
   isMirrored?: boolean;
 }
 
+/** Returns the offset of the sprite's left edge from its anchor. */
+export function getSpriteLeft({ bounds }: Sprite, isMirrored = false): number {
+  return isMirrored ? -bounds.x - bounds.width : bounds.x;
+}
+
 export function drawSprite(frame: Frame, sprite: Sprite, placement: SpritePlacement): void {
   const { x, y, unitsPerM, opacity, isMirrored } = placement;
   const { bounds } = sprite;
   const destination = {
-    x: (isMirrored ? -x : x) + bounds.x * unitsPerM,
+    x: x + getSpriteLeft(sprite, isMirrored) * unitsPerM,
     y: y - (bounds.y + bounds.height) * unitsPerM,
     width: bounds.width * unitsPerM,
     height: bounds.height * unitsPerM,
   };
-  if (isMirrored) {
-    frame.canvas.save();
-    frame.canvas.scale(-1, 1);
-  }
-  drawSpriteInBox(frame, sprite, destination, opacity);
-  if (isMirrored) frame.canvas.restore();
+  (isMirrored ? drawMirroredSpriteInBox : drawSpriteInBox)(frame, sprite, destination, opacity);
 }

@@ -22,9 +22,9 @@ export interface Model {
 function getFootprintDistance({ widthM, lengthM }: Model, { rightM, depthM, yawRad }: Projection): number {
   const sin = Math.sin(yawRad);
   const cos = Math.cos(yawRad);
-  const x = Math.max(0, Math.abs(depthM * sin - rightM * cos) - widthM / 2);
-  const z = Math.max(0, Math.abs(rightM * sin + depthM * cos) - lengthM / 2);
-  return Math.sqrt(x * x + z * z);
+  const x = Math.abs(depthM * sin - rightM * cos) - widthM / 2;
+  const z = Math.abs(rightM * sin + depthM * cos) - lengthM / 2;
+  return x > 0 && z > 0 ? Math.sqrt(x * x + z * z) : Math.max(0, x, z);
 }
 
 export function createModelProp(model: Model, pose: Pose): Prop {

@@ -141,7 +141,11 @@ export function drawPlanes(frame: Frame, planes: Plane[], { rightM, depthM, yawR
   const cos = Math.cos(yawRad);
   const cameraX = depthM * sin - rightM * cos;
   const cameraZ = -rightM * sin - depthM * cos;
-  const focalLength = FOCAL_LENGTH * clipScale;
+  const clipSin = clipScale * sin;
+  const clipCos = clipScale * cos;
+  const focalSin = FOCAL_LENGTH * clipSin;
+  const focalCos = FOCAL_LENGTH * clipCos;
+  const verticalScale = -FOCAL_LENGTH * clipScale;
   for (let index = 0; index < planes.length; index++) {
     const plane = planes[index];
     if (plane.normalX * cameraX + plane.normalZ * cameraZ <= plane.minFacingM) continue;
@@ -151,15 +155,16 @@ export function drawPlanes(frame: Frame, planes: Plane[], { rightM, depthM, yawR
     const y = plane.originY - CAMERA_HEIGHT_M;
     const z = plane.originZ - cameraZ;
     const { xAxisX, xAxisZ, yAxisX, yAxisZ } = plane;
-    matrix[0] = focalLength * (xAxisX * cos + xAxisZ * sin);
-    matrix[1] = focalLength * (yAxisX * cos + yAxisZ * sin);
-    matrix[2] = focalLength * (x * cos + z * sin);
-    matrix[3] = -focalLength * plane.xAxisY;
-    matrix[4] = -focalLength * plane.yAxisY;
-    matrix[5] = -focalLength * y;
-    matrix[6] = clipScale * (xAxisZ * cos - xAxisX * sin);
-    matrix[7] = clipScale * (yAxisZ * cos - yAxisX * sin);
-    matrix[8] = clipScale * (z * cos - x * sin);
+    matrix[0] = xAxisX * focalCos + xAxisZ * focalSin;
+    matrix[2] = x * focalCos + z * focalSin;
+    matrix[3] = verticalScale * plane.xAxisY;
+    matrix[4] = verticalScale * plane.yAxisY;
+    matrix[5] = verticalScale * y;
+    matrix[6] = xAxisZ * clipCos - xAxisX * clipSin;
+    matrix[8] = z * clipCos - x * clipSin;
+    const isUpright = yAxisX === 0 && yAxisZ === 0;
+    matrix[1] = isUpright ? 0 : yAxisX * focalCos + yAxisZ * focalSin;
+    matrix[7] = isUpright ? 0 : yAxisZ * clipCos - yAxisX * clipSin;
     canvas.save();
     canvas.concat(matrix);
     canvas.drawPicture(getPicture(plane.artwork));

@@ -31,7 +31,7 @@ export interface DrawItem extends Projection {
 export const BELOW_GROUND_BIAS_M = 1000;
 
 // Converts a radius into a lateral distance from the slanted edge of the view.
-const EDGE_MARGIN_RATIO = 1.1;
+export const EDGE_MARGIN_RATIO = 1.1;
 
 export function getCenterDistance({ rightM, depthM }: Projection): number {
   return Math.sqrt(rightM * rightM + depthM * depthM);

@@ -1,6 +1,6 @@
 import type { Pose } from '../../road/geometry';
 import type { Frame } from '../frame';
-import { drawSprite, type Sprite } from '../graphics/sprite';
+import { drawMirroredSpriteInBox, drawSpriteInBox, getSpriteLeft, type Sprite } from '../graphics/sprite';
 import { getRampRatio } from '../interpolation';
 import { CAMERA_HEIGHT_M, FAR_DEPTH_M, FOCAL_LENGTH } from '../viewport';
 import { getCenterDistance, isFacingCamera, type Projection, type Prop } from './prop';
@@ -25,6 +25,9 @@ export interface SpriteOptions {
   sortBiasM?: number;
 }
 
+// The canvas copies the rectangle, so one object serves every billboard.
+const destination = { x: 0, y: 0, width: 0, height: 0 };
+
 function getHalfWidth({ bounds }: Sprite, scale = 1): number {
   return Math.max(-bounds.x, bounds.x + bounds.width) * scale;
 }
@@ -34,6 +37,12 @@ export function createBillboard(sprite: Sprite, pose: Pose, options: SpriteOptio
   const { scale = 1, elevationM = 0, isMirrored, maxDepthM = FAR_DEPTH_M, sortBiasM } = options;
   const topM = elevationM + (sprite.bounds.y + sprite.bounds.height) * scale;
   const { hiddenDepthM, opaqueDepthM } = topM > TALL_HEIGHT_M ? TALL_FADE : LOW_FADE;
+  const fadeDepthM = maxDepthM * FAR_FADE_RATIO;
+  const widthM = sprite.bounds.width * scale;
+  const heightM = sprite.bounds.height * scale;
+  const leftM = getSpriteLeft(sprite, isMirrored) * scale;
+  const belowCameraM = CAMERA_HEIGHT_M - topM;
+  const drawInBox = isMirrored ? drawMirroredSpriteInBox : drawSpriteInBox;
   return {
     pose,
     radiusM: getHalfWidth(sprite, scale),
@@ -44,18 +53,15 @@ export function createBillboard(sprite: Sprite, pose: Pose, options: SpriteOptio
       : getCenterDistance,
     draw(frame, { rightM, depthM }) {
       if (depthM <= hiddenDepthM) return;
+      let opacity = 1;
+      if (depthM < opaqueDepthM) opacity = getRampRatio(depthM, hiddenDepthM, opaqueDepthM);
+      else if (depthM > fadeDepthM) opacity = getRampRatio(depthM, maxDepthM, fadeDepthM);
       const unitsPerM = FOCAL_LENGTH / depthM;
-      const opacity =
-        depthM < opaqueDepthM
-          ? getRampRatio(depthM, hiddenDepthM, opaqueDepthM)
-          : getRampRatio(depthM, maxDepthM, maxDepthM * FAR_FADE_RATIO);
-      drawSprite(frame, sprite, {
-        x: rightM * unitsPerM,
-        y: (CAMERA_HEIGHT_M - elevationM) * unitsPerM,
-        unitsPerM: unitsPerM * scale,
-        opacity,
-        isMirrored,
-      });
+      destination.x = (rightM + leftM) * unitsPerM;
+      destination.y = belowCameraM * unitsPerM;
+      destination.width = widthM * unitsPerM;
+      destination.height = heightM * unitsPerM;
+      drawInBox(frame, sprite, destination, opacity);
     },
   };
 }

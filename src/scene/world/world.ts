@@ -1,12 +1,14 @@
 // Streams the scenery: finds the chunks in view, builds the new ones, and draws their ground.
+import type { Pose } from '../../road/geometry';
 import type { Placement } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
 import { getViewpoint, type Viewpoint } from '../camera';
 import type { Frame } from '../frame';
 import { type Artwork, PICTURE_OFFSET_M } from '../graphics/resources';
-import { collectProps, type DrawItem } from '../props/prop';
+import { collectProps, type DrawItem, EDGE_MARGIN_RATIO, type Prop } from '../props/prop';
 import { CAMERA_HEIGHT_M, FAR_DEPTH_M, FOCAL_LENGTH } from '../viewport';
 import { type Chunk, type ChunkContent, getPropOverhang } from './chunk';
+import { getNearbyPlacements } from './nearbyPlacements';
 import { createSectionScenery, type SectionScenery } from './sectionScenery';
 import { GROUND_LAYERS } from './types';
 
@@ -15,20 +17,37 @@ const SCENERY_REACH_M = 70;
 const NEAREST_GROUND_DEPTH_M = 3;
 const TERRAIN_LAYER_INDEX = GROUND_LAYERS.indexOf('terrain');
 
+/** The search for what is in view is repeated when the camera has moved or turned this far. */
+const SEARCH_INTERVAL = { distanceM: 2.5, yawRad: 0.012 };
+/** Widens the view for that search, by enough for its result to hold until the next. */
+const SEARCH_MARGIN = { distanceM: 3.5, slope: 0.02 };
+
+/** What may be in view of one placement. */
+interface VisiblePart {
+  origin: Pose;
+  props: Prop[];
+  animations: ChunkContent['animations'];
+  /** By index in `GROUND_LAYERS`. */
+  layers: Artwork[][];
+}
+
 export interface World {
   sceneryBySection: WeakMap<Section, SectionScenery>;
   /** How many more chunks this frame may build. A junction brings many into range at once, deep in the fog. */
   buildBudget: number;
+  visibleParts: VisiblePart[];
+  /** The camera's pose at the last search; null while chunks are waiting to be built. */
+  searchPose: Pose | null;
 }
 
-/** The visible ground of one placement, by index in `GROUND_LAYERS`. */
-interface VisibleGround {
-  viewpoint: Viewpoint;
-  layers: Artwork[][];
+export function createWorld(): World {
+  return { sceneryBySection: new WeakMap(), buildBudget: 0, visibleParts: [], searchPose: null };
 }
 
 /** Returns the smallest reach to either side of the road at which any part of `chunk` is in view. */
-function getMinVisibleReach({ center, halfLengthM }: Chunk, viewpoint: Viewpoint, slope: number): number {
+function getMinVisibleReach(chunk: Chunk, viewpoint: Viewpoint, slope: number): number {
+  const { center } = chunk;
+  const halfLengthM = chunk.halfLengthM + SEARCH_MARGIN.distanceM;
   const x = center.x - viewpoint.x;
   const z = center.z - viewpoint.z;
   const depthM = x * viewpoint.sin + z * viewpoint.cos;
@@ -56,37 +75,76 @@ function getContent(world: World, chunk: Chunk): ChunkContent | null {
     chunk.content = chunk.build();
     chunk.propOverhangM = getPropOverhang(chunk, chunk.content.props);
   }
+  if (!chunk.content) world.searchPose = null;
   return chunk.content;
 }
 
-/** Appends the visible props of `placement` to `drawList`, and returns its visible ground. */
-export function collectPlacement(
-  drawList: DrawItem[],
-  world: World,
-  placement: Placement,
-  frame: Frame,
-): VisibleGround {
+function addPropsNearView(
+  nearProps: Prop[],
+  props: Prop[],
+  { x, z, sin, cos }: Viewpoint,
+  slope: number,
+): void {
+  const marginM = SEARCH_MARGIN.distanceM;
+  for (let index = 0; index < props.length; index++) {
+    const { pose, radiusM, maxDepthM } = props[index];
+    const depthM = (pose.x - x) * sin + (pose.z - z) * cos;
+    if (depthM - marginM > maxDepthM) continue;
+    const sideM = Math.abs((pose.x - x) * cos - (pose.z - z) * sin);
+    if (sideM < depthM * slope + radiusM * EDGE_MARGIN_RATIO + marginM) nearProps.push(props[index]);
+  }
+}
+
+function findVisiblePart(world: World, placement: Placement, frame: Frame): VisiblePart {
+  const { origin } = placement;
   const { chunks, signals } = getScenery(world, placement, frame);
-  const viewpoint = getViewpoint(frame.camera, placement.origin);
-  const layers = GROUND_LAYERS.map((): Artwork[] => []);
-  for (let chunkIndex = 0; chunkIndex < chunks.length; chunkIndex++) {
-    const chunk = chunks[chunkIndex];
-    const gapM = getMinVisibleReach(chunk, viewpoint, frame.view.slope) - chunk.halfWidthM;
+  const viewpoint = getViewpoint(frame.camera, origin);
+  const slope = frame.view.slope + SEARCH_MARGIN.slope;
+  const part: VisiblePart = {
+    origin,
+    props: [...signals],
+    animations: [],
+    layers: GROUND_LAYERS.map(() => []),
+  };
+  for (const chunk of chunks) {
+    const gapM = getMinVisibleReach(chunk, viewpoint, slope) - chunk.halfWidthM - SEARCH_MARGIN.distanceM;
     const content = gapM < SCENERY_REACH_M && getContent(world, chunk);
     if (!content) continue;
-    const { props, animations, ground } = content;
-    if (gapM < chunk.propOverhangM) collectProps(drawList, props, viewpoint, frame);
-    for (let index = 0; index < animations.length; index++) {
-      collectProps(drawList, animations[index](frame), viewpoint, frame);
-    }
-    const layerCount = gapM < 0 ? ground.length : TERRAIN_LAYER_INDEX + 1;
+    if (gapM < chunk.propOverhangM) addPropsNearView(part.props, content.props, viewpoint, slope);
+    part.animations.push(...content.animations);
+    const layerCount = gapM < 0 ? GROUND_LAYERS.length : TERRAIN_LAYER_INDEX + 1;
     for (let index = 0; index < layerCount; index++) {
-      const artwork = ground[index];
-      if (artwork) layers[index].push(artwork);
+      const artwork = content.ground[index];
+      if (artwork) part.layers[index].push(artwork);
     }
   }
-  collectProps(drawList, signals, viewpoint, frame);
-  return { viewpoint, layers };
+  return part;
+}
+
+function isSearchDue({ searchPose }: World, { x, z, yawRad }: Pose): boolean {
+  return (
+    !searchPose ||
+    Math.hypot(x - searchPose.x, z - searchPose.z) > SEARCH_INTERVAL.distanceM ||
+    Math.abs(yawRad - searchPose.yawRad) > SEARCH_INTERVAL.yawRad
+  );
+}
+
+/** Appends the visible scenery and signs to `drawList`. */
+export function collectWorld(drawList: DrawItem[], world: World, frame: Frame): void {
+  const { camera, simulation } = frame;
+  if (isSearchDue(world, camera.pose)) {
+    world.searchPose = camera.pose;
+    world.visibleParts = getNearbyPlacements(simulation.car)
+      .map((placement) => findVisiblePart(world, placement, frame))
+      .filter(({ props, animations, layers }) =>
+        [props, animations, ...layers].some(({ length }) => length > 0),
+      );
+  }
+  for (const { origin, props, animations } of world.visibleParts) {
+    const viewpoint = getViewpoint(camera, origin);
+    collectProps(drawList, props, viewpoint, frame);
+    for (const getProps of animations) collectProps(drawList, getProps(frame), viewpoint, frame);
+  }
 }
 
 function getGroundMatrix({ x, z, sin, cos }: Viewpoint, clipScale: number): number[] {
@@ -101,13 +159,16 @@ function getGroundMatrix({ x, z, sin, cos }: Viewpoint, clipScale: number): numb
   ];
 }
 
-export function drawGround({ canvas, resources, clipScale }: Frame, grounds: VisibleGround[]): void {
+export function drawGround({ canvas, resources, camera, clipScale }: Frame, { visibleParts }: World): void {
+  const matrices = visibleParts.map(({ origin }) => getGroundMatrix(getViewpoint(camera, origin), clipScale));
   for (let layerIndex = 0; layerIndex < GROUND_LAYERS.length; layerIndex++) {
-    for (const { viewpoint, layers } of grounds) {
-      if (layers[layerIndex].length === 0) continue;
+    for (let partIndex = 0; partIndex < visibleParts.length; partIndex++) {
+      const artworks = visibleParts[partIndex].layers[layerIndex];
+      if (artworks.length === 0) continue;
       canvas.save();
-      canvas.concat(getGroundMatrix(viewpoint, clipScale));
-      for (const artwork of layers[layerIndex]) canvas.drawPicture(resources.getPicture(artwork));
+      canvas.concat(matrices[partIndex]);
+      for (let index = 0; index < artworks.length; index++)
+        canvas.drawPicture(resources.getPicture(artworks[index]));
       canvas.restore();
     }
   }
