@@ -9,7 +9,7 @@ import type { Road, RoadConditions, Situation } from './types';
 // The camera trails the car, which starts at route distance 0.
 const BEHIND_START_M = 54;
 
-function createProfile({ setting, lanes, speedMax, speedMin }: RoadConditions): RoadProfile {
+export function createProfile({ setting, lanes, speedMax, speedMin }: RoadConditions): RoadProfile {
   const crossSection = createCrossSection(setting, lanes);
   const defaultLimit = getDefaultLimit(setting, crossSection);
   const isDefault = setting !== 'expressway' && speedMax === defaultLimit.maxKmh;
@@ -17,19 +17,25 @@ function createProfile({ setting, lanes, speedMax, speedMin }: RoadConditions): 
   return { ...crossSection, setting, limit: { maxKmh: speedMax, minKmh: speedMin, sign } };
 }
 
-export function createRoad(
-  conditions: RoadConditions,
-  { isNight = false, asksEverySign = false } = {},
+type RoadOptions = Partial<Pick<Road, 'isNight' | 'asksEverySign'>>;
+
+export function createRoadFromProfile(
+  profile: RoadProfile,
+  { isNight = false, asksEverySign = false }: RoadOptions = {},
 ): Road {
   const start = buildSituation({
     request: createRequest('openRoad', { value: BEHIND_START_M, variant: 'clear' }),
     startM: -BEHIND_START_M,
-    profile: createProfile(conditions),
+    profile,
     seed: 0,
     isNight,
     asksEverySign,
   });
   return { isNight, asksEverySign, situations: [start], finishM: null, extend: null };
+}
+
+export function createRoad(conditions: RoadConditions, options?: RoadOptions): Road {
+  return createRoadFromProfile(createProfile(conditions), options);
 }
 
 export function getLastSituation(road: Road): Situation {
@@ -43,11 +49,15 @@ export function previewScenario(road: Road, request: ScenarioRequest, seed: numb
   return buildSituation({ request, startM: endM, profile: endProfile, seed, isNight, asksEverySign });
 }
 
-export function appendScenario(road: Road, request: ScenarioRequest, seed: number): Situation {
+export function appendSituation(road: Road, situation: Situation): void {
   const { sections } = getLastSituation(road);
-  const situation = previewScenario(road, request, seed);
   sections[sections.length - 1].next = situation.sections[0];
   road.situations.push(situation);
+}
+
+export function appendScenario(road: Road, request: ScenarioRequest, seed: number): Situation {
+  const situation = previewScenario(road, request, seed);
+  appendSituation(road, situation);
   return situation;
 }
 

@@ -36,11 +36,15 @@ export function isDefaultLimit({ sign }: SpeedLimit): boolean {
   return sign.signId === 'r420' || sign.signId === 'r421';
 }
 
+export function hasPostedMaximum({ sign }: SpeedLimit): boolean {
+  return sign.signId === 'p127' || sign.signId === 'ie452';
+}
+
 /** Returns the speed signs that state `limit`. An area's or a zone's maximum needs none. */
-export function getLimitFaces({ maxKmh, minKmh, sign }: SpeedLimit): SignFace[] {
-  const hasPostedMaximum = sign.signId === 'p127' || sign.signId === 'ie452';
+export function getLimitFaces(limit: SpeedLimit): SignFace[] {
+  const { maxKmh, minKmh } = limit;
   return [
-    ...(hasPostedMaximum ? [createSpeedFace('p127', maxKmh)] : []),
+    ...(hasPostedMaximum(limit) ? [createSpeedFace('p127', maxKmh)] : []),
     ...(minKmh === null ? [] : [createSpeedFace('r306', minKmh)]),
   ];
 }

@@ -100,6 +100,8 @@ export interface SituationSpec extends RoadConditions {
   request: ScenarioRequest;
   isNight: boolean;
   seed: number;
+  /** From the situation's start to a mistake's offence. Without it, a retry drives the whole situation. */
+  offenceOffsetM?: number;
 }
 
 /** One scenario, laid out on the route. Situations follow each other without gaps. */

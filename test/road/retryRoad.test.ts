@@ -1,6 +1,12 @@
-import type { SituationSpec } from '../../src/road/types';
-import { buildScenario, describeMounts, getSections } from './inspect';
+import type { Situation, SituationSpec } from '../../src/road/types';
+import { buildScenario, describeMounts, getMounts, getSections } from './inspect';
 import { createSpecRoad } from './signSpecs';
+
+const EXPRESSWAY = { setting: 'expressway', speedMax: 100, speedMin: 60 } as const;
+
+function retryOffenceAt({ spec }: Situation, offenceOffsetM: number): Situation[] {
+  return createSpecRoad({ ...spec, offenceOffsetM }).situations;
+}
 
 test('rebuilds the same signs in the same order from a spec saved as JSON', () => {
   const original = buildScenario('turnBan', { signId: 'p123a', decoySignId: 'p124a' }, { seed: 3 });
@@ -11,7 +17,7 @@ test('rebuilds the same signs in the same order from a spec saved as JSON', () =
 });
 
 test('posts the limits that were in force', () => {
-  const { spec } = buildScenario('openRoad', {}, { setting: 'expressway', speedMax: 100, speedMin: 60 });
+  const { spec } = buildScenario('openRoad', {}, EXPRESSWAY);
 
   expect(describeMounts(...createSpecRoad(spec).situations)).toEqual(['p127_100 r306_60']);
 });
@@ -28,4 +34,44 @@ test('a mistake on the last stretch of a run is retried with one finish line', (
   expect(getSections(...situations).flatMap(({ markings }) => markings)).toMatchObject([
     { kind: 'finishLine' },
   ]);
+});
+
+test('an offence at a toll booth is retried from the lane sign, under the limit in force there', () => {
+  const toll = buildScenario('toll', { signId: 'ie472a' }, EXPRESSWAY);
+
+  expect(describeMounts(...retryOffenceAt(toll, toll.anchorM))).toEqual([
+    'p127_50',
+    'r412c',
+    'p127_30',
+    'r412k',
+  ]);
+});
+
+test('speeding at a step of the limit is retried from that step', () => {
+  const steps = buildScenario('speedLimit', { value: 40 }, { setting: 'rural', speedMax: 80 });
+
+  expect(getMounts(...retryOffenceAt(steps, steps.anchorM + 30))).toMatchObject([
+    { atM: 30, faces: [{ variant: '60' }] },
+    { atM: 115, faces: [{ variant: '40' }] },
+  ]);
+});
+
+test('a retry keeps the direction that leads to its offence', () => {
+  const task = buildScenario('parkTask', { signId: 'p131a' });
+
+  const situations = retryOffenceAt(task, task.directions[0].places[1].endM);
+
+  expect(situations.flatMap(({ directions }) => directions)).toMatchObject([{ maneuver: 'park' }]);
+});
+
+test('a retry meets the banned place first, wherever the offence was', () => {
+  const pair = buildScenario('turnBan', { signId: 'p123a', decoySignId: 'p124a', variant: 'allowedFirst' });
+
+  expect(describeMounts(...retryOffenceAt(pair, pair.checks[0].atM))).toEqual(['r420', 'p123a', 'p124a']);
+});
+
+test('a retry does not start inside a zone, whose limit only its own sign can state', () => {
+  const zone = buildScenario('speedZone', { signId: 're9d', value: 30 });
+
+  expect(describeMounts(...retryOffenceAt(zone, zone.endM))).toEqual(['r420', 're9d_30', 're10d_30']);
 });

@@ -1,7 +1,8 @@
 import { getLaneCenter } from '../../crossSection';
-import { addRoad, addRunOut } from '../../layout/carriageway';
+import { addRoad, addRunOut, getApproachLength } from '../../layout/carriageway';
 import { getTravelDistance, type Layout } from '../../layout/layout';
-import { addSign, createFaces, postMarker, postSign } from '../../layout/signs';
+import { addSign, createFaces, postMarker } from '../../layout/signs';
+import type { SignFace } from '../../sectionTypes';
 import { getSignRow, LOWLAND, type Scenario, type SignRow } from '../scenario';
 
 export const CLOSURE_M = 45;
@@ -16,6 +17,8 @@ interface Roadworks extends SignRow {
   markerId?: string;
   /** The distance that the sign states. */
   distanceM?: number;
+  /** Posted `REMINDER_DISTANCE_M` before the closure. */
+  reminderFaces?: SignFace[];
 }
 
 const SIGNS: Record<string, Roadworks> = {
@@ -24,7 +27,12 @@ const SIGNS: Record<string, Roadworks> = {
   w246c: { closesLeftLane: true },
   w247: { faces: createFaces('w246b'), markerId: 'w247' },
   i440: { faces: createFaces('w227', 'i440') },
-  i441a: { faces: createFaces('w227', 'i441a'), distanceM: 500, settings: ['rural'] },
+  i441a: {
+    faces: createFaces('w227', 'i441a'),
+    distanceM: 500,
+    reminderFaces: createFaces('w227', 'i441b'),
+    settings: ['rural'],
+  },
   i441b: { faces: createFaces('w227', 'i441b'), distanceM: REMINDER_DISTANCE_M },
   i441c: { faces: createFaces('w227', 'i441c'), distanceM: 50, maxKmh: 50 },
   sg12b: { lanes: [3] },
@@ -47,17 +55,18 @@ export const roadworks: Scenario = {
   actions: ['slow'],
   build(layout, { signId }) {
     const row = getSignRow(SIGNS, signId ?? 'w227');
-    const { closesLeftLane, distanceM = getTravelDistance(layout, MERGE_SEC) } = row;
-    addSign(layout, row.faces);
-    addRoad(layout, { lengthM: distanceM });
+    const { closesLeftLane, reminderFaces, distanceM = getTravelDistance(layout, MERGE_SEC) } = row;
+    const closureM = addSign(layout, row.faces) + distanceM;
+    if (reminderFaces) {
+      addRoad(layout, { lengthM: distanceM - REMINDER_DISTANCE_M - getApproachLength(layout) });
+      addSign(layout, reminderFaces);
+    }
+    addRoad(layout, { lengthM: closureM - layout.endM });
     const lane = closesLeftLane ? 0 : layout.profile.lanes - 1;
-    const closureM = addClosure(layout, {
+    addClosure(layout, {
       lane,
       markerId: row.markerId ?? (closesLeftLane ? 'r302a' : 'r302b'),
     });
-    if (signId === 'i441a') {
-      postSign(layout, getSignRow(SIGNS, 'i441b').faces, { atM: closureM - REMINDER_DISTANCE_M });
-    }
     if (signId === 'w247') {
       layout.vehicles.push({
         kind: 'lorry',

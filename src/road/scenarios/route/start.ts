@@ -4,8 +4,9 @@ import { postSign } from '../../layout/signs';
 import { createSpeedFace, getLimitFaces, isDefaultLimit } from '../../speedLimits';
 import type { Scenario } from '../scenario';
 
+export const START_LENGTH_M = 48;
+
 const SIGN_DISTANCE_M = 30;
-const DEFAULT_LENGTH_M = 48;
 
 /**
  * `value` metres of straight, with the speed signs in force. P.127 as `signId` posts a default maximum
@@ -15,7 +16,7 @@ export const start: Scenario = {
   eventType: 'sign',
   fit: {},
   signs: {},
-  build(layout, { signId, variant, value = DEFAULT_LENGTH_M }) {
+  build(layout, { signId, variant, value = START_LENGTH_M }) {
     if (signId === 'p127')
       updateLimit(layout, { sign: createSpeedFace(signId, layout.profile.limit.maxKmh) });
     addRoad(layout, { lengthM: value });

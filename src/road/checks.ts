@@ -1,0 +1,5 @@
+import type { Check } from './types';
+
+export function getCheckEnd(check: Check): number {
+  return 'endM' in check ? check.endM : check.atM;
+}

@@ -1,0 +1,86 @@
+import type { ScenarioRequest } from '../content/levelTypes';
+import { getCheckEnd } from './checks';
+import { getSectionEnd } from './placement';
+import { appendScenario, appendSituation, createProfile, createRoadFromProfile, finishRoad } from './road';
+import { START_LENGTH_M } from './scenarios/route/start';
+import { createRequest } from './scenarios/scenario';
+import type { Section } from './sectionTypes';
+import { buildSituation } from './situation';
+import { hasPostedMaximum, isDefaultLimit } from './speedLimits';
+import type { Road, Situation, SituationSpec } from './types';
+
+function buildSpec({ request, seed, isNight, ...conditions }: SituationSpec, startM: number): Situation {
+  const profile = createProfile(conditions);
+  return buildSituation({ request, startM, profile, seed, isNight, asksEverySign: false });
+}
+
+function createRetryRequest(spec: SituationSpec): ScenarioRequest {
+  // A mistake on the last stretch of a run is retried on plain road, or there would be two finish lines.
+  if (spec.request.scenario === 'finish') return createRequest('openRoad');
+  const request = { ...spec.request, quiz: false };
+  const hasTwoPlaces = buildSpec(spec, 0).directions.some(({ places }) => places.length > 1);
+  // With the allowed place first, the driver would pass without facing the ban.
+  return hasTwoPlaces && spec.offenceOffsetM !== undefined ? { ...request, variant: 'bannedFirst' } : request;
+}
+
+/** Returns true for plain road that leads to a sign, under a limit that the `start` scenario can post. */
+function isSignApproach(section: Section): boolean {
+  const { junction, landmark, signs, profile } = section;
+  return (
+    !junction &&
+    !landmark &&
+    signs.some(({ atM }) => atM === getSectionEnd(section)) &&
+    (isDefaultLimit(profile.limit) || hasPostedMaximum(profile.limit))
+  );
+}
+
+/** Returns true where a direction or a sign before `atM` concerns the road after it. */
+function dependsOnEarlierRoad({ sections, checks, directions }: Situation, atM: number): boolean {
+  const passedSignIds = sections
+    .flatMap(({ signs }) => signs)
+    .filter((mount) => mount.atM <= atM)
+    .flatMap(({ faces }) => faces.map(({ signId }) => signId));
+  const pendingSigns = checks
+    .filter((check) => getCheckEnd(check) > atM)
+    .flatMap((check) => ('offence' in check && check.offence.sign) || []);
+  return (
+    pendingSigns.some(({ signId }) => passedSignIds.includes(signId)) ||
+    directions.some((direction) => direction.atM < atM && direction.places.some(({ endM }) => endM > atM))
+  );
+}
+
+/** Returns the length of the situation before the last approach from which its offence can be met. */
+function getSkippedLength(spec: SituationSpec): number {
+  const { offenceOffsetM = 0 } = spec;
+  const situation = buildSpec(spec, 0);
+  const approach = situation.sections.findLast(
+    (section) =>
+      getSectionEnd(section) <= offenceOffsetM &&
+      isSignApproach(section) &&
+      !dependsOnEarlierRoad(situation, section.startM),
+  );
+  return approach?.startM ?? 0;
+}
+
+function trimSituation(situation: Situation, startM: number): Situation {
+  const { sections, checks, crossings, vehicles, directions } = situation;
+  return {
+    ...situation,
+    startM,
+    sections: sections.filter((section) => section.startM >= startM),
+    checks: checks.filter(({ atM }) => atM >= startM),
+    crossings: crossings.filter(({ lineM }) => lineM >= startM),
+    vehicles: vehicles.filter(({ atM }) => atM >= startM),
+    directions: directions.filter(({ atM }) => atM >= startM),
+  };
+}
+
+export function createRetryRoad(savedSpec: SituationSpec): Road {
+  const spec = { ...savedSpec, request: createRetryRequest(savedSpec) };
+  const situation = trimSituation(buildSpec(spec, START_LENGTH_M - getSkippedLength(spec)), START_LENGTH_M);
+  const road = createRoadFromProfile(situation.sections[0].profile, { isNight: spec.isNight });
+  appendScenario(road, createRequest('start', { variant: 'areaSign' }), spec.seed);
+  appendSituation(road, situation);
+  finishRoad(road);
+  return road;
+}
