@@ -6,7 +6,15 @@ import { SIGN_IMAGES } from '../../src/assets/signImages.generated';
 import { getSign, SIGNS } from '../../src/content/signs';
 import { SCENARIOS } from '../../src/road/scenarios';
 import type { Situation } from '../../src/road/types';
-import { buildEverySign, buildSign, findInvalid, getEnforcedSignIds, getMounts, getSignIds } from './inspect';
+import {
+  buildEverySign,
+  buildSign,
+  findInvalid,
+  getEnforcedSignIds,
+  getMounts,
+  getOffences,
+  getSignIds,
+} from './inspect';
 
 const situations = buildEverySign();
 
@@ -75,6 +83,16 @@ test('every prohibitory or mandatory sign with a fine is enforced, unless no con
   );
 });
 
+test("every fine on the road is in its sign's handbook entry", () => {
+  const unlisted = situations
+    .flatMap(getOffences)
+    .filter(({ sign, fineRuleId }) => sign && !getSign(sign.signId).fineIds.includes(fineRuleId))
+    // The handbook describes R.403 over a whole road, and S.504 confines it to one lane.
+    .filter(({ sign, fineRuleId }) => !(sign?.signId.startsWith('r403') && fineRuleId === 'wrongLane'));
+
+  expect(unlisted).toEqual([]);
+});
+
 test.each([
   ['dp127', 'p127c'],
   ['dp133', 'p125'],
@@ -139,6 +157,8 @@ test.each([
   ['w205b', [['straight', 'right']]],
   ['w205c', [['straight', 'left']]],
   ['w205d', [['right', 'left']]],
+  ['i405a', [['straight']]],
+  ['i405c', [['right']]],
   [
     'w207d',
     [
@@ -157,4 +177,13 @@ test.each([
   const junctionSections = buildSign(signId).sections.filter(({ junction }) => junction);
 
   expect(junctionSections.map(({ exits }) => exits.map(({ direction }) => direction))).toEqual(expectedExits);
+});
+
+test.each([
+  ['p102', 1],
+  ['i407b', 2],
+])('the junction after %s has %d one-way arms', (signId, expectedCount) => {
+  const strips = buildSign(signId).sections.flatMap((section) => section.strips);
+
+  expect(strips.filter(({ to }) => to.oncomingLanes === 0)).toHaveLength(expectedCount);
 });

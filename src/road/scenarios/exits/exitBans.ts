@@ -1,7 +1,9 @@
 import type { JunctionSection } from '../../layout/junction';
+import { TURNS } from '../../layout/junctionApproach';
+import { makeArmOneWay } from '../../layout/junctionArms';
+import type { Layout } from '../../layout/layout';
 import { createDistancePlate, createFaces, postMouthSign, postSign } from '../../layout/signs';
 import type { ExitDirection, SignFace } from '../../sectionTypes';
-import type { Layout } from '../../layout/layout';
 import { getSignRow, type SignRow } from '../scenario';
 
 /** A sign for one junction stands this far before its line. */
@@ -22,7 +24,11 @@ interface ExitBan extends SignRow {
   fineRuleId?: string;
   /** R.301b, c and h stand beyond their junction (QCVN 41, D.1a). */
   standsBeyond?: boolean;
+  hasOneWayCrossStreet?: boolean;
 }
+
+// Only a one-lane road can be kept free of oncoming traffic.
+const ONE_WAY = { fineRuleId: 'wrongWay', hasOneWayCrossStreet: true, lanes: [1] };
 
 /** Signs that ban a turn and leave the road ahead open. */
 export const TURN_BANS: Record<string, ExitBan> = {
@@ -38,8 +44,8 @@ export const TURN_BANS: Record<string, ExitBan> = {
   r301a: { bans: ['right', 'left', 'uturn'], fineRuleId: MANDATORY, decoySignId: 'r301f' },
   r301f: { bans: ['left', 'uturn'], fineRuleId: MANDATORY, decoySignId: 'r301g' },
   r301g: { bans: ['right'], fineRuleId: MANDATORY, decoySignId: 'r301f' },
-  i407b: { bans: ['left'], fineRuleId: 'wrongWay' },
-  i407c: { bans: ['right'], fineRuleId: 'wrongWay' },
+  i407b: { ...ONE_WAY, bans: ['left'] },
+  i407c: { ...ONE_WAY, bans: ['right'] },
   sh6: { bans: ['left'], faces: createFaces('p123a', 'sh6'), settings: ['city'] },
 };
 
@@ -83,7 +89,11 @@ export function banExits(
 }
 
 export function postExitBan(layout: Layout, section: JunctionSection, signId: string | null): void {
-  const { faces, bans, fineRuleId, standsBeyond } = getSignRow(EXIT_BANS, signId);
+  const { faces, bans, fineRuleId, standsBeyond, hasOneWayCrossStreet } = getSignRow(EXIT_BANS, signId);
+  if (hasOneWayCrossStreet) {
+    layout.hasTraffic = false;
+    for (const turn of TURNS) makeArmOneWay(section, turn);
+  }
   if (standsBeyond) {
     const signM = postMouthSign(section, section.exits[0], faces);
     const announcement = [...faces, createDistancePlate(FAR_SIDE_ANNOUNCEMENT_M)];

@@ -7,6 +7,7 @@ import {
   Y_JUNCTION_ARMS,
 } from '../../layout/junction';
 import { addAnnouncedJunction } from '../../layout/junctionApproach';
+import { makeArmDeadEnd } from '../../layout/junctionArms';
 import { createFaces } from '../../layout/signs';
 import type { ExitDirection } from '../../sectionTypes';
 import { BUILT_UP, getSignRow, LOWLAND, OUTSKIRTS, type Scenario, type SignRow } from '../scenario';
@@ -14,6 +15,7 @@ import { BUILT_UP, getSignRow, LOWLAND, OUTSKIRTS, type Scenario, type SignRow }
 interface GuidedJunction extends SignRow {
   arms: ArmAngles;
   maneuver: ExitDirection;
+  deadEnd?: ExitDirection;
 }
 
 const TO_THE_LEFT: GuidedJunction = { arms: LEFT_SIDE_ROAD_ARMS, maneuver: 'left' };
@@ -27,9 +29,9 @@ const SIGNS: Record<string, GuidedJunction> = {
   r310a: PAST_LEFT_ROAD,
   r310b: PAST_CROSSROADS,
   r310c: PAST_RIGHT_ROAD,
-  i405a: PAST_RIGHT_ROAD,
-  i405b: PAST_LEFT_ROAD,
-  i405c: TO_THE_RIGHT,
+  i405a: { ...PAST_RIGHT_ROAD, deadEnd: 'right' },
+  i405b: { ...PAST_LEFT_ROAD, deadEnd: 'left' },
+  i405c: { ...TO_THE_RIGHT, deadEnd: 'straight' },
   i413a: { ...TO_THE_RIGHT, settings: ['city'] },
   i413b: { ...PAST_CROSSROADS, settings: ['city'] },
   i413c: { ...PAST_CROSSROADS, settings: ['city'] },
@@ -70,7 +72,9 @@ export const guidedJunction: Scenario = {
   fit: { settings: LOWLAND, lanes: [1, 2, 3] },
   signs: SIGNS,
   build(layout, { signId, voiceText }) {
-    const { faces, arms, maneuver } = getSignRow(SIGNS, signId);
-    return addAnnouncedJunction(layout, { faces, arms, maneuver, voiceText }).junction.lineM;
+    const { faces, arms, maneuver, deadEnd } = getSignRow(SIGNS, signId);
+    const section = addAnnouncedJunction(layout, { faces, arms, maneuver, voiceText });
+    if (deadEnd) makeArmDeadEnd(section, deadEnd);
+    return section.junction.lineM;
   },
 };

@@ -1,5 +1,6 @@
 import type { JunctionSection } from '../../layout/junction';
 import type { Turn } from '../../layout/junctionApproach';
+import { makeArmOneWay } from '../../layout/junctionArms';
 import type { Layout } from '../../layout/layout';
 import { createFaces, postMouthSign, postSign } from '../../layout/signs';
 import { getSignRow, type SignRow } from '../scenario';
@@ -13,11 +14,12 @@ interface SideRoadSign extends SignRow {
   fineRuleId?: string;
   /** Fixed by the featured plate. */
   side?: Turn | 'both';
+  isOneWay?: boolean;
 }
 
 export const CLOSED_TO_CARS: Record<string, SideRoadSign> = {
   p101: { fineRuleId: CLOSED, decoySignId: 'p106a' },
-  p102: { fineRuleId: 'wrongWay', decoySignId: 'p107' },
+  p102: { fineRuleId: 'wrongWay', isOneWay: true, decoySignId: 'p107' },
   p103a: { fineRuleId: CLOSED, decoySignId: 'p106a' },
   p105: { fineRuleId: CLOSED, decoySignId: 'p104' },
   r304: { fineRuleId: CLOSED },
@@ -52,13 +54,14 @@ export function signSideRoad(
   section: JunctionSection,
   { signId, turn }: { signId: string | null; turn: Turn },
 ): void {
-  const { faces, fineRuleId, side = turn } = getSignRow(SIDE_ROAD_SIGNS, signId);
+  const { faces, fineRuleId, isOneWay, side = turn } = getSignRow(SIDE_ROAD_SIGNS, signId);
   const atM = section.junction.lineM - SIGN_TO_LINE_M;
   postSign(layout, [...faces, { signId: ARROW_PLATE_IDS[side] }], { atM });
   const exits = section.exits.filter(({ direction }) =>
     side === 'both' ? direction !== 'straight' : direction === side,
   );
   for (const exit of exits) postMouthSign(section, exit, faces);
+  if (isOneWay) makeArmOneWay(section, turn);
   if (!fineRuleId) return;
   banExits(layout, section, { bans: exits.map((exit) => exit.direction), sign: faces[0], fineRuleId });
 }

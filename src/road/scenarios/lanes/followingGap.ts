@@ -22,9 +22,9 @@ const SIGNS: Record<string, FollowingGap> = {
     lanes: [1],
     maxKmh: 60,
   },
-  // The least gap that Circular 38/2024, Article 11, requires at any expressway speed.
+  // Circular 38/2024, Article 11: the least gap at any speed above 60 km/h, such as the leader's.
   ie471: {
-    gapM: 35,
+    gapM: 55,
     lengthM: 400,
     leader: { speedKmh: 70, triggerGapM: 180 },
     fineRuleId: 'expresswayFollowingTooClosely',

@@ -17,7 +17,12 @@ interface PriorityRoad extends SignRow {
   nextArms?: ArmAngles;
   /** Where the priority road turns; the direction follows it. */
   turn?: Turn;
+  hasTraffic?: boolean;
 }
+
+// Oncoming traffic would come from a minor road and have to yield, but the simulation gives it priority over a
+// left turn. Only a one-lane road can be kept free of it.
+const LEFT_ACROSS_MINOR_ROAD: Partial<PriorityRoad> = { turn: 'left', hasTraffic: false, lanes: [1] };
 
 const SIGNS: Record<string, PriorityRoad> = {
   w207a: { arms: CROSSROADS_ARMS },
@@ -28,12 +33,17 @@ const SIGNS: Record<string, PriorityRoad> = {
   w207f: { arms: { straight: 0, left: -135 }, lanes: [1] },
   w207g: { arms: { straight: 0, right: 135 }, lanes: [1] },
   w207h: { arms: T_JUNCTION_ARMS, turn: 'left' },
-  w207i: { arms: CROSSROADS_ARMS, turn: 'left' },
-  w207k: { arms: LEFT_SIDE_ROAD_ARMS, turn: 'left' },
+  w207i: { ...LEFT_ACROSS_MINOR_ROAD, arms: CROSSROADS_ARMS },
+  w207k: { ...LEFT_ACROSS_MINOR_ROAD, arms: LEFT_SIDE_ROAD_ARMS },
   w207l: { arms: CROSSROADS_ARMS, turn: 'right' },
   i401: { arms: CROSSROADS_ARMS, settings: LOWLAND },
   i402: { arms: RIGHT_SIDE_ROAD_ARMS, faces: createFaces('i401'), settings: LOWLAND },
-  s506a: { arms: CROSSROADS_ARMS, turn: 'left', faces: createFaces('i401', 's506a'), settings: LOWLAND },
+  s506a: {
+    ...LEFT_ACROSS_MINOR_ROAD,
+    arms: CROSSROADS_ARMS,
+    faces: createFaces('i401', 's506a'),
+    settings: LOWLAND,
+  },
 };
 
 /** The player's road has priority at a junction of the shape that the sign shows. I.402 ends I.401. */
@@ -42,7 +52,8 @@ export const priorityRoad: Scenario = {
   fit: { settings: OUTSKIRTS, lanes: [1, 2] },
   signs: SIGNS,
   build(layout, { signId, voiceText }) {
-    const { faces, arms, nextArms, turn } = getSignRow(SIGNS, signId);
+    const { faces, arms, nextArms, turn, hasTraffic = true } = getSignRow(SIGNS, signId);
+    layout.hasTraffic = hasTraffic;
     const { junction } = addAnnouncedJunction(layout, { faces, arms, maneuver: turn, voiceText });
     if (nextArms) addJunction(layout, { arms: nextArms });
     if (faces[0].signId === 'i401') {
