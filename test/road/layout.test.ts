@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
+import sumBy from 'lodash/sumBy';
 
 import { FINE_RULES } from '../../src/content/fineRules';
 import { LEVELS } from '../../src/content/levels';
@@ -19,6 +20,9 @@ import {
   getOffences,
   getSignIds,
 } from './inspect';
+
+// An assumed 5 syllables a second, at the slowest voice rate of 0.5.
+const SYLLABLES_PER_SEC = 2.5;
 
 const situations = [
   ...buildEverySign(),
@@ -49,6 +53,11 @@ function countLawfulPlaces({ checks }: Situation, { maneuver, places }: Directio
           (check.kind === 'noOvertaking' && maneuver === 'overtake'),
       );
   return places.filter(({ atM }) => !isBannedAt(atM)).length;
+}
+
+/** A Vietnamese word is one syllable. "200" is "hai trăm", and "250" is "hai trăm năm mươi". */
+function countSyllables(voiceText: string): number {
+  return sumBy(voiceText.split(' '), (word) => 2 * (word.match(/[1-9]/g) ?? []).length || 1);
 }
 
 function expectEvery(isValid: (situation: Situation) => boolean): void {
@@ -165,5 +174,16 @@ test('a turn is spoken at least 7 s ahead at the limit', () => {
     directions
       .filter(({ maneuver }) => maneuver !== 'overtake')
       .every(({ atM, places }) => places[0].atM - atM >= 7 * toMps(spec.speedMax)),
+  );
+});
+
+test('at the slowest voice rate, a direction ends at least 3 s before its place', () => {
+  expectEvery(({ directions, spec }) =>
+    directions
+      .filter(({ maneuver }) => maneuver !== 'overtake')
+      .every(({ atM, places, voiceText }) => {
+        const travelSec = (places[0].atM - atM) / toMps(spec.speedMax);
+        return travelSec - countSyllables(voiceText) / SYLLABLES_PER_SEC >= 3;
+      }),
   );
 });

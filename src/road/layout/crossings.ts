@@ -5,6 +5,7 @@ import { getAxisOffset, getLaneCenter, getLeftEdge, getRightEdge } from '../cros
 import { createPath, createStraight, getPathLength, offsetPose, type Pose } from '../geometry';
 import type { Crossing, VehicleKind } from '../types';
 import { type JunctionSection, LINE_TO_MOUTH_M } from './junction';
+import type { Turn } from './junctionApproach';
 import { createRoundaboutShape } from './junctionShapes';
 import { getSectionAt, type Layout } from './layout';
 
@@ -16,9 +17,7 @@ const OBSTACLE_CLEARANCE_M = 2.5;
 // The entry curve meets the circulating lane this far beyond the middle of a straight passage.
 const ROUNDABOUT_MERGE_OFFSET_M = 4;
 
-type Side = 'left' | 'right';
-
-function getHeading(fromSide: Side): number {
+function getHeading(fromSide: Turn): number {
   return fromSide === 'left' ? Math.PI / 2 : -Math.PI / 2;
 }
 
@@ -33,7 +32,7 @@ function getConflictDistances(layout: Layout, start: Pose): number[] {
 export function addCrossTraffic(
   layout: Layout,
   { junction, exits }: JunctionSection,
-  { fromSide, vehicleCount }: { fromSide: Side; vehicleCount: number },
+  { fromSide, vehicleCount }: { fromSide: Turn; vehicleCount: number },
 ): void {
   const { leadM, spacingM, speedKmh } = VEHICLE_COLUMN;
   const { mouthRadiusM } = junction.arms[0];

@@ -12,16 +12,10 @@ const MANEUVER_PHRASES: Record<Maneuver, string> = {
   stop: 'dừng xe',
   park: 'đỗ xe',
   overtake: 'vượt xe phía trước',
-  merge: 'nhập làn vào đường cao tốc',
+  merge: 'nhập làn cao tốc',
 };
-const JUNCTION_PHRASES: Record<NonNullable<Direction['junctionKind']>, Partial<Record<Maneuver, string>>> = {
-  roundabout: {
-    right: 'vào vòng xuyến, ra lối thứ nhất',
-    straight: 'vào vòng xuyến, ra lối thứ hai',
-    left: 'vào vòng xuyến, ra lối thứ ba',
-  },
-  fork: { right: 'đi theo lối ra bên phải' },
-};
+const FORK_PHRASE = 'đi theo lối ra bên phải';
+const ROUNDABOUT_ORDINALS: Partial<Record<Maneuver, string>> = { right: 'nhất', straight: 'hai', left: 'ba' };
 
 type DirectionOptions = Omit<Direction, 'atM' | 'voiceText'> & { atM?: number; voiceText?: string | null };
 
@@ -32,13 +26,16 @@ function describeCondition(condition: Direction['condition']): string {
     : `Hôm nay là ngày ${condition.dayOfMonth}. `;
 }
 
+/** Rounded down, because the car drives on while it is spoken. */
 export function getSpokenDistance({ atM, places }: Pick<Direction, 'atM' | 'places'>): number {
-  return Math.max(1, Math.round((places[0].atM - atM) / SPOKEN_DISTANCE_STEP_M)) * SPOKEN_DISTANCE_STEP_M;
+  return Math.max(1, Math.floor((places[0].atM - atM) / SPOKEN_DISTANCE_STEP_M)) * SPOKEN_DISTANCE_STEP_M;
 }
 
 function createVoiceText(direction: Omit<Direction, 'voiceText'>): string {
   const { maneuver, junctionKind, places } = direction;
-  const phrase = (junctionKind && JUNCTION_PHRASES[junctionKind][maneuver]) ?? MANEUVER_PHRASES[maneuver];
+  if (junctionKind === 'roundabout')
+    return `Đến vòng xuyến, đi theo lối ra thứ ${ROUNDABOUT_ORDINALS[maneuver]}`;
+  const phrase = junctionKind === 'fork' ? FORK_PHRASE : MANEUVER_PHRASES[maneuver];
   return places.length > 1
     ? `Hãy ${phrase} ở nơi được phép`
     : `Sau ${getSpokenDistance(direction)} mét, ${phrase}`;

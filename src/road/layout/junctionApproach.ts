@@ -7,7 +7,7 @@ import { addJunction, type JunctionOptions, type JunctionSection, START_TO_LINE_
 import { getTravelDistance, type Layout } from './layout';
 import { postSign } from './signs';
 
-// A direction takes about 5 s at the slowest voice rate, and the turn is selected after it.
+// A direction takes about 4 s at the slowest voice rate, and the turn is selected after it.
 const DIRECTION_SEC = 7;
 const LANE_CHANGE_SEC = 2;
 const MIN_WARNING_DISTANCE_M = 50;

@@ -7,6 +7,7 @@ export const BUILT_UP: Setting[] = ['city', 'suburb'];
 export const OUTSKIRTS: Setting[] = ['suburb', 'rural'];
 export const COUNTRY: Setting[] = ['rural', 'mountain'];
 export const LOWLAND: Setting[] = ['city', 'suburb', 'rural'];
+export const OFF_EXPRESSWAY: Setting[] = [...BUILT_UP, ...COUNTRY];
 export const ANY_EXIT: RequiredAction[] = ['none', 'turnLeft', 'turnRight'];
 
 /** The roads on which a scenario may start. An absent field allows any value. */

@@ -6,7 +6,7 @@ import {
   getRequestedTurn,
   TURNS,
 } from '../../layout/junctionApproach';
-import { BUILT_UP, getSignRow, LOWLAND, type Scenario } from '../scenario';
+import { BUILT_UP, getSignRow, OFF_EXPRESSWAY, type Scenario } from '../scenario';
 import { addJunctionPair } from './junctionPair';
 import { CLOSED_TO_CARS, signSideRoad } from './sideRoadSigns';
 
@@ -30,7 +30,7 @@ export const closedRoad: Scenario = {
 /** A T-junction with one arm closed to cars: the one that the variant names, `left` or `right`. */
 export const closedArm: Scenario = {
   eventType: 'junction',
-  fit: { settings: [...LOWLAND, 'mountain'], lanes: [1], maxKmh: 50 },
+  fit: { settings: OFF_EXPRESSWAY, lanes: [1], maxKmh: 50 },
   signs: {},
   build(layout, { signId, variant, voiceText }) {
     const turn = TURNS.find((name) => name === variant) ?? pickItem(layout.random, TURNS);

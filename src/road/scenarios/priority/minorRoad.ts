@@ -2,7 +2,7 @@ import { pickItem } from '../../../content/random';
 import { addAnnouncedJunction, getRequestedTurn, type Turn } from '../../layout/junctionApproach';
 import { createDistancePlate, createFaces, postSign } from '../../layout/signs';
 import { isBuiltUp } from '../../speedLimits';
-import { ANY_EXIT, getSignRow, LOWLAND, type Scenario, type SignRow } from '../scenario';
+import { ANY_EXIT, getSignRow, OFF_EXPRESSWAY, type Scenario, type SignRow } from '../scenario';
 import { addPriorityTraffic } from './priorityTraffic';
 
 const ANNOUNCEMENT_M = 50;
@@ -15,7 +15,7 @@ const SIGNS: Record<string, SignRow & { prioritySides: Turn[] }> = {
 /** W.208: the player's road meets a priority road. */
 export const minorRoad: Scenario = {
   eventType: 'yield',
-  fit: { settings: [...LOWLAND, 'mountain'], lanes: [1, 2], maxKmh: 60 },
+  fit: { settings: OFF_EXPRESSWAY, lanes: [1, 2], maxKmh: 60 },
   signs: SIGNS,
   actions: ANY_EXIT,
   build(layout, request) {

@@ -2,7 +2,7 @@ import { addAnnouncedJunction, getRequestedTurn } from '../../layout/junctionApp
 import type { Layout } from '../../layout/layout';
 import { postSign } from '../../layout/signs';
 import type { SignFace } from '../../sectionTypes';
-import { ANY_EXIT, LOWLAND, type Scenario } from '../scenario';
+import { ANY_EXIT, OFF_EXPRESSWAY, type Scenario } from '../scenario';
 
 /** Posts `faces` at `lineM` and requires a stop there, on the authority of the top face. */
 export function requireStop(
@@ -16,7 +16,7 @@ export function requireStop(
 export const stopSign: Scenario = {
   eventType: 'junction',
   // The sign stands at its line, so a higher speed leaves too little time to stop after reading it.
-  fit: { settings: [...LOWLAND, 'mountain'], lanes: [1, 2, 3], maxKmh: 50 },
+  fit: { settings: OFF_EXPRESSWAY, lanes: [1, 2, 3], maxKmh: 50 },
   signs: { r122: {} },
   actions: ANY_EXIT,
   build(layout, request) {

@@ -4,8 +4,9 @@ import { addRoad } from '../../layout/carriageway';
 import type { Scenario } from '../scenario';
 
 const DEFAULT_LENGTH_M = 150;
+const STRAIGHT = { maxLengthM: Infinity, degreesPerM: 0 };
 const BENDS: Record<Setting, { maxLengthM: number; degreesPerM: number }> = {
-  city: { maxLengthM: Infinity, degreesPerM: 0 },
+  city: STRAIGHT,
   suburb: { maxLengthM: 120, degreesPerM: 0.12 },
   rural: { maxLengthM: 150, degreesPerM: 0.14 },
   mountain: { maxLengthM: 60, degreesPerM: 0.55 },
@@ -18,8 +19,9 @@ export const openRoad: Scenario = {
   fit: {},
   signs: {},
   build(layout, { value = DEFAULT_LENGTH_M, variant }) {
-    layout.hasTraffic = variant !== 'clear';
-    const { maxLengthM, degreesPerM } = BENDS[layout.hasTraffic ? layout.profile.setting : 'city'];
+    const isClear = variant === 'clear';
+    layout.hasTraffic = !isClear;
+    const { maxLengthM, degreesPerM } = isClear ? STRAIGHT : BENDS[layout.profile.setting];
     let side = pickItem(layout.random, [-1, 1]);
     for (let bendCount = Math.max(1, Math.ceil(value / maxLengthM)); bendCount > 0; bendCount--) {
       const lengthM = Math.round((layout.startM + value - layout.endM) / bendCount);

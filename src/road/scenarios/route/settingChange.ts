@@ -2,7 +2,7 @@ import type { ScenarioRequest } from '../../../content/levelTypes';
 import { type Setting, SETTINGS } from '../../../content/types';
 import { addApproach } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
-import { BUILT_UP, COUNTRY, type Scenario } from '../scenario';
+import { OFF_EXPRESSWAY, type Scenario } from '../scenario';
 
 /** Enters the setting that the request's variant names, or else `defaultSetting`. */
 export function enterSetting(layout: Layout, { variant }: ScenarioRequest, defaultSetting: Setting): void {
@@ -13,7 +13,7 @@ export function enterSetting(layout: Layout, { variant }: ScenarioRequest, defau
 /** Changes between two settings that share their rules, so it needs no sign. The variant is the new setting. */
 export const settingChange: Scenario = {
   eventType: 'sign',
-  fit: { settings: [...BUILT_UP, ...COUNTRY] },
+  fit: { settings: OFF_EXPRESSWAY },
   signs: {},
   build(layout, request) {
     enterSetting(layout, request, layout.profile.setting);

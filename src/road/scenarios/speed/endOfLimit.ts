@@ -7,12 +7,12 @@ import {
 } from '../../layout/limits';
 import { addSign, createFaces } from '../../layout/signs';
 import { isDefaultLimit } from '../../speedLimits';
-import { BUILT_UP, COUNTRY, type Scenario } from '../scenario';
+import { BUILT_UP, OFF_EXPRESSWAY, type Scenario } from '../scenario';
 
 /** Ends the P.127 in force, and posts one first if there is none. DP.135 ends a horn ban with it. */
 export const endOfLimit: Scenario = {
   eventType: 'sign',
-  fit: { settings: [...BUILT_UP, ...COUNTRY] },
+  fit: { settings: OFF_EXPRESSWAY },
   signs: { dp134: {}, dp135: { settings: BUILT_UP } },
   build(layout, { signId }) {
     if (isDefaultLimit(layout.profile.limit)) {

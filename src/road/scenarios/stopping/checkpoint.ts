@@ -1,7 +1,7 @@
 import { addRoad, paintMarking } from '../../layout/carriageway';
 import { addSign, createDistancePlate } from '../../layout/signs';
-import { COUNTRY, type Scenario } from '../scenario';
 import { requireStop } from '../priority/stopSign';
+import { COUNTRY, type Scenario } from '../scenario';
 
 const SIGN = { signId: 'p129' };
 const ANNOUNCEMENT_M = 50;

@@ -1,6 +1,6 @@
 import type { ScenarioRequest } from '../../../content/levelTypes';
 import { pickItem } from '../../../content/random';
-import { addRoad } from '../../layout/carriageway';
+import { addRoad, addRunOut } from '../../layout/carriageway';
 import { addDirection } from '../../layout/directions';
 import { getDirectionDistance } from '../../layout/junctionApproach';
 import type { Layout } from '../../layout/layout';
@@ -93,7 +93,6 @@ function addZone(layout: Layout, signId: string | null, condition: Direction['co
     const { kind, fineRuleId } = BAN_CHECKS[task];
     layout.checks.push({ kind, ...place, offence: { fineRuleId, sign: zone.faces[0] } });
   }
-  addRoad(layout, { lengthM: GAP_M });
   return place;
 }
 
@@ -110,9 +109,11 @@ export function addKerbTask(layout: Layout, request: ScenarioRequest, task: Task
   }
 
   addRoad(layout, { lengthM: getDirectionDistance(layout) });
-  const places = orderPlaces(layout, request, signIds).map((zoneSignId) =>
-    addZone(layout, zoneSignId, condition),
-  );
+  const places = orderPlaces(layout, request, signIds).map((zoneSignId, index) => {
+    if (index > 0) addRoad(layout, { lengthM: GAP_M });
+    return addZone(layout, zoneSignId, condition);
+  });
+  addRunOut(layout);
   addDirection(layout, { maneuver: task, places, condition, voiceText });
   return places[0].atM;
 }

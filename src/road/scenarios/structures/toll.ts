@@ -1,6 +1,6 @@
-import { addApproach, addRoad, addRunOut } from '../../layout/carriageway';
+import { addRoad, addRunOut } from '../../layout/carriageway';
 import type { Layout } from '../../layout/layout';
-import { addSpeedLimit } from '../../layout/limits';
+import { addEnforcementRoad, addSpeedLimit } from '../../layout/limits';
 import { addSign, postSign } from '../../layout/signs';
 import { hangAboveLanes, reserveLanes } from '../lanes/reservedLanes';
 import { getKerbLaneUse } from '../lanes/vehicleLanes';
@@ -24,7 +24,7 @@ function addStation(layout: Layout): number {
   if (layout.profile.limit.maxKmh > LANE_CHOICE_KMH) addSpeedLimit(layout, LANE_CHOICE_KMH);
   addSign(layout, hangAboveLanes(startIds, lanes));
   const atM = addSpeedLimit(layout, BOOTH_KMH);
-  addApproach(layout);
+  addEnforcementRoad(layout);
   const boothM = addRoad(layout, { lengthM: STATION_M, landmark: 'tollStation' }).startM + STATION_M / 2;
   addRoad(layout, { lengthM: boothM + END_SIGN_DISTANCE_M - layout.endM });
   postSign(layout, hangAboveLanes(endIds, lanes));
