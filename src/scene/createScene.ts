@@ -9,6 +9,7 @@ import { createCamera, followCar } from './camera';
 import type { Frame } from './frame';
 import { type ImageLoader, loadResources, type SkiaApi } from './graphics/resources';
 import { getNearbyImageSources } from './nearbyImages';
+import { sortFarToNear } from './props/drawOrder';
 import { BELOW_GROUND_BIAS_M, type DrawItem } from './props/prop';
 import { collectRoadUsers } from './traffic/roadUsers';
 import { createView, type Viewport } from './viewport';
@@ -64,16 +65,16 @@ function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   collectWorld(drawList, world, frame);
   collectRoadUsers(drawList, frame);
   collectFog(drawList, frame, backdrop);
-  drawList.sort((first, second) => second.sortDistanceM - first.sortDistanceM);
+  const sortedList = sortFarToNear(drawList);
 
   canvas.save();
   canvas.scale(view.pointsPerUnit, view.pointsPerUnit);
   canvas.translate(view.halfWidth, -view.top);
   drawBackdrop(frame, backdrop);
-  drawBelowGround(frame, drawList);
+  drawBelowGround(frame, sortedList);
   drawGround(frame, world);
   drawGroundHaze(frame);
-  drawFarToNear(frame, drawList);
+  drawFarToNear(frame, sortedList);
   canvas.restore();
 }
 

@@ -130,6 +130,24 @@ export function createFace(corners: readonly Vector[], options: FaceOptions): Pl
   });
 }
 
+/** Returns the planes that the camera may see from within `marginM` of where it is. */
+export function selectPlanes(
+  planes: Plane[],
+  { rightM, depthM, yawRad }: Projection,
+  marginM: number,
+): Plane[] {
+  const sin = Math.sin(yawRad);
+  const cos = Math.cos(yawRad);
+  const cameraX = depthM * sin - rightM * cos;
+  const cameraZ = -rightM * sin - depthM * cos;
+  return planes.filter(
+    (plane) =>
+      plane.normalX * cameraX + plane.normalZ * cameraZ + marginM > plane.minFacingM &&
+      depthM - marginM <= plane.maxDepthM &&
+      depthM + marginM > plane.minDepthM,
+  );
+}
+
 // `concat` copies the matrix, so one array serves every plane.
 const matrix = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 

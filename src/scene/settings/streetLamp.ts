@@ -3,7 +3,7 @@ import { createPanel } from '../props/spriteProps';
 import type { Roadside } from '../world/types';
 
 const LIGHT_POOL = { reachM: 3, radiusM: 8, color: '#ffc47768' };
-const MAX_DEPTH_M = 150;
+const MAX_DEPTH_M = 120;
 
 /** Adds a lamp whose arm reaches over the road, and its pool of light at night. */
 export function addStreetLamp(roadside: Roadside, alongM: number, setbackM: number): void {

@@ -25,6 +25,7 @@ const HALF_LENGTH_M = DIMENSIONS.car.lengthM / 2;
 const HALF_WIDTH_M = DIMENSIONS.car.widthM / 2;
 // Further away, the roof and the boot are thinner than a pixel.
 const LEVEL_PANEL_DEPTH_M = 75;
+const SIDE_WINDOW_DEPTH_M = 110;
 const SILL_M = 0.26;
 const WHEELS = { xs: [-1.32, 1.32], radiusM: 0.37 };
 const TAIL_LAMP = { x: 0.42, y: 0.74, width: 0.44, height: 0.18 };
@@ -90,6 +91,7 @@ function createSideWindows(color: Color, sideSign: number): Plane {
     ribs.map((rib) => getRibEnd(rib, sideSign)),
     {
       color,
+      maxDepthM: SIDE_WINDOW_DEPTH_M,
       decorate(painter, outline) {
         for (const x of [0.08, 0.52]) {
           painter.fillQuad(

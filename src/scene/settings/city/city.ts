@@ -8,7 +8,7 @@ import { addFrontage, PAVEMENT_M } from './frontage';
 import { furnishPavement } from './pavement';
 
 const [LANTERNS, PENNANTS] = CITY_SPRITES.garlands;
-const GARLAND = { probability: 0.8, anchorHeightM: 9.6, maxDepthM: 150 };
+const GARLAND = { probability: 0.8, anchorHeightM: 9.6, maxDepthM: 130 };
 const MEDIAN_SHRUBS = { minMedianM: 1.4, spacingM: 6, maxDepthM: 120 };
 
 function addGarland(stretch: Stretch): void {

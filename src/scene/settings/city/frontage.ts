@@ -19,7 +19,7 @@ const MIN_CLEARANCE_M = PAVEMENT_M - 0.6;
 const MIN_CORNER_CLEARANCE_M = PAVEMENT_M + HOUSE.depthM - 0.6;
 const GARDEN_PROBABILITY = 0.06;
 const FACADE_SHADES = { left: 0.8, right: 0.05 };
-const HANGING_SIGN = { probability: 0.42, flagProbability: 0.3, maxDepthM: 80 };
+const HANGING_SIGN = { probability: 0.42, flagProbability: 0.3, maxDepthM: 70 };
 
 /** The range of a roadside that a row stands on. */
 interface Lot {

@@ -8,7 +8,7 @@ import { getCornerFronts, paintCornerWall, paintSideWall } from './sideWall';
 
 const FACADE_Z = -HOUSE.depthM / 2;
 const BALCONY_REACH_M = 0.45;
-const DEPTHS = { valanceM: 48, detailM: 64, awningM: 98 };
+const DEPTHS = { valanceM: 48, detailM: 64, awningM: 90, roofStepM: 135 };
 const SIDE_WALL_SHADE = 0.3;
 // The same for every row, so that rows keep their order among themselves.
 const SORT_BIAS_M = 18;
@@ -52,7 +52,12 @@ function createSideWalls({ houses, cornerSigns }: HouseRow, sign: number): Plane
     if (neighbor && neighbor.heightM >= house.heightM) return [];
     const bottomM = neighbor ? neighbor.heightM - 0.3 : 0;
     return createPlane(
-      { origin: [x, 0, 0], xAxis: sign > 0 ? FORWARD : BACKWARD, shade: SIDE_WALL_SHADE },
+      {
+        origin: [x, 0, 0],
+        xAxis: sign > 0 ? FORWARD : BACKWARD,
+        shade: SIDE_WALL_SHADE,
+        maxDepthM: neighbor ? DEPTHS.roofStepM : Infinity,
+      },
       (painter) => paintSideWall(painter, house, bottomM),
     );
   });

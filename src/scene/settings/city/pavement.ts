@@ -10,7 +10,7 @@ import { addTree } from '../tree';
 const PAVING = { tileM: 1.5, color: '#e3bc97', firstOffsetM: 0.55 };
 const TREE = { setbackM: 1.2, probability: 0.85, pitM: 1.1, pitColor: '#7fae5c' };
 const LAMP_SETBACK_M = 0.65;
-const STREET_LIFE = { setbackM: 1.9, maxDepthM: 75, bikeSpacingM: 0.95 };
+const STREET_LIFE = { setbackM: 1.9, maxDepthM: 62, bikeSpacingM: 0.95 };
 const STREET_TREES = [
   ...TREES_SPRITES.greenTrees,
   ...TREES_SPRITES.greenTrees,
