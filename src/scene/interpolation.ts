@@ -1,6 +1,8 @@
 import type { Pose } from '../road/geometry';
 import type { RoadUser } from '../simulation/types';
 
+const FULL_TURN_RAD = 2 * Math.PI;
+
 export function interpolate(from: number, to: number, ratio: number): number {
   return from + (to - from) * ratio;
 }
@@ -13,7 +15,7 @@ export function getRampRatio(value: number, from: number, to: number): number {
 
 /** Returns the equivalent angle in [-pi, pi]. */
 export function normalizeAngle(angleRad: number): number {
-  return angleRad - 2 * Math.PI * Math.round(angleRad / (2 * Math.PI));
+  return angleRad - FULL_TURN_RAD * Math.round(angleRad / FULL_TURN_RAD);
 }
 
 export function interpolatePose({ previousPose, pose }: RoadUser, ratio: number): Pose {

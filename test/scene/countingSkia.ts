@@ -20,6 +20,7 @@ const CANVAS_METHODS = [
 
 interface CountingImage {
   source: number;
+  isDecoded?: boolean;
 }
 
 interface CountingSkia {
@@ -50,9 +51,11 @@ export function createCountingSkia(): CountingSkia {
       return object;
     };
   };
-  const drawImage = ({ source }: CountingImage) => {
+  const drawImage = (image: CountingImage) => {
     callCount++;
-    decodedSources.add(source);
+    if (image.isDecoded) return;
+    image.isDecoded = true;
+    decodedSources.add(image.source);
   };
   const canvas = {
     ...Object.fromEntries(CANVAS_METHODS.map((name) => [name, countCall])),

@@ -12,6 +12,7 @@ import { getSkyStops, PANORAMA } from './palette';
 
 const CLOUD_COUNT = 18;
 const CLOUD_DRIFT_RAD_PER_SEC = 0.003;
+const MAX_OBJECT_HALF_ANGLE_RAD = 0.225;
 const STAR_FIELD_COUNT = 14;
 
 /** It stays above the panorama, which the fog draws over it. */
@@ -55,11 +56,15 @@ export function drawSky(frame: Frame): void {
   const { canvas, view, resources, camera, timeSec } = frame;
   const bounds = { x: -view.halfWidth, y: view.top, width: 2 * view.halfWidth, height: -view.top };
   canvas.drawRect(bounds, resources.getPaint(createSkyPaint));
-  for (const object of resources.isNight ? NIGHT_OBJECTS : CLOUDS) {
+  const maxAngleRad = view.slope + MAX_OBJECT_HALF_ANGLE_RAD;
+  const objects = resources.isNight ? NIGHT_OBJECTS : CLOUDS;
+  const { yawRad } = camera.pose;
+  for (let index = 0; index < objects.length; index++) {
+    const object = objects[index];
+    const angleRad = normalizeAngle(object.azimuthRad + object.driftRadPerSec * timeSec - yawRad);
+    if (angleRad > maxAngleRad || angleRad < -maxAngleRad) continue;
     const { sprite, scale } = object;
-    const x =
-      FOCAL_LENGTH * normalizeAngle(object.azimuthRad + object.driftRadPerSec * timeSec - camera.pose.yawRad);
-    if (Math.abs(x) > view.halfWidth + (sprite.bounds.width * scale) / 2) continue;
+    const x = FOCAL_LENGTH * angleRad;
     drawSprite(frame, sprite, {
       x,
       y: -PANORAMA.heightAboveHorizon - object.heightAbovePanorama,

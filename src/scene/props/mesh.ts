@@ -83,11 +83,13 @@ function projectOutline(
 
 /** What is kept between frames. `batch` refers to the objects in `points`, which are moved in place. */
 interface MeshCache {
-  /** Facets that share a corner object share a vertex. */
+  /** The distinct corners of the visible facets. */
   vertices: Vector[];
   points: { x: number; y: number }[];
   isFacetVisible: boolean[];
   batch: TriangleBatch | null;
+  /** No facet turns towards or away from a camera within `rangeM` of this position. */
+  culledAt: { x: number; z: number; rangeM: number };
 }
 
 // A model may outlive its scene, and a batch holds the colours of one time of day.
@@ -98,22 +100,51 @@ function getMeshCache(facets: Facet[], isNight: boolean): MeshCache {
   const cacheByFacets = isNight ? nightCaches : dayCaches;
   let cache = cacheByFacets.get(facets);
   if (!cache) {
-    const vertices = [...new Set(facets.flatMap(({ corners }) => corners))];
-    cache = { vertices, points: vertices.map(() => ({ x: 0, y: 0 })), isFacetVisible: [], batch: null };
+    cache = {
+      vertices: [],
+      points: [],
+      isFacetVisible: [],
+      batch: null,
+      culledAt: { x: 0, z: 0, rangeM: 0 },
+    };
     cacheByFacets.set(facets, cache);
   }
   return cache;
 }
 
 function cullBackFacets(cache: MeshCache, facets: Facet[], cameraX: number, cameraZ: number): void {
-  const { isFacetVisible } = cache;
+  const { isFacetVisible, culledAt } = cache;
+  if (Math.hypot(cameraX - culledAt.x, cameraZ - culledAt.z) < culledAt.rangeM) return;
+  let rangeM = Infinity;
   for (let index = 0; index < facets.length; index++) {
     const { normalX, normalZ, minFacingM } = facets[index];
-    const isVisible = normalX * cameraX + normalZ * cameraZ > minFacingM;
+    const facingM = normalX * cameraX + normalZ * cameraZ - minFacingM;
+    const isVisible = facingM > 0;
+    const distanceM = isVisible ? facingM : -facingM;
+    if (distanceM < rangeM) rangeM = distanceM;
     if (isVisible === isFacetVisible[index]) continue;
     isFacetVisible[index] = isVisible;
     cache.batch = null;
   }
+  cache.culledAt = { x: cameraX, z: cameraZ, rangeM };
+}
+
+/** Empties the cache's vertices, and returns a function that adds each distinct corner once. */
+function createPointLookup(cache: MeshCache): (corner: Vector) => SkPoint {
+  cache.vertices = [];
+  cache.points = [];
+  return (corner) => {
+    const { vertices, points } = cache;
+    const { 0: x, 1: y, 2: z } = corner;
+    for (let index = vertices.length - 1; index >= 0; index--) {
+      const vertex = vertices[index];
+      if (vertex[0] === x && vertex[1] === y && vertex[2] === z) return points[index];
+    }
+    const point = { x: 0, y: 0 };
+    vertices.push(corner);
+    points.push(point);
+    return point;
+  };
 }
 
 /** Moves `points` to the screen positions of `vertices`. Returns false if the near plane cuts the mesh. */
@@ -150,10 +181,12 @@ export function drawFacets({ canvas, resources }: Frame, facets: Facet[], projec
     return batch;
   };
   cullBackFacets(cache, facets, depthM * sin - rightM * cos, -rightM * sin - depthM * cos);
+  if (!cache.batch) {
+    const getPoint = createPointLookup(cache);
+    cache.batch = createBatch((corners) => corners.map(getPoint));
+  }
   const batch = projectVertices(cache, projection, sin, cos)
-    ? (cache.batch ??= createBatch((corners) =>
-        corners.map((corner) => cache.points[cache.vertices.indexOf(corner)]),
-      ))
+    ? cache.batch
     : createBatch((corners) => projectOutline(corners, projection, sin, cos));
   drawTriangleBatch(canvas, batch, resources);
 }

@@ -2,13 +2,15 @@ import type { Pose } from '../../road/geometry';
 import type { Frame } from '../frame';
 import { drawMirroredSpriteInBox, drawSpriteInBox, getSpriteLeft, type Sprite } from '../graphics/sprite';
 import { getRampRatio } from '../interpolation';
-import { CAMERA_HEIGHT_M, FAR_DEPTH_M, FOCAL_LENGTH } from '../viewport';
+import { CAMERA_HEIGHT_M, FOCAL_LENGTH } from '../viewport';
 import { getCenterDistance, isFacingCamera, type Projection, type Prop } from './prop';
 
 // A tall sprite would fill the screen as the camera passes it, so it fades out beside the car.
 const TALL_HEIGHT_M = 3.5;
 const TALL_FADE = { hiddenDepthM: 7, opaqueDepthM: 11 };
 const LOW_FADE = { hiddenDepthM: 2, opaqueDepthM: 3 };
+// The fog has dissolved three quarters of a sprite at this depth.
+const DEFAULT_MAX_DEPTH_M = 162;
 const FAR_FADE_RATIO = 0.8;
 // A panel whose edges differ in depth by less than this ratio needs no perspective.
 const MAX_FLAT_DEPTH_RATIO = 0.004;
@@ -34,7 +36,7 @@ function getHalfWidth({ bounds }: Sprite, scale = 1): number {
 
 /** Returns a sprite that always faces the camera, for something round such as a tree. */
 export function createBillboard(sprite: Sprite, pose: Pose, options: SpriteOptions = {}): Prop {
-  const { scale = 1, elevationM = 0, isMirrored, maxDepthM = FAR_DEPTH_M, sortBiasM } = options;
+  const { scale = 1, elevationM = 0, isMirrored, maxDepthM = DEFAULT_MAX_DEPTH_M, sortBiasM } = options;
   const topM = elevationM + (sprite.bounds.y + sprite.bounds.height) * scale;
   const { hiddenDepthM, opaqueDepthM } = topM > TALL_HEIGHT_M ? TALL_FADE : LOW_FADE;
   const fadeDepthM = maxDepthM * FAR_FADE_RATIO;

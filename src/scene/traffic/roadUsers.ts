@@ -16,6 +16,7 @@ import { drawPedestrian, drawRider } from './people';
 
 // Covers the shadow, and most of the light on the road at night.
 const CULLING_MARGIN_M = { day: 1, night: 6 };
+const MAX_HALF_LENGTH_M = DIMENSIONS.carriage.lengthM / 2;
 /** A tall follower fades out as it moves into the car's lane. */
 const FOLLOWER_FADE = { hiddenOffsetM: 1.6, opaqueOffsetM: 2.6 };
 
@@ -48,18 +49,24 @@ export function collectRoadUsers(drawList: DrawItem[], frame: Frame): void {
   const { simulation, camera, resources } = frame;
   const ratio = getInterpolationRatio(simulation);
   const marginM = resources.isNight ? CULLING_MARGIN_M.night : CULLING_MARGIN_M.day;
-  const users = [
-    simulation.car,
-    ...simulation.vehicles,
-    ...simulation.crossings.flatMap(({ members }) => members),
-  ];
-  const props = users.map((user): Prop => ({
-    pose: interpolatePose(user, ratio),
-    radiusM: DIMENSIONS[user.kind].lengthM / 2 + marginM,
-    maxDepthM: FAR_DEPTH_M,
-    isDecoration: false,
-    getSortDistance: getCenterDistance,
-    draw: (_frame, projection) => drawRoadUser(frame, user, projection),
-  }));
-  collectProps(drawList, props, getViewpoint(camera, ORIGIN), frame);
+  const viewpoint = getViewpoint(camera, ORIGIN);
+  const { x, z, sin, cos } = viewpoint;
+  const props: Prop[] = [];
+  const addUser = (user: RoadUser) => {
+    const { pose } = user;
+    const depthM = (pose.x - x) * sin + (pose.z - z) * cos;
+    if (depthM < -MAX_HALF_LENGTH_M || depthM > FAR_DEPTH_M) return;
+    props.push({
+      pose: interpolatePose(user, ratio),
+      radiusM: DIMENSIONS[user.kind].lengthM / 2 + marginM,
+      maxDepthM: FAR_DEPTH_M,
+      isDecoration: false,
+      getSortDistance: getCenterDistance,
+      draw: (_frame, projection) => drawRoadUser(frame, user, projection),
+    });
+  };
+  addUser(simulation.car);
+  simulation.vehicles.forEach(addUser);
+  for (const { members } of simulation.crossings) members.forEach(addUser);
+  collectProps(drawList, props, viewpoint, frame);
 }

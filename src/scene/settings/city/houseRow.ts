@@ -8,7 +8,7 @@ import { getCornerFronts, paintCornerWall, paintSideWall } from './sideWall';
 
 const FACADE_Z = -HOUSE.depthM / 2;
 const BALCONY_REACH_M = 0.45;
-const DEPTHS = { valanceM: 48, detailM: 64, awningM: 90, roofStepM: 135 };
+const DEPTHS = { valanceM: 48, detailM: 64, awningM: 90, roofStepM: 125 };
 const SIDE_WALL_SHADE = 0.3;
 // The same for every row, so that rows keep their order among themselves.
 const SORT_BIAS_M = 18;
