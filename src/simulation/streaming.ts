@@ -1,9 +1,10 @@
 // Generates and activates the road ahead of the car, and releases what lies behind it.
 import remove from 'lodash/remove';
 
+import { getCheckEnd } from '../road/checks';
 import { findRoutePosition, type RoutePosition } from '../road/placement';
 import { getLastSituation } from '../road/road';
-import type { Check, Road, ScriptedVehicle, Situation } from '../road/types';
+import type { Road, ScriptedVehicle, Situation } from '../road/types';
 import { activateCrossing } from './crossings';
 import { createTrafficLight } from './lights';
 import { findJunctionAhead, getSituationsBetween } from './lookahead';
@@ -57,10 +58,6 @@ function placeRoadUsers(simulation: Simulation): void {
   for (const script of remove(pendingVehicles, (pending) => canPlaceVehicle(simulation, pending))) {
     addScriptedVehicle(simulation, script, getPositionAhead(simulation, script.atM));
   }
-}
-
-function getCheckEnd(check: Check): number {
-  return 'endM' in check ? check.endM : check.atM;
 }
 
 function releaseRoadBehind(simulation: Simulation): void {

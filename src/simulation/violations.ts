@@ -4,7 +4,7 @@ import { getFineRule } from '../content/fineRules';
 import { type FineRule, MAX_LICENCE_POINTS } from '../content/types';
 import type { Offence } from '../road/types';
 import type { Simulation, Violation } from './types';
-import { getDisplayedSpeed } from './vehicle';
+import { getDisplayedSpeed, getFront } from './vehicle';
 
 /** A suspension deducts nothing, but a suspended licence cannot be driven on. */
 function getPointsLost(fineRule: FineRule): number {
@@ -38,7 +38,7 @@ export function recordOffence(
     sign,
     speedKmh: getDisplayedSpeed(car),
     limitKmh,
-    situation: situation.spec,
+    situation: { ...situation.spec, offenceOffsetM: Math.round(getFront(car) - situation.startM) },
   };
   if (index >= 0) violations[index] = violation;
   else violations.push(violation);

@@ -37,7 +37,7 @@ export function getLaneEnd(perception: Perception, lane: number): number {
 
 function isLaneFor(maneuver: Maneuver | undefined, lane: number, laneCount: number): boolean {
   if (maneuver === 'left' || maneuver === 'uturn') return lane === 0;
-  return maneuver === 'right' || maneuver === 'stop' || maneuver === 'park' ? lane === laneCount - 1 : true;
+  return maneuver !== 'right' || lane === laneCount - 1;
 }
 
 function hasSlowLeader(perception: Perception, lane: number): boolean {
@@ -60,7 +60,9 @@ export function chooseLane(perception: Perception): number {
   const laneEndsM = lanes.map((lane) => getLaneEnd(perception, lane));
   const junction = findNextJunction(perception);
   const exit = junction ? chooseExit(perception, junction) : 'straight';
+  const isKerbTask = world.direction?.maneuver === 'stop' || world.direction?.maneuver === 'park';
   const criteria = [
+    (lane: number) => isKerbTask && lane === lanes.length - 1,
     (lane: number) => laneEndsM[lane] > (junction?.lineM ?? Infinity),
     (lane: number) => isLaneFor(exit, lane, lanes.length),
     (lane: number) => junction?.laneArrows?.[lane]?.includes(exit) ?? true,

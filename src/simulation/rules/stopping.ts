@@ -8,8 +8,13 @@ import { updateTimer } from './timer';
 const VIOLATION_SEC = 3;
 const EXEMPTION_RANGE_M = 30;
 
-const TUNNEL_OFFENCE: Offence = { fineRuleId: 'stoppingInTunnel', sign: { signId: 're11a' } };
+const TUNNEL_SIGN_IDS = ['re11a', 'w240'];
 const EXPRESSWAY_OFFENCE: Offence = { fineRuleId: 'expresswayStopping', sign: { signId: 'ie452' } };
+
+function getTunnelOffence({ recentSignIds }: Simulation): Offence {
+  const signId = recentSignIds.findLast((id) => TUNNEL_SIGN_IDS.includes(id));
+  return { fineRuleId: 'stoppingInTunnel', sign: signId ? { signId } : null };
+}
 
 export function judgeStopping(simulation: Simulation): void {
   const { car } = simulation;
@@ -19,6 +24,6 @@ export function judgeStopping(simulation: Simulation): void {
   const zone = findZone(simulation, 'noStopping');
   const eventKey = zone ? getEventKey(zone.atM) : getStandstillEventKey(simulation);
   if (profile.setting === 'expressway') recordOffence(simulation, eventKey, EXPRESSWAY_OFFENCE);
-  else if (landmark === 'tunnel') recordOffence(simulation, eventKey, TUNNEL_OFFENCE);
+  else if (landmark === 'tunnel') recordOffence(simulation, eventKey, getTunnelOffence(simulation));
   else if (zone) recordOffence(simulation, eventKey, zone.offence);
 }
