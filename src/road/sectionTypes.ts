@@ -62,7 +62,7 @@ export interface SectionExit {
   clearM: number;
 }
 
-export interface JunctionArm {
+interface JunctionArm {
   /** Points away from the centre. The approach is the arm at pi. */
   yawRad: number;
   /** Distance from the centre at which the arm's strip ends. */
