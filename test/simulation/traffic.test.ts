@@ -1,12 +1,14 @@
 import times from 'lodash/times';
 
 import { addRoad } from '../../src/road/layout/carriageway';
+import { addCrossTraffic } from '../../src/road/layout/crossings';
 import { addDirection } from '../../src/road/layout/directions';
 import { MEDIAN_OPENING_ARMS } from '../../src/road/layout/junction';
 import type { Layout } from '../../src/road/layout/layout';
 import { getFront, getRear } from '../../src/simulation/vehicle';
-import { createLawfulDriver } from '../drivers/drivers';
+import { createConstantSpeedDriver, createLawfulDriver } from '../drivers/drivers';
 import { runDriver } from '../drivers/runDriver';
+import { createTrafficMonitor } from '../drivers/trafficMonitor';
 import {
   addTestJunction,
   addTestVehicle,
@@ -177,4 +179,18 @@ test('a vehicle that cannot leave a turn lane leaves room for the player to ente
   pressButton(simulation, 'left');
 
   expect(simulation.car.lane).toBe(0);
+});
+
+test('cross traffic far ahead of the car does not pile up as it leaves the junction', () => {
+  const simulation = createTestSimulation({
+    ...THREE_LANES,
+    build: (layout) =>
+      addCrossTraffic(layout, addTestJunction(layout), { fromSide: 'left', vehicleCount: 6 }),
+  });
+  stopAt(simulation, LINE_M - 80);
+  const { faults, onStep } = createTrafficMonitor(simulation);
+
+  runDriver(simulation, createConstantSpeedDriver(0), { timeoutSec: 20, onStep });
+
+  expect(faults).toEqual([]);
 });

@@ -12,6 +12,7 @@ const ALONGSIDE_M = 6;
 /** Driving times at the limit, ahead of the car. */
 const NEAR_SEC = 1.5;
 const FAR_SEC = 4.5;
+const SIDE_ROAD_ENTRY_M = 40;
 const MERGING_GAP = { minGapM: 6, closingSec: 2 };
 const SPEED_RATIO = { alongside: 0.75, near: 1, far: 0.3, beforeSingleLane: 0.5 };
 
@@ -35,13 +36,20 @@ function hasRoomBehind(car: Car, vehicle: TrafficVehicle): boolean {
   return getRear(vehicle) - getFront(car) > MERGING_GAP.minGapM + closingMps * MERGING_GAP.closingSec;
 }
 
+/** The rest of a crossing column follows at a fixed speed, so the mouth of its road must stay free. */
+function isEnteringSideRoad({ exit, distanceM }: TrafficVehicle): boolean {
+  const beyondMouthM = distanceM - exit.clearM;
+  return exit.direction !== 'straight' && beyondMouthM >= 0 && beyondMouthM < SIDE_ROAD_ENTRY_M;
+}
+
 export function getPreferredSpeed(simulation: Simulation, vehicle: TrafficVehicle): number {
   const { car } = simulation;
   const { profile } = vehicle.placement.section;
   const maxKmh = getLawfulSpeed(profile, vehicle.kind, vehicle.lane);
   // Traffic never dawdles in front of the player, nor where the player is about to be.
   const opensGap = car.needsLaneChange && hasRoomBehind(car, vehicle);
-  if (profile.lanes === 1 || vehicle.lane === car.lane || opensGap) return maxKmh;
+  if (profile.lanes === 1 || vehicle.lane === car.lane || opensGap || isEnteringSideRoad(vehicle))
+    return maxKmh;
   const cruiseKmh = maxKmh * vehicle.cruiseRatio * getSpeedRatio(simulation, vehicle, maxKmh);
   return Math.min(maxKmh, Math.max(cruiseKmh, profile.limit.minKmh ?? 0));
 }
