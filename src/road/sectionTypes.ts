@@ -44,6 +44,8 @@ export interface Strip extends Arc {
   to: CrossSection;
   /** Lateral offset of the reference line at the start. It falls linearly to 0 at the end. */
   startOffsetM?: number;
+  /** No road continues from its end. */
+  isDeadEnd?: boolean;
   hasSolidCenterLine: boolean;
   hasSolidLaneLines: boolean;
 }

@@ -1,4 +1,5 @@
 import { createDrive, type DriveSpec } from '../../scripts/scene/drives';
+import { getArcPose } from '../../src/road/geometry';
 import { getNextPlacement, type Placement } from '../../src/road/placement';
 import { createSectionScenery } from '../../src/scene/world/sectionScenery';
 import { getSurroundings, getZoneDistance } from '../../src/scene/world/surroundings';
@@ -15,6 +16,7 @@ function buildJunction(spec: DriveSpec) {
   return {
     poses: chunks.flatMap((chunk) => chunk.build().props).map(({ pose }) => pose),
     zones: getSurroundings(placement).zones,
+    strips: placement.section.strips,
   };
 }
 
@@ -36,4 +38,11 @@ describe.each(['suburb', 'rural'] as const)('%s', (setting) => {
 
     expect(buildJunction(spec).poses).toEqual(buildJunction(spec).poses);
   });
+});
+
+test('a row of houses stands across a dead end in the city', () => {
+  const { poses, strips } = buildJunction({ setting: 'city', sign: 'i405c', lanes: 2 });
+  const [end] = strips.filter(({ isDeadEnd }) => isDeadEnd).map((strip) => getArcPose(strip, strip.lengthM));
+
+  expect(poses.filter(({ x, z }) => z > end.z && Math.abs(x - end.x) < 10)).not.toEqual([]);
 });

@@ -22,7 +22,9 @@ export function makeArmOneWay(section: JunctionSection, direction: ExitDirection
 
 /** Ends an arm within sight. The car cannot reverse out, so the arm is no longer an exit. */
 export function makeArmDeadEnd(section: JunctionSection, direction: ExitDirection): void {
-  getArmStrip(section, direction).lengthM = DEAD_END_M;
+  const strip = getArmStrip(section, direction);
+  strip.lengthM = DEAD_END_M;
+  strip.isDeadEnd = true;
   section.exits = section.exits.filter((exit) => exit.direction !== direction);
   section.signs = section.signs.filter(({ exit }) => exit !== direction);
 }

@@ -7,6 +7,7 @@ import { getArcPose } from '../../road/geometry';
 import type { Placement } from '../../road/placement';
 import type { Junction, Section, Strip } from '../../road/sectionTypes';
 import type { Simulation } from '../../simulation/types';
+import { addDeadEndBarriers, getDeadEndEdges } from '../carriageway/deadEnd';
 import { paintEdge } from '../carriageway/edges';
 import { addFinishGate } from '../carriageway/finishGate';
 import { decorateJunction, getJunctionEdges } from '../carriageway/junction';
@@ -20,7 +21,7 @@ import { SETTING_SCENERY } from '../settings';
 import { createSignProps } from '../signs/signProps';
 import { createTrafficLightProps } from '../signs/trafficLight';
 import { buildChunkContent, type Chunk } from './chunk';
-import { createArcCourse } from './course';
+import { type Course, createArcCourse } from './course';
 import { createRoadside, createStretch } from './stretch';
 import { SIDES } from './stripGeometry';
 import { getSurroundings } from './surroundings';
@@ -31,6 +32,7 @@ const MAX_STRETCH_M = 18;
 // Shadows, pools of light and the outside of a bend reach this far beyond the ends of a chunk.
 const OVERHANG_M = 9;
 const VERGE_REACH_M = 16;
+const TERRAIN_REACH_M = 85;
 const JUNCTION_MARKING_REACH_M = 40;
 const LANDMARK_EXTENT = { halfLengthM: 40, halfWidthM: 130 };
 
@@ -46,6 +48,12 @@ function decorateRoadside(roadside: Roadside): void {
   const setting = SETTING_SCENERY[roadside.section.profile.setting];
   paintEdge(roadside, setting);
   setting.decorateRoadside(roadside);
+}
+
+/** Decorates an edge of the asphalt that belongs to no stretch. The roadside is on its right. */
+function decorateEdge(site: Site, edge: Course): void {
+  const priorStrips = site.section.strips;
+  decorateRoadside(createRoadside(site, edge, { side: 'right', stretch: null, priorStrips }));
 }
 
 function decorateStretch(stretch: Stretch): void {
@@ -82,11 +90,19 @@ function planJunction(section: Section, junction: Junction): ChunkPlan {
       const edges = getJunctionEdges(section, junction).map(createArcCourse);
       const hasEdgeLines = SETTING_SCENERY[section.profile.setting].kerb.length === 0;
       decorateJunction(site, junction, { edges, hasEdgeLines });
-      for (const edge of edges) {
-        decorateRoadside(
-          createRoadside(site, edge, { side: 'right', stretch: null, priorStrips: section.strips }),
-        );
-      }
+      for (const edge of edges) decorateEdge(site, edge);
+    },
+  };
+}
+
+function planDeadEnd(strip: Strip): ChunkPlan {
+  return {
+    center: getArcPose(strip, strip.lengthM, getAxisOffset(strip.to)),
+    halfLengthM: TERRAIN_REACH_M,
+    halfWidthM: getHalfWidth(strip.to) + VERGE_REACH_M,
+    decorate(site) {
+      addDeadEndBarriers(site, strip);
+      for (const edge of getDeadEndEdges(strip)) decorateEdge(site, createArcCourse(edge));
     },
   };
 }
@@ -121,6 +137,7 @@ export function createSectionScenery(placement: Placement, { road, seed }: Simul
   const plans = [
     ...section.strips.flatMap(planStrip),
     ...(junction ? [planJunction(section, junction)] : []),
+    ...section.strips.filter(({ isDeadEnd }) => isDeadEnd).map(planDeadEnd),
     ...planMarkings(section),
     ...planLandmark(section),
   ];
