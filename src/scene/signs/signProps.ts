@@ -23,9 +23,10 @@ function findPreviousPost({ section, previous }: Placement, mount: SignMount): S
 
 export function createSignProps(placement: Placement, mount: SignMount): Prop[] {
   const { section } = placement;
+  // A face is drawn over the scenery, so one on a side road would show through the corner's buildings.
   const isVisible = ({ simulation: { car } }: Frame) => {
     const exit = car.placement.section === section ? car.exit : section.exits[0];
-    return !mount.exit || mount.exit === exit.direction;
+    return !mount.exit || mount.exit === 'straight' || mount.exit === exit.direction;
   };
   const parts =
     mount.kind === 'post'
