@@ -19,7 +19,9 @@ const DATABASE_NAME = 'vung-lai.db';
 
 export function createDeviceServices(): Services {
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    // Retry and a recreated activity open it again. Android would share one connection between both
+    // objects, and close it when the first is garbage-collected.
+    openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     snapshotFiles: deviceSnapshotFiles,
     logger: consoleLogger,
     speech: createDeviceSpeech(consoleLogger),
