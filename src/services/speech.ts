@@ -4,7 +4,8 @@ import sortBy from 'lodash/sortBy';
 import type { Logger } from '../storage/types';
 import type { Speech } from './types';
 
-const VOICE_LIST_TIMEOUT_MS = 5000;
+/** Allows for a cold start of the speech engine on a slow phone. No screen waits for the list. */
+const VOICE_LIST_TIMEOUT_MS = 20_000;
 const VIETNAMESE_TAG_PATTERN = /^vi([-_]|$)/i;
 
 export function createDeviceSpeech(logger: Logger): Speech {

@@ -52,11 +52,11 @@ test('a voice list that rejects means no voice', async () => {
   expect(await speech.findVoiceId()).toBeNull();
 });
 
-test('a voice list that never resolves means no voice after 5 s', async () => {
+test('a voice list that never resolves means no voice after 20 s', async () => {
   engine.getAvailableVoicesAsync.mockReturnValue(new Promise(() => {}));
 
   const voiceId = speech.findVoiceId();
-  jest.advanceTimersByTime(5000);
+  jest.advanceTimersByTime(20_000);
 
   expect(await voiceId).toBeNull();
 });
