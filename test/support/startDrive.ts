@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import noop from 'lodash/noop';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateEvent, type AppStateStatus } from 'react-native';
 
 import { createI18n } from '../../src/i18n/createI18n';
 import type { RunRequest } from '../../src/road/types';
@@ -59,8 +59,10 @@ export function speedForThreeSeconds({ driveWith }: Autopilot): Promise<void> {
   return driveWith(createPedalDriver('accelerator'), { durationSec: 8 });
 }
 
-export async function changeAppState(state: AppStateStatus): Promise<void> {
+export async function emitAppStateEvent(event: AppStateEvent, state: AppStateStatus): Promise<void> {
   await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
+    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      if (type === event) listener(state);
+    }
   });
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { DriveSession } from '../../drive/driveSession';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -13,6 +13,13 @@ export function useAutoPause(session: DriveSession): void {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') session.pause();
     });
+    return () => subscription.remove();
+  }, [session]);
+
+  useEffect(() => {
+    // Android stays `active` under its notification shade. iOS has no `blur` event and rejects a listener.
+    if (Platform.OS !== 'android') return;
+    const subscription = AppState.addEventListener('blur', session.pause);
     return () => subscription.remove();
   }, [session]);
 
