@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { RED_LIGHT } from '../../dev/sampleMistakes';
 import { getFineRule } from '../../src/content/fineRules';
@@ -9,7 +9,12 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { createPedalDriver } from '../support/autopilot';
 import { createMistake } from '../support/records';
 import { renderApp } from '../support/renderApp';
-import { speedForThreeSeconds, startFirstLevel, waitForDrive } from '../support/startDrive';
+import {
+  emitAppStateEvent,
+  speedForThreeSeconds,
+  startFirstLevel,
+  waitForDrive,
+} from '../support/startDrive';
 
 async function startRetry() {
   const services = await createFakeServices();
@@ -109,6 +114,20 @@ test("Android's Back pauses instead of leaving", async () => {
   await act(async () => addListener.mock.calls.some(([, handleBack]) => handleBack()));
 
   expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+});
+
+test("Android's notification shade pauses", async () => {
+  await startFirstLevel();
+
+  await emitAppStateEvent('blur', 'active');
+
+  expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+});
+
+test('a violation is announced to a screen reader', async () => {
+  await speedForThreeSeconds(await startFirstLevel());
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Speeding by 10–20 km/h');
 });
 
 test('the mute button saves the voice setting', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Fade } from '../../components/Fade';
 import { Reveal } from '../../components/Reveal';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { radius, shadows, spacing } from '../../theme';
 import { ParkButton, PedalButton, SteeringButton } from './ControlButtons';
 import { HudText } from './HudText';
@@ -50,12 +51,14 @@ function NoticeBubble() {
   const { t } = useTranslation();
   const notice = useHud('notice');
   const { surface, text } = useHudColors();
+  const message = notice && t(`drive.notice.${notice.name}`, notice);
+  useAnnouncement(message);
   if (!notice) return null;
 
   return (
-    <Reveal key={notice.name} aria-live="polite" style={[styles.notice, { backgroundColor: text }]}>
+    <Reveal key={notice.name} style={[styles.notice, { backgroundColor: text }]}>
       <HudText variant="label" color={surface} isCentered>
-        {t(`drive.notice.${notice.name}`, notice)}
+        {message}
       </HudText>
     </Reveal>
   );

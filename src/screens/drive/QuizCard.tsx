@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { AnswerCard, type AnswerState } from '../../components/AnswerCard';
 import { Reveal } from '../../components/Reveal';
 import { SignImage } from '../../components/SignImage';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getOneLineMeaning, getSign } from '../../content/signs';
 import type { QuizAnswer } from '../../simulation/types';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
@@ -33,9 +34,7 @@ export function QuizCard() {
       onLayout={({ nativeEvent }) => session.setQuizCardHeight(nativeEvent.layout.height + insets.bottom)}
       style={[styles.card, { backgroundColor: surface }]}
     >
-      <View aria-live="polite" style={styles.heading}>
-        {quiz.answer ? <Feedback answer={quiz.answer} /> : <Question />}
-      </View>
+      <View style={styles.heading}>{quiz.answer ? <Feedback answer={quiz.answer} /> : <Question />}</View>
       {chunk(quiz.optionSignIds, COLUMN_COUNT).map((signIds) => (
         <View key={signIds[0]} style={styles.row}>
           {signIds.map((signId) => (
@@ -54,11 +53,13 @@ function getAnswerState(optionSignId: string, answer: QuizAnswer | null): Answer
 
 function Question() {
   const { t } = useTranslation();
+  const question = t('drive.quiz.question');
+  useAnnouncement(question);
 
   return (
     <>
       <HudText role="heading" variant="section" style={styles.flexible}>
-        {t('drive.quiz.question')}
+        {question}
       </HudText>
       <QuizTimer />
     </>
@@ -69,11 +70,13 @@ function Feedback({ answer: { signId, chosenSignId, isCorrect } }: { answer: Qui
   const { t } = useTranslation();
   const sign = getSign(signId);
   const failure = chosenSignId === null ? 'timeout' : 'wrong';
+  const verdict = isCorrect ? t('drive.quiz.correct') : t(`drive.quiz.${failure}`, { code: sign.code });
+  useAnnouncement(verdict);
 
   return (
     <View style={styles.flexible}>
       <HudText role="heading" variant="section">
-        {isCorrect ? t('drive.quiz.correct') : t(`drive.quiz.${failure}`, { code: sign.code })}
+        {verdict}
       </HudText>
       {!isCorrect && <HudText variant="secondary">{getOneLineMeaning(sign)}</HudText>}
     </View>

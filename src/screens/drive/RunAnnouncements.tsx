@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { Reveal } from '../../components/Reveal';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getLevel } from '../../content/levels';
 import { hasSuspension } from '../../drive/runSummary';
 import { useLanguage } from '../../hooks/queries/useLanguage';
@@ -63,14 +64,10 @@ export function Ending() {
 function Announcement({ icon, title, message }: { icon: IconName; title: string; message?: string }) {
   const { surface, text, textSecondary } = useHudColors();
   const { cardStyles, variants } = useCardLayout();
+  useAnnouncement(title);
 
   return (
-    <Reveal
-      accessible
-      aria-live="polite"
-      offsetY={-spacing.md}
-      style={[cardStyles.card, { backgroundColor: surface }]}
-    >
+    <Reveal accessible offsetY={-spacing.md} style={[cardStyles.card, { backgroundColor: surface }]}>
       <View style={[cardStyles.tile, { backgroundColor: text }]}>
         <Icon name={icon} size={ICON_SIZE} color={surface} />
       </View>

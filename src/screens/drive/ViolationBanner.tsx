@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Reveal } from '../../components/Reveal';
 import { SignImage } from '../../components/SignImage';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getFineRule } from '../../content/fineRules';
 import { useLanguage } from '../../hooks/queries/useLanguage';
 import { formatFineAmount, formatLicenceSanction } from '../../i18n/formatters';
@@ -21,6 +22,8 @@ export function ViolationBanner() {
   const language = useLanguage();
   const violation = useHud('violation');
   const { cardStyles, variants } = useCardLayout();
+  const title = violation && getLocalizedText(getFineRule(violation.fineRuleId), 'title', language);
+  useAnnouncement(title);
   if (!violation) return null;
   const { eventKey, sign, speedKmh, limitKmh } = violation;
   const fineRule = getFineRule(violation.fineRuleId);
@@ -41,7 +44,6 @@ export function ViolationBanner() {
       key={eventKey}
       accessible
       role="alert"
-      aria-live="assertive"
       offsetY={-spacing.md}
       style={[cardStyles.card, styles.banner]}
     >
@@ -54,7 +56,7 @@ export function ViolationBanner() {
       </View>
       <View style={cardStyles.text}>
         <HudText variant={variants.title} color={colors.textInverse}>
-          {getLocalizedText(fineRule, 'title', language)}
+          {title}
         </HudText>
         <HudText variant={variants.detail} color={colors.textInverse}>
           {describeViolation()}
