@@ -66,9 +66,10 @@ export function drawTriangleBatch(
   canvas: SkCanvas,
   { points, colors, indices }: TriangleBatch,
   { skia, opaquePaint }: { skia: SkiaApi; opaquePaint: SkPaint },
+  paint = opaquePaint,
 ): void {
   if (indices.length === 0) return;
   const vertices = skia.MakeVertices(VERTEX_TRIANGLES, points, null, colors, indices);
-  canvas.drawVertices(vertices, BLEND_DESTINATION, opaquePaint);
+  canvas.drawVertices(vertices, BLEND_DESTINATION, paint);
   vertices.dispose();
 }

@@ -3,6 +3,7 @@ import type { SkColor, SkPoint } from '@shopify/react-native-skia';
 import type { Frame } from '../frame';
 import { type Color, FULL_LIGHT, toSkiaColor } from '../graphics/color';
 import { getAmbientLight } from '../graphics/lighting';
+import { selectOpacityPaint } from '../graphics/paints';
 import {
   addPolygon,
   createTriangleBatch,
@@ -167,7 +168,12 @@ function projectVertices(
 }
 
 /** Draws the facets that face the camera, in order, in one call and without anti-aliasing. */
-export function drawFacets({ canvas, resources }: Frame, facets: Facet[], projection: Projection): void {
+export function drawFacets(
+  { canvas, resources }: Frame,
+  facets: Facet[],
+  projection: Projection,
+  opacity = 1,
+): void {
   const { rightM, depthM, yawRad } = projection;
   const sin = Math.sin(yawRad);
   const cos = Math.cos(yawRad);
@@ -188,5 +194,5 @@ export function drawFacets({ canvas, resources }: Frame, facets: Facet[], projec
   const batch = projectVertices(cache, projection, sin, cos)
     ? cache.batch
     : createBatch((corners) => projectOutline(corners, projection, sin, cos));
-  drawTriangleBatch(canvas, batch, resources);
+  drawTriangleBatch(canvas, batch, resources, selectOpacityPaint(resources.opacityPaints, opacity));
 }

@@ -2,6 +2,7 @@ import { offsetPose, type Pose } from '../../road/geometry';
 import type { Color } from '../graphics/color';
 import { SHADOW_COLOR, SHADOW_OFFSET } from '../graphics/lighting';
 import type { Painter } from '../graphics/painter';
+import { getRampRatio } from '../interpolation';
 import { type Cuboid, getCuboidSides } from '../props/cuboid';
 import { createFacet, drawFacets } from '../props/mesh';
 import { createModelProp } from '../props/model';
@@ -20,6 +21,8 @@ import {
 } from './roof';
 
 const EAVES_SHADOW_M = 0.4;
+/** The flat colours fade out over this distance inside `detailDepthM`. */
+const DETAIL_FADE_M = 10;
 
 export interface Wall {
   side: WallSide;
@@ -88,8 +91,9 @@ function createBuildingProp(building: Building, pose: Pose): Prop {
   return {
     ...detailed,
     draw(frame, projection) {
-      if (projection.depthM > detailDepthM) drawFacets(frame, facets, projection);
-      else detailed.draw(frame, projection);
+      const flatOpacity = getRampRatio(detailDepthM - projection.depthM, DETAIL_FADE_M, 0);
+      if (flatOpacity < 1) detailed.draw(frame, projection);
+      if (flatOpacity > 0) drawFacets(frame, facets, projection, flatOpacity);
     },
   };
 }

@@ -1,11 +1,15 @@
+import times from 'lodash/times';
+
 import type { Color } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
+import type { Artwork } from '../graphics/resources';
 import { createModelProp } from '../props/model';
-import { createPlane } from '../props/plane';
-import { FORWARD } from '../props/vector';
+import { placeArtwork, type Plane } from '../props/plane';
+import { getChord } from '../world/course';
 import type { Roadside } from '../world/types';
 
 const SHADES = { left: 0.7, right: 0.05 };
+const GROWTH_STEP_COUNT = 6;
 const YARD_WALL = { bayM: 3, plinthM: 0.6, heightM: 1.35, pillarM: 0.42, barCount: 4 };
 
 export interface Fence {
@@ -20,29 +24,35 @@ export interface Fence {
   paint(painter: Painter, lengthM: number): void;
 }
 
+/**
+ * A recorded picture has no opacity, so a fence extends from its near end instead of fading in. Returns one
+ * plane for each length, of which one is drawn at any depth.
+ */
+function createGrowthSteps(artwork: Artwork, lengthM: number, maxDepthM: number): Plane[] {
+  const stepCount = maxDepthM === Infinity ? 1 : GROWTH_STEP_COUNT;
+  const stepM = lengthM / stepCount;
+  return times(stepCount, (index) =>
+    placeArtwork(artwork, {
+      origin: [0, 0, -lengthM / 2],
+      xAxis: [0, 0, (index + 1) / stepCount],
+      isTwoSided: true,
+      minDepthM: index === stepCount - 1 ? -Infinity : maxDepthM - (index + 1) * stepM,
+      maxDepthM: maxDepthM - index * stepM,
+    }),
+  );
+}
+
 /** Adds one upright, two-sided plane along a roadside: a fence, a parapet, a truss or wires. */
 export function addFence(roadside: Roadside, fence: Fence): void {
-  const { setbackM, startM = 0, endM = roadside.lengthM, maxDepthM } = fence;
-  const start = roadside.getPose(startM, setbackM);
-  const end = roadside.getPose(endM, setbackM);
-  const lengthM = Math.hypot(end.x - start.x, end.z - start.z);
-  const plane = createPlane(
-    {
-      origin: [0, 0, -lengthM / 2],
-      xAxis: FORWARD,
-      isTwoSided: true,
-      shade: SHADES[roadside.side],
-      maxDepthM,
-    },
-    (painter) => fence.paint(painter, lengthM),
-  );
-  const pose = {
-    x: (start.x + end.x) / 2,
-    z: (start.z + end.z) / 2,
-    yawRad: Math.atan2(end.x - start.x, end.z - start.z),
-  };
+  const { setbackM, startM = 0, endM = roadside.lengthM, maxDepthM = Infinity } = fence;
+  const { pose, lengthM } = getChord(roadside.getPose(startM, setbackM), roadside.getPose(endM, setbackM));
   const { sortBiasM = lengthM } = fence;
-  roadside.addProp(createModelProp({ widthM: 0, lengthM, planes: [plane], sortBiasM }, pose));
+  const artwork: Artwork = {
+    shade: SHADES[roadside.side],
+    paint: (painter) => fence.paint(painter, lengthM),
+  };
+  const planes = createGrowthSteps(artwork, lengthM, maxDepthM);
+  roadside.addProp(createModelProp({ widthM: 0, lengthM, planes, sortBiasM }, pose));
 }
 
 interface YardWallColors {

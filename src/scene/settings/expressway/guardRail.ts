@@ -58,7 +58,6 @@ export function addGuardRail(roadside: Roadside, extent: Extent): void {
   addFence(sortByFarEnd(roadside), {
     ...extent,
     setbackM: GUARD_RAIL_SETBACK_M,
-
     maxDepthM: MAX_DEPTH_M,
     paint: paintGuardRail,
   });

@@ -12,7 +12,7 @@ import { addDetail, addLotTree, fillLot, LOT } from '../lot';
 
 /** The bias sorts a wall next to its building, with no sprite between them, so that they share a GPU draw. */
 export const YARD_WALL = { setbackM: LOT.frontM, maxDepthM: 100, sortBiasM: 4 };
-export const DETAIL_DEPTH_M = 100;
+export const DETAIL_DEPTH_M = 96;
 
 const PROBABILITIES = { villa: 0.35, ornament: 0.6, tree: 0.7 };
 const GATE = { alongM: 3.2, setbackM: 3.85, scale: 0.88, maxDepthM: 88 };
@@ -46,7 +46,6 @@ function addGatedWall(lot: Roadside, { wallColor, roof }: Building): void {
   addFence(lot, {
     ...YARD_WALL,
     startM: GATE.alongM,
-
     paint: (painter, lengthM) => paintYardWall(painter, lengthM, colors),
   });
   addDetail(lot, pickItem(random, TREES_SPRITES.shrubs), [GATE.alongM + 0.2, HEDGE.setbackM], HEDGE);

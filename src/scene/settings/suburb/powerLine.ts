@@ -39,7 +39,7 @@ export function addPowerLine(lot: Roadside): void {
   for (const alongM of [0, lengthM])
     lot.addProp(createBillboard(utilityPole, lot.getPose(alongM, SETBACK_M), POLE));
   if (random() < PROBABILITIES.loudspeakers) {
-    lot.addProp(createBillboard(loudspeakers, lot.getPose(0, SETBACK_M), { isDecoration: true }));
+    lot.addProp(createBillboard(loudspeakers, lot.getPose(0, SETBACK_M), { ...POLE, isDecoration: true }));
   } else if (random() < PROBABILITIES.flag) {
     lot.addProp(createBillboard(CITY_SPRITES.leftFlag, lot.getPose(0, SETBACK_M - FLAG.reachM), FLAG));
   }

@@ -15,7 +15,7 @@ import { addDetail, addLotTree, fillLot } from '../lot';
 
 export const SHEET_METAL_COLORS: Color[] = ['#4f93cf', '#4fae9a', '#c9604c', '#9aa9bb'];
 
-const BODY = { widthM: 5.6, lengthM: 7, heightM: 4.1, detailDepthM: 110 };
+const BODY = { widthM: 5.6, lengthM: 7, heightM: 4.1, detailDepthM: 104 };
 const SETBACK_M = 2.9;
 const ATTIC_WINDOW = { x: -0.9, y: 3.4, width: 1.8, height: 0.9 };
 const GOODS_COLORS = ['#ffcb57', '#f2705c', '#86d0bf', '#8fce5e'];
