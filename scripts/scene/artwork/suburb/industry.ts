@@ -19,8 +19,8 @@ export const WATER_TOWER: SpriteArtwork = {
   bounds: { x: -3.1, y: 0, width: 6.2, height: 16 },
   pixelsPerM: 15,
   paint(painter) {
-    painter.fillPath('M-0.7 0H0.7V11L3 13.4V14.6L0 15.8L-3 14.6V13.4L-0.7 11Z', '#f4efe6');
-    painter.fillRect({ x: -3, y: 13.4, width: 6, height: 1.2 }, '#4f93cf');
+    painter.fillPath('M-0.7 0H0.7V11L3 13.4V14.6L0 15.8L-3 14.6V13.4L-0.7 11Z', '#8fb0cc');
+    painter.fillRect({ x: -3, y: 13.4, width: 6, height: 1.2 }, '#3f7fbd');
     painter.fillPath('M0.2 0H0.7V11L3 13.4V14.6L0 15.8L1.3 14.6V13.4L0.2 11Z', '#2b2a6630');
   },
 };

@@ -11,12 +11,13 @@ import { addBuilding, type Building, type Wall } from '../building';
 import { fillWindow } from '../city/facade';
 import { addFence, paintYardWall } from '../fence';
 import { addDetail, fillLot, LOT } from '../lot';
+import { findRepetition } from '../repetition';
 import { DETAIL_DEPTH_M, YARD_WALL } from './homes';
 import { SHEET_METAL_COLORS } from './shops';
 
 const WIDTH_M = 10.5;
 const WALL_COLORS = ['#f4efe6', '#dfe8ee', '#f3e4c4'];
-const TOWER = { probability: 0.3, setbackM: 12, maxDepthM: 180 };
+const TOWER = { firstM: 0, spacingM: 60, setbackM: 12, maxDepthM: 180 };
 
 function paintShedWall(
   painter: Painter,
@@ -42,6 +43,14 @@ function paintShedWall(
     capHeightM: 0.58,
     y: heightM - 0.9,
   });
+}
+
+/** The kinds alternate, so that two equal towers never stand side by side. */
+function addTower(lot: Roadside): void {
+  const { factoryTowers } = SUBURB_SPRITES;
+  const repetition = lot.stretch && findRepetition(lot.stretch, TOWER);
+  if (!repetition) return;
+  addDetail(lot, factoryTowers[repetition.index % factoryTowers.length], [2, TOWER.setbackM], TOWER);
 }
 
 export function addFactory(lot: Roadside): void {
@@ -70,7 +79,6 @@ export function addFactory(lot: Roadside): void {
   addBuilding(lot, shed, lot.getPose(yardM + shed.lengthM / 2, setbackM + WIDTH_M / 2));
   addFence(lot, {
     ...YARD_WALL,
-
     paint: (painter, wallM) => paintYardWall(painter, wallM, { wall: '#f4efe6', bars: color, caps: color }),
   });
   addDetail(
@@ -79,7 +87,6 @@ export function addFactory(lot: Roadside): void {
     [yardM - 1, LOT.frontM + 0.6],
     { scale: 1.15 },
   );
-  if (random() < TOWER.probability)
-    addDetail(lot, pickItem(random, SUBURB_SPRITES.factoryTowers), [2, TOWER.setbackM], TOWER);
+  addTower(lot);
   addLightPool(lot, lot.getPose(yardM, setbackM), 6);
 }
