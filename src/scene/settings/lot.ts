@@ -1,11 +1,12 @@
 // The land beside a road on which the suburb and the countryside build.
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 
 import { pickItem, pickNumber } from '../../content/random';
 import type { Color } from '../graphics/color';
 import type { Sprite } from '../graphics/sprite';
 import { createBillboard, type SpriteOptions } from '../props/spriteProps';
-import { type Band, fillBand, getEvenPositions } from '../world/course';
+import { type Band, type Course, fillBand, getEvenPositions } from '../world/course';
 import type { Roadside } from '../world/types';
 import { addTree } from './tree';
 
@@ -25,9 +26,8 @@ const TREE_MAX_DEPTH_M = 145;
 export type LotPosition = readonly [alongM: number, setbackM: number];
 
 function isFree(roadside: Roadside, alongM: number): boolean {
-  const sampleM = Math.max(END_INSET_M, Math.min(alongM, roadside.lengthM - END_INSET_M));
   return [LOT.frontM, LOT.backM].every((setbackM) => {
-    const pose = roadside.getPose(sampleM, setbackM);
+    const pose = roadside.getPose(alongM, setbackM);
     return (
       roadside.getCornerClearance(pose) > LOT.backM - TOLERANCE_M &&
       roadside.getClearance(pose) > LOT.frontM - TOLERANCE_M
@@ -45,17 +45,27 @@ export function sliceRoadside(roadside: Roadside, startM: number, endM: number):
   };
 }
 
+/** Divides `course` into `stepCount` steps, and returns each run of consecutive boundaries that are free. */
+export function findFreeRuns(
+  { lengthM }: Course,
+  stepCount: number,
+  isFreeAt: (alongM: number) => boolean,
+): number[][] {
+  const runs: number[][] = [[]];
+  for (let index = 0; index <= stepCount && stepCount > 0; index++) {
+    const alongM = (index * lengthM) / stepCount;
+    if (isFreeAt(clamp(alongM, END_INSET_M, lengthM - END_INSET_M))) runs[runs.length - 1].push(alongM);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 1);
+}
+
 /** Returns the longest part of `roadside` that no other road, lot or landmark claims. */
 export function findLot(roadside: Roadside): Roadside | null {
   const stepCount = Math.ceil(roadside.lengthM / SAMPLE_SPACING_M);
-  const runs: number[][] = [[]];
-  for (let index = 0; index <= stepCount; index++) {
-    const alongM = (index * roadside.lengthM) / stepCount;
-    if (isFree(roadside, alongM)) runs[runs.length - 1].push(alongM);
-    else runs.push([]);
-  }
-  const run = maxBy(runs, 'length') ?? [];
-  return run.length > 1 ? sliceRoadside(roadside, run[0], run[run.length - 1]) : null;
+  const runs = findFreeRuns(roadside, stepCount, (alongM) => isFree(roadside, alongM));
+  const run = maxBy(runs, 'length');
+  return run ? sliceRoadside(roadside, run[0], run[run.length - 1]) : null;
 }
 
 /** Returns false where a structure over the road, such as a toll station, stands on the verge. */

@@ -10,6 +10,7 @@ import { createBillboard, createPanel } from '../../props/spriteProps';
 import { fillBand, getChord, getEvenPositions, toGroundPoint } from '../../world/course';
 import { getSideSign } from '../../world/stripGeometry';
 import type { Roadside } from '../../world/types';
+import { findFreeRuns } from '../lot';
 import { createHouses, type House, HOUSE } from './house';
 import { createHouseRowModel } from './houseRow';
 
@@ -41,16 +42,11 @@ function isWallClear(roadside: Roadside, alongM: number): boolean {
 
 function findLots(roadside: Roadside): Lot[] {
   const houseCount = Math.round(roadside.lengthM / HOUSE.widthM - 0.2);
-  const lots: Lot[] = [];
-  let lot: Lot | null = null;
-  for (let index = 0; index <= houseCount && houseCount > 0; index++) {
-    const alongM = (index * roadside.lengthM) / houseCount;
-    // The ends are tested just inside the roadside, where the next strip of the same road does not count.
-    if (!isWallClear(roadside, Math.max(0.1, Math.min(alongM, roadside.lengthM - 0.1)))) lot = null;
-    else if (lot) Object.assign(lot, { endM: alongM, houseCount: lot.houseCount + 1 });
-    else lots.push((lot = { startM: alongM, endM: alongM, houseCount: 0 }));
-  }
-  return lots.filter((candidate) => candidate.houseCount > 0);
+  return findFreeRuns(roadside, houseCount, (alongM) => isWallClear(roadside, alongM)).map((wallsM) => ({
+    startM: wallsM[0],
+    endM: wallsM[wallsM.length - 1],
+    houseCount: wallsM.length - 1,
+  }));
 }
 
 /** Returns the middle of the chord between the lot's ends, pointing away from the road, and the chord's length. */
