@@ -31,8 +31,10 @@ export const TERRACE_COUNT = TREAD_COLORS.length;
 
 /** Returns the setback of the outer edge of a level. Level 0 is the highest. */
 export function getTerraceSetback(level: number, atM: number, terraceRatio: number): number {
-  const spurRatio = Math.abs(getWave(atM + level * STEP.shiftM, SPUR.wavelengthM));
-  return RIM_M.ledge + terraceRatio * (level + 1) * STEP.widthM * interpolate(SPUR.minRatio, 1, spurRatio);
+  // Narrow terraces have fewer levels. Thinner levels would show as dotted lines.
+  const visibleLevel = Math.min(level, terraceRatio * TERRACE_COUNT - 1);
+  const spurRatio = Math.abs(getWave(atM + visibleLevel * STEP.shiftM, SPUR.wavelengthM));
+  return RIM_M.ledge + (visibleLevel + 1) * STEP.widthM * interpolate(SPUR.minRatio, 1, spurRatio);
 }
 
 export function paintTerraces(painter: Painter, roadside: Roadside, [start, end]: Station[]): void {
