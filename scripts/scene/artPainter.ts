@@ -33,7 +33,7 @@ interface Label {
 /** A painter for baked artwork, where no shape is expensive and polygons may be concave. */
 export class ArtPainter extends Painter {
   constructor(canvas: SkCanvas, skia: SkiaApi, isNight: boolean) {
-    const tools = { skia, isNight, colorPaint: skia.Paint(), opaquePaint: skia.Paint(), decalPaints: {} };
+    const tools = { skia, isNight, colorPaint: skia.Paint(), opaquePaint: skia.Paint(), sheets: {} };
     super(canvas, tools, getAmbientLight(isNight));
   }
 

@@ -7,6 +7,8 @@ import { FOLLOW_DISTANCE_M } from './viewport';
 // The yaw follows the route over distance, not time: a camera that caught up with a car that has stopped
 // across the street would stand in the houses.
 const YAW_LAG_M = 3.6;
+// The yaw must settle exactly, because planes keep their matrices while it is constant.
+const SETTLED_YAW_RAD = 1e-4;
 // The camera trails a lane change, so that the car visibly moves across the screen.
 const LATERAL_LAG_SEC = 0.2;
 
@@ -25,6 +27,11 @@ function getSmoothingRatio(elapsed: number, lag: number): number {
   return 1 - Math.exp(-Math.max(0, elapsed) / lag);
 }
 
+function followYaw(yawRad: number, routeYawRad: number, travelM: number): number {
+  if (Math.abs(routeYawRad - yawRad) < SETTLED_YAW_RAD) return routeYawRad;
+  return interpolate(yawRad, routeYawRad, getSmoothingRatio(travelM, YAW_LAG_M));
+}
+
 export function createCamera({ car }: Simulation): Camera {
   return { pose: offsetPose(car.pose, 0, -FOLLOW_DISTANCE_M), distanceM: car.distanceM, lateralLagM: 0 };
 }
@@ -34,11 +41,7 @@ export function followCar(camera: Camera, simulation: Simulation, deltaSec: numb
   const { car } = simulation;
   const { x, z } = interpolatePose(car, getInterpolationRatio(simulation));
   const distanceM = car.distanceM - Math.hypot(car.pose.x - x, car.pose.z - z);
-  const yawRad = interpolate(
-    camera.pose.yawRad,
-    getRouteYaw(car, distanceM),
-    getSmoothingRatio(distanceM - camera.distanceM, YAW_LAG_M),
-  );
+  const yawRad = followYaw(camera.pose.yawRad, getRouteYaw(car, distanceM), distanceM - camera.distanceM);
   const lateralLagM = interpolate(
     camera.lateralLagM,
     car.lateralSpeedMps * LATERAL_LAG_SEC,

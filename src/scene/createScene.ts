@@ -9,11 +9,12 @@ import { createCamera, followCar } from './camera';
 import type { Frame } from './frame';
 import { type ImageLoader, loadResources, type SkiaApi } from './graphics/resources';
 import { getNearbyImageSources } from './nearbyImages';
-import { sortFarToNear } from './props/drawOrder';
-import { BELOW_GROUND_BIAS_M, type DrawItem } from './props/prop';
+import { createDrawList, drawItemsBeyond, drawItemsWithin, sortFarToNear } from './props/drawList';
+import { BELOW_GROUND_BIAS_M } from './props/prop';
 import { collectRoadUsers } from './traffic/roadUsers';
 import { createView, type Viewport } from './viewport';
-import { collectWorld, createWorld, drawGround, type World } from './world/world';
+import { drawGround } from './world/ground';
+import { collectWorld, createWorld, updateWorld, type World } from './world/world';
 
 /**
  * Skia clips perspective geometry at w = 2^-14, so close to the camera that the GPU backend loses precision.
@@ -44,24 +45,9 @@ export interface Scene {
   dispose(): void;
 }
 
-function drawBelowGround(frame: Frame, drawList: DrawItem[]): void {
-  for (const item of drawList) {
-    if (item.sortDistanceM < BELOW_GROUND_BIAS_M) return;
-    item.draw(frame, item);
-  }
-}
-
-function drawFarToNear(frame: Frame, drawList: DrawItem[]): void {
-  const visibleDistanceM = getVisibleDistance(frame);
-  for (let index = 0; index < drawList.length; index++) {
-    const item = drawList[index];
-    if (item.sortDistanceM <= visibleDistanceM) item.draw(frame, item);
-  }
-}
-
 function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   const { canvas, view } = frame;
-  const drawList: DrawItem[] = [];
+  const drawList = createDrawList();
   collectWorld(drawList, world, frame);
   collectRoadUsers(drawList, frame);
   collectFog(drawList, frame, backdrop);
@@ -71,10 +57,10 @@ function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   canvas.scale(view.pointsPerUnit, view.pointsPerUnit);
   canvas.translate(view.halfWidth, -view.top);
   drawBackdrop(frame, backdrop);
-  drawBelowGround(frame, sortedList);
-  drawGround(frame, world);
+  drawItemsBeyond(frame, sortedList, BELOW_GROUND_BIAS_M);
+  drawGround(frame, world.visibleParts);
   drawGroundHaze(frame);
-  drawFarToNear(frame, sortedList);
+  drawItemsWithin(frame, sortedList, getVisibleDistance(frame));
   canvas.restore();
 }
 
@@ -89,17 +75,20 @@ export async function createScene({
   await resources.preloadImages(getNearbyImageSources(simulation));
   const world = createWorld();
   let camera = createCamera(simulation);
-  let backdrop = createBackdrop(simulation.car.placement.section.profile.setting);
+  let backdrop = createBackdrop(simulation.car.placement.section.profile.setting, resources.isNight);
   let drawnAtSec = -Infinity;
   let sweptAtSec = 0;
+  let drawnQuality: DrawOptions['quality'];
+  let cacheEpoch = Symbol();
 
   return {
     draw(canvas, { viewport, shiftUpPt, quality = 'full' }) {
       const timeSec = (simulation.stepCount + getInterpolationRatio(simulation)) * STEP_SEC;
       const deltaSec = timeSec - drawnAtSec;
       drawnAtSec = timeSec;
+      if (quality !== drawnQuality) cacheEpoch = Symbol();
+      drawnQuality = quality;
       camera = followCar(camera, simulation, deltaSec);
-      world.buildBudget = Math.max(1, Math.round(deltaSec / STEP_SEC));
       const frame: Frame = {
         canvas,
         resources,
@@ -109,14 +98,17 @@ export async function createScene({
         timeSec,
         hasDecorations: quality === 'full',
         clipScale: CLIP_SCALES[backend],
+        cacheEpoch,
       };
       backdrop = updateBackdrop(backdrop, frame);
+      updateWorld(world, frame, Math.max(1, Math.round(deltaSec / STEP_SEC)));
       drawFrame(frame, world, backdrop);
 
       if (timeSec - sweptAtSec >= SWEEP_INTERVAL_SEC) {
         sweptAtSec = timeSec;
         void resources.preloadImages(getNearbyImageSources(simulation));
         resources.sweep();
+        cacheEpoch = Symbol();
       }
     },
     dispose: resources.dispose,

@@ -17,4 +17,6 @@ export interface Frame {
   hasDecorations: boolean;
   /** The factor for every entry of a perspective matrix, which positions the backend's near plane. */
   clipScale: number;
+  /** Changes with the scene, the quality and each sweep. A picture may be kept for as long as it lasts. */
+  cacheEpoch: symbol;
 }

@@ -1,7 +1,7 @@
 import type { Pose } from '../road/geometry';
 import type { RoadUser } from '../simulation/types';
 
-const FULL_TURN_RAD = 2 * Math.PI;
+export const FULL_TURN_RAD = 2 * Math.PI;
 
 export function interpolate(from: number, to: number, ratio: number): number {
   return from + (to - from) * ratio;
@@ -19,9 +19,11 @@ export function normalizeAngle(angleRad: number): number {
 }
 
 export function interpolatePose({ previousPose, pose }: RoadUser, ratio: number): Pose {
+  const { x, z, yawRad } = previousPose;
+  const turnRad = pose.yawRad - yawRad;
   return {
-    x: interpolate(previousPose.x, pose.x, ratio),
-    z: interpolate(previousPose.z, pose.z, ratio),
-    yawRad: previousPose.yawRad + normalizeAngle(pose.yawRad - previousPose.yawRad) * ratio,
+    x: x + (pose.x - x) * ratio,
+    z: z + (pose.z - z) * ratio,
+    yawRad: turnRad === 0 ? yawRad : yawRad + normalizeAngle(turnRad) * ratio,
   };
 }

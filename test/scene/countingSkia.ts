@@ -11,16 +11,21 @@ const CANVAS_METHODS = [
   'scale',
   'translate',
   'drawPicture',
-  'drawRect',
   'drawRRect',
   'drawOval',
   'drawPath',
   'drawVertices',
 ];
 
-interface CountingImage {
+export interface CountingImage {
   source: number;
-  isDecoded?: boolean;
+  isDecoded: boolean;
+  hasMipmaps: boolean;
+}
+
+/** A paint or a shader. */
+interface ImageSampler {
+  image?: CountingImage;
 }
 
 interface CountingSkia {
@@ -30,46 +35,55 @@ interface CountingSkia {
   /** Every call into Skia, on any object. */
   getCallCount(): number;
   getLiveObjectCount(): number;
-  /** The asset ids of the images that have been drawn and not yet disposed. */
-  decodedSources: Set<number>;
+  /** Returns the images that have been drawn and not yet disposed. */
+  getDecodedImages(): CountingImage[];
 }
 
 export function createCountingSkia(): CountingSkia {
   let callCount = 0;
   let liveObjectCount = 0;
-  const decodedSources = new Set<number>();
+  const liveImages = new Set<CountingImage>();
   const countCall = () => ++callCount;
   const dispose = () => {
     callCount++;
     liveObjectCount--;
   };
-  const createFactory = (methods = {}) => {
-    const object = { dispose, ...methods };
+  const createFactory = <Members extends object>(members?: Members) => {
+    const object = Object.assign({ dispose }, members);
     return () => {
       callCount++;
       liveObjectCount++;
       return object;
     };
   };
-  const drawImage = (image: CountingImage) => {
-    callCount++;
-    if (image.isDecoded) return;
-    image.isDecoded = true;
-    decodedSources.add(image.source);
-  };
   const canvas = {
     ...Object.fromEntries(CANVAS_METHODS.map((name) => [name, countCall])),
-    drawImageOptions: drawImage,
-    drawImageRectOptions: drawImage,
+    drawRect(_box: unknown, { image }: ImageSampler) {
+      callCount++;
+      if (image) image.isDecoded = image.hasMipmaps = true;
+    },
+    drawImageOptions(image: CountingImage) {
+      callCount++;
+      image.isDecoded = image.hasMipmaps = true;
+    },
+    drawImageRectOptions(image: CountingImage) {
+      callCount++;
+      image.isDecoded = true;
+    },
+  };
+  const paintMembers = {
+    image: undefined,
+    setColor: countCall,
+    setAlphaf: countCall,
+    setAntiAlias: countCall,
+    setColorFilter: countCall,
+    setShader(this: ImageSampler, shader: ImageSampler) {
+      callCount++;
+      this.image = shader.image;
+    },
   };
   const skia = {
-    Paint: createFactory({
-      setColor: countCall,
-      setAlphaf: countCall,
-      setAntiAlias: countCall,
-      setShader: countCall,
-      setColorFilter: countCall,
-    }),
+    Paint: () => createFactory(paintMembers)(),
     PictureRecorder: createFactory({
       beginRecording: () => countCall() && canvas,
       finishRecordingAsPicture: createFactory(),
@@ -79,23 +93,28 @@ export function createCountingSkia(): CountingSkia {
     Shader: { MakeLinearGradient: createFactory() },
     ColorFilter: { MakeBlend: createFactory() },
   };
-  const createImage = (source: number) =>
-    createFactory({
+  const createImage = (source: number) => {
+    const image: CountingImage = createFactory({
       source,
+      isDecoded: false,
+      hasMipmaps: false,
       width: countCall,
       height: countCall,
-      makeShaderOptions: createFactory(),
+      makeShaderOptions: () => createFactory({ image })(),
       dispose() {
         dispose();
-        decodedSources.delete(source);
+        liveImages.delete(image);
       },
     })();
+    liveImages.add(image);
+    return image;
+  };
   return {
     skia: skia as unknown as SkiaApi,
     canvas: canvas as unknown as SkCanvas,
     loadImage: async (source) => createImage(source) as unknown as SkImage,
     getCallCount: () => callCount,
     getLiveObjectCount: () => liveObjectCount,
-    decodedSources,
+    getDecodedImages: () => [...liveImages].filter(({ isDecoded }) => isDecoded),
   };
 }

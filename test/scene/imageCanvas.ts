@@ -13,7 +13,7 @@ interface DrawnImage {
 
 const UNIT_IMAGE = { width: () => 1, height: () => 1 };
 const RESOURCES = {
-  sheetImages: { road: UNIT_IMAGE },
+  sheets: { road: { image: UNIT_IMAGE } },
   opacityPaints: [],
   colorPaint: { setColor: noop },
   getImage: () => UNIT_IMAGE,

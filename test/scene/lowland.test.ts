@@ -1,6 +1,7 @@
 import { createDrive, type DriveSpec } from '../../scripts/scene/drives';
 import { getArcPose } from '../../src/road/geometry';
 import { getNextPlacement, type Placement } from '../../src/road/placement';
+import { finishBuild } from '../../src/scene/world/chunk';
 import { createSectionScenery } from '../../src/scene/world/sectionScenery';
 import { getSurroundings, getZoneDistance } from '../../src/scene/world/surroundings';
 
@@ -14,7 +15,7 @@ function buildJunction(spec: DriveSpec) {
   const placement = findJunctionPlacement(simulation.car.placement);
   const { chunks } = createSectionScenery(placement, simulation);
   return {
-    poses: chunks.flatMap((chunk) => chunk.build().props).map(({ pose }) => pose),
+    poses: chunks.flatMap((chunk) => finishBuild(chunk).props).map(({ pose }) => pose),
     zones: getSurroundings(placement).zones,
     strips: placement.section.strips,
   };

@@ -1,9 +1,10 @@
 import range from 'lodash/range';
 
+import { ORIGIN } from '../../src/road/geometry';
 import { createFirstPlacement } from '../../src/road/placement';
 import type { Section } from '../../src/road/sectionTypes';
 import { findRailExtent, GUARD_RAIL_SETBACK_M } from '../../src/scene/settings/expressway/guardRail';
-import { buildChunkContent } from '../../src/scene/world/chunk';
+import { createChunk, finishBuild } from '../../src/scene/world/chunk';
 import { getChord } from '../../src/scene/world/course';
 import { createSectionScenery } from '../../src/scene/world/sectionScenery';
 import { createStretch } from '../../src/scene/world/stretch';
@@ -20,15 +21,21 @@ const STRETCH_M = 18;
 function listRoadsides(section: Section): Roadside[] {
   const roadsides: Roadside[] = [];
   const surroundings = getSurroundings(createFirstPlacement(section));
-  buildChunkContent({ section, isNight: false, surroundings }, 1, (site) => {
-    for (const strip of section.strips) {
-      for (const startM of range(0, strip.lengthM - STRETCH_M, STRETCH_M)) {
-        roadsides.push(
-          ...Object.values(createStretch(site, { strip, index: 0, startM, lengthM: STRETCH_M }).roadsides),
-        );
+  const chunk = createChunk({ section, isNight: false, runSeed: 1, surroundings }, 1, {
+    center: ORIGIN,
+    halfLengthM: 0,
+    halfWidthM: 0,
+    *decorate(site) {
+      for (const strip of section.strips) {
+        for (const startM of range(0, strip.lengthM - STRETCH_M, STRETCH_M)) {
+          roadsides.push(
+            ...Object.values(createStretch(site, { strip, index: 0, startM, lengthM: STRETCH_M }).roadsides),
+          );
+        }
       }
-    }
+    },
   });
+  finishBuild(chunk);
   return roadsides;
 }
 
@@ -64,7 +71,7 @@ describe.each(['expresswayEntry', 'joiningLane', 'expresswayExit'])('the ramp of
         (seed) =>
           createSectionScenery(createFirstPlacement(section), createSimulation({ road, seed })).chunks,
       )
-      .flatMap((chunk) => chunk.build().props);
+      .flatMap((chunk) => finishBuild(chunk).props);
 
     expect(props.filter(({ pose }) => getSetback(rampStrips, pose) === 0)).toEqual([]);
   });

@@ -6,6 +6,7 @@ import { getNextPlacement, type Placement } from '../../src/road/placement';
 import { createRunRoad } from '../../src/road/runRoad';
 import type { SituationSpec } from '../../src/road/types';
 import { loadResources } from '../../src/scene/graphics/resources';
+import { finishBuild } from '../../src/scene/world/chunk';
 import { createSectionScenery } from '../../src/scene/world/sectionScenery';
 import { createSimulation } from '../../src/simulation/simulation';
 import { createCountingSkia } from './countingSkia';
@@ -21,7 +22,7 @@ async function buildScenery(situation: SituationSpec) {
   let placement: Placement | null = simulation.car.placement;
   for (; placement; placement = getNextPlacement(placement, placement.section.exits[0])) {
     if (!sections.includes(placement.section)) continue;
-    contents.push(...createSectionScenery(placement, simulation).chunks.map((chunk) => chunk.build()));
+    contents.push(...createSectionScenery(placement, simulation).chunks.map(finishBuild));
   }
   for (const artwork of contents.flatMap(({ ground }) => ground)) if (artwork) resources.getPicture(artwork);
   return contents.flatMap(({ props }) => props);

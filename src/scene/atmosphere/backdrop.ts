@@ -1,4 +1,4 @@
-import type { SkPaint } from '@shopify/react-native-skia';
+import type { SkColor } from '@shopify/react-native-skia';
 
 import type { Setting } from '../../content/types';
 import { PANORAMA_SOURCES } from '../assets.generated';
@@ -16,21 +16,47 @@ import { drawSky } from './sky';
 const CROSS_FADE_M = 36;
 
 /** The setting whose panorama is shown, and the one that it is replacing. */
-export interface Backdrop {
+interface CrossFade {
   setting: Setting;
   previousSetting: Setting;
   /** The route distance at which the setting changed. */
   changedAtM: number;
+  /** 1 once only `setting` is shown. */
+  fadeRatio: number;
 }
 
-export function createBackdrop(setting: Setting): Backdrop {
-  return { setting, previousSetting: setting, changedAtM: -Infinity };
+export interface Backdrop extends CrossFade {
+  landColor: SkColor;
 }
 
-export function updateBackdrop(backdrop: Backdrop, { simulation, camera }: Frame): Backdrop {
+function blendSettings(crossFade: CrossFade, isNight: boolean): Backdrop {
+  const { setting, previousSetting, fadeRatio } = crossFade;
+  const color = mixColors(
+    SETTING_SCENERY[previousSetting].landColor,
+    SETTING_SCENERY[setting].landColor,
+    fadeRatio,
+  );
+  return { ...crossFade, landColor: toSkiaColor(color, getAmbientLight(isNight)) };
+}
+
+export function createBackdrop(setting: Setting, isNight: boolean): Backdrop {
+  return blendSettings({ setting, previousSetting: setting, changedAtM: -Infinity, fadeRatio: 1 }, isNight);
+}
+
+export function updateBackdrop(backdrop: Backdrop, { simulation, camera, resources }: Frame): Backdrop {
   const { setting } = simulation.car.placement.section.profile;
-  if (setting === backdrop.setting) return backdrop;
-  return { setting, previousSetting: backdrop.setting, changedAtM: camera.distanceM };
+  if (setting !== backdrop.setting) {
+    const crossFade = {
+      setting,
+      previousSetting: backdrop.setting,
+      changedAtM: camera.distanceM,
+      fadeRatio: 0,
+    };
+    return blendSettings(crossFade, resources.isNight);
+  }
+  if (backdrop.fadeRatio === 1) return backdrop;
+  const fadeRatio = getRampRatio(camera.distanceM - backdrop.changedAtM, 0, CROSS_FADE_M);
+  return blendSettings({ ...backdrop, fadeRatio }, resources.isNight);
 }
 
 export function getPanoramaSource(setting: Setting, isNight: boolean): number {
@@ -38,27 +64,20 @@ export function getPanoramaSource(setting: Setting, isNight: boolean): number {
   return isNight ? night : day;
 }
 
-function getCrossFadeRatio({ camera }: Frame, { changedAtM }: Backdrop): number {
-  return getRampRatio(camera.distanceM - changedAtM, 0, CROSS_FADE_M);
-}
-
-function drawPanoramaImage(frame: Frame, setting: Setting, maxY: number, paint: SkPaint): void {
-  const { canvas, resources, view, camera } = frame;
-  const image = resources.getImage(getPanoramaSource(setting, resources.isNight));
+function drawPanoramaImage(frame: Frame, setting: Setting, maxY: number, opacity: number): void {
+  const { canvas, resources, camera } = frame;
+  const { halfWidth } = frame.view;
+  const { day, night, widthPx, heightPx } = PANORAMA_SOURCES[SETTING_SCENERY[setting].panorama];
+  const image = resources.getImage(resources.isNight ? night : day);
   if (!image) return;
-  const { widthPx, heightPx } = PANORAMA_SOURCES[SETTING_SCENERY[setting].panorama];
-  const source = { x: 0, y: 0, width: widthPx, height: heightPx };
-  const pixelsPerUnit = widthPx / PANORAMA.width;
-  source.height = Math.min(heightPx, (PANORAMA.heightAboveHorizon + maxY) * pixelsPerUnit);
-  const originX = -camera.pose.yawRad * FOCAL_LENGTH - PANORAMA.width / 2;
-  const firstX = originX + Math.floor((-view.halfWidth - originX) / PANORAMA.width) * PANORAMA.width;
-  for (let x = firstX; x < view.halfWidth; x += PANORAMA.width) {
-    const destination = {
-      x,
-      y: -PANORAMA.heightAboveHorizon,
-      width: PANORAMA.width,
-      height: source.height / pixelsPerUnit,
-    };
+  const { width, heightAboveHorizon } = PANORAMA;
+  const pixelsPerUnit = widthPx / width;
+  const height = Math.min(heightPx / pixelsPerUnit, heightAboveHorizon + maxY);
+  const source = { x: 0, y: 0, width: widthPx, height: height * pixelsPerUnit };
+  const paint = selectOpacityPaint(resources.opacityPaints, opacity);
+  const originX = -camera.pose.yawRad * FOCAL_LENGTH - width / 2;
+  for (let x = originX + Math.floor((-halfWidth - originX) / width) * width; x < halfWidth; x += width) {
+    const destination = { x, y: -heightAboveHorizon, width, height };
     canvas.drawImageRectOptions(image, source, destination, FILTER_LINEAR, MIPMAP_NONE, paint);
   }
 }
@@ -66,35 +85,21 @@ function drawPanoramaImage(frame: Frame, setting: Setting, maxY: number, paint: 
 /** Draws the panorama from its top down to `maxY`. */
 export function drawPanorama(
   frame: Frame,
-  backdrop: Backdrop,
+  { setting, previousSetting, fadeRatio }: Backdrop,
   { maxY, opacity }: { maxY: number; opacity: number },
 ): void {
-  const { opacityPaints } = frame.resources;
-  const newOpacity = opacity * getCrossFadeRatio(frame, backdrop);
-  if (newOpacity < opacity) {
-    const oldOpacity = (opacity - newOpacity) / (1 - newOpacity);
-    drawPanoramaImage(frame, backdrop.previousSetting, maxY, selectOpacityPaint(opacityPaints, oldOpacity));
-  }
-  drawPanoramaImage(frame, backdrop.setting, maxY, selectOpacityPaint(opacityPaints, newOpacity));
-}
-
-function drawLand(frame: Frame, backdrop: Backdrop): void {
-  const { canvas, view, resources } = frame;
-  const color = mixColors(
-    SETTING_SCENERY[backdrop.previousSetting].landColor,
-    SETTING_SCENERY[backdrop.setting].landColor,
-    getCrossFadeRatio(frame, backdrop),
-  );
-  resources.colorPaint.setColor(toSkiaColor(color, getAmbientLight(resources.isNight)));
-  canvas.drawRect(
-    { x: -view.halfWidth, y: 0, width: 2 * view.halfWidth, height: view.bottom },
-    resources.colorPaint,
-  );
+  const newOpacity = opacity * fadeRatio;
+  if (fadeRatio < 1)
+    drawPanoramaImage(frame, previousSetting, maxY, (opacity - newOpacity) / (1 - newOpacity));
+  drawPanoramaImage(frame, setting, maxY, newOpacity);
 }
 
 /** Covers the whole view with what lies behind the road and its scenery. */
 export function drawBackdrop(frame: Frame, backdrop: Backdrop): void {
+  const { halfWidth, bottom } = frame.view;
+  const { colorPaint } = frame.resources;
   drawSky(frame);
-  drawLand(frame, backdrop);
-  drawPanorama(frame, backdrop, { maxY: frame.view.bottom, opacity: 1 });
+  colorPaint.setColor(backdrop.landColor);
+  frame.canvas.drawRect({ x: -halfWidth, y: 0, width: 2 * halfWidth, height: bottom }, colorPaint);
+  drawPanorama(frame, backdrop, { maxY: bottom, opacity: 1 });
 }

@@ -8,7 +8,7 @@ import { createGradientPaint } from '../graphics/paints';
 import type { SkiaApi } from '../graphics/resources';
 import { drawSpriteInBox } from '../graphics/sprite';
 import { getRampRatio } from '../interpolation';
-import type { DrawItem } from '../props/prop';
+import { addDrawItem, type DrawItem, type DrawList } from '../props/drawList';
 import { FAR_DEPTH_M, getScreenY } from '../viewport';
 import { type Backdrop, drawPanorama } from './backdrop';
 import { getHazeColor } from './palette';
@@ -32,24 +32,17 @@ function getSliceOpacity(getOpacity: (distanceM: number) => number, distanceM: n
 }
 
 function drawSlice(frame: Frame, backdrop: Backdrop, distanceM: number): void {
-  const dissolveOpacity = getSliceOpacity(getDissolveOpacity, distanceM);
-  if (dissolveOpacity > 0) {
+  const nextDistanceM = distanceM - SLICE_SPACING_M;
+  if (distanceM > DISSOLVE.startM) {
     // A building that is sorted behind this slice may start as near as the next one.
-    drawPanorama(frame, backdrop, {
-      maxY: getScreenY(0, distanceM - SLICE_SPACING_M),
-      opacity: dissolveOpacity,
-    });
+    const maxY = getScreenY(0, nextDistanceM);
+    drawPanorama(frame, backdrop, { maxY, opacity: getSliceOpacity(getDissolveOpacity, distanceM) });
   }
-  const hazeOpacity = getSliceOpacity(getHazeOpacity, distanceM);
-  if (hazeOpacity > 0) {
+  if (nextDistanceM < HAZE.endM) {
     const { halfWidth } = frame.view;
     const height = getScreenY(0, distanceM) + HAZE.softEdgeHeight - HAZE.topY;
-    drawSpriteInBox(
-      frame,
-      SKY_SPRITES.haze,
-      { x: -halfWidth, y: HAZE.topY, width: 2 * halfWidth, height },
-      hazeOpacity,
-    );
+    const box = { x: -halfWidth, y: HAZE.topY, width: 2 * halfWidth, height };
+    drawSpriteInBox(frame, SKY_SPRITES.haze, box, getSliceOpacity(getHazeOpacity, distanceM));
   }
 }
 
@@ -59,10 +52,10 @@ export function getVisibleDistance({ camera }: Frame): number {
   return DISSOLVE.endM - phaseM;
 }
 
-export function collectFog(drawList: DrawItem[], frame: Frame, backdrop: Backdrop): void {
+export function collectFog(drawList: DrawList, frame: Frame, backdrop: Backdrop): void {
   const draw: DrawItem['draw'] = (_frame, { depthM }) => drawSlice(frame, backdrop, depthM);
   for (let depthM = getVisibleDistance(frame); depthM > HAZE.startM; depthM -= SLICE_SPACING_M) {
-    drawList.push({ rightM: 0, depthM, yawRad: 0, sortDistanceM: depthM, draw });
+    addDrawItem(drawList, { rightM: 0, depthM, yawRad: 0, draw }, depthM);
   }
 }
 

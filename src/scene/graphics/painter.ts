@@ -4,6 +4,7 @@ import { type Color, FULL_LIGHT, type Light, toSkiaColor } from './color';
 import { HEADLIGHT } from './lighting';
 import type { SkiaApi } from './resources';
 import { type Box, getQuadMatrix, type Line, type Oval, type Point } from './shapes';
+import type { SheetsByName } from './sheets';
 import type { Sprite } from './sprite';
 import {
   addGlow,
@@ -21,8 +22,7 @@ export interface PainterTools {
   /** Its colour is set before each use. */
   colorPaint: SkPaint;
   opaquePaint: SkPaint;
-  /** By sheet name. Each samples its whole sheet, with mipmaps. */
-  decalPaints: Partial<Record<string, SkPaint>>;
+  sheets: SheetsByName;
 }
 
 interface Transform {
@@ -127,15 +127,16 @@ export class Painter {
 
   /** Draws baked artwork, such as lettering, into the plane. */
   drawDecal({ sheetName, bounds, levels: [source] }: Sprite, transform: Transform = {}): void {
-    const paint = this.tools.decalPaints[sheetName];
-    if (!paint) return;
+    const sheet = this.tools.sheets[sheetName];
+    if (!sheet) return;
+    sheet.idleSweepCount = 0;
     const scale = bounds.width / source.width;
     const scaleY = -bounds.height / source.height;
     const x = bounds.x - source.x * scale;
     const y = bounds.y + bounds.height - source.y * scaleY;
     this.paintTransformed(transform, () => {
       this.canvas.concat([scale, 0, x, 0, scaleY, y, 0, 0, 1]);
-      this.canvas.drawRect(source, paint);
+      this.canvas.drawRect(source, sheet.decalPaint);
     });
   }
 

@@ -1,13 +1,12 @@
 // Owns every long-lived Skia object of a scene. A recorded picture holds its own reference to whatever it
 // draws, so disposing an object here never invalidates a frame that is still on screen.
 import type { Skia, SkImage, SkPaint, SkPicture } from '@shopify/react-native-skia';
-import mapValues from 'lodash/mapValues';
 
-import { SHEET_SOURCES } from '../assets.generated';
 import { createExpiringCache } from './expiringCache';
 import { getAmbientLight } from './lighting';
 import { Painter, type PainterTools } from './painter';
-import { createDecalPaint, createOpacityPaints } from './paints';
+import { createOpacityPaints } from './paints';
+import { loadSheets } from './sheets';
 
 export type SkiaApi = typeof Skia;
 
@@ -31,7 +30,6 @@ const MAX_IDLE_SWEEP_COUNT = 6;
 type PaintFactory = (skia: SkiaApi, isNight: boolean) => SkPaint;
 
 export interface Resources extends PainterTools {
-  sheetImages: Partial<Record<string, SkImage>>;
   /** From transparent to opaque. */
   opacityPaints: SkPaint[];
   /** Calls `createPaint` once a scene. */
@@ -64,26 +62,14 @@ function createImageCache(loadImage: ImageLoader) {
   });
 }
 
-async function loadSheetImages(loadImage: ImageLoader, isNight: boolean): Promise<Record<string, SkImage>> {
-  const images: Record<string, SkImage> = {};
-  await Promise.all(
-    Object.entries(SHEET_SOURCES).map(async ([name, { day, night }]) => {
-      // Skia decodes an image when it is first drawn, so the sheets of other settings stay encoded.
-      const image = await loadImage(isNight ? night : day);
-      if (image) images[name] = image;
-    }),
-  );
-  return images;
-}
-
 export async function loadResources(
   skia: SkiaApi,
   loadImage: ImageLoader,
   isNight: boolean,
 ): Promise<Resources> {
-  const sheetImages = await loadSheetImages(loadImage, isNight);
-  const decalPaints = mapValues(sheetImages, (image) => createDecalPaint(skia, image));
-  const tools = { skia, isNight, colorPaint: skia.Paint(), opaquePaint: skia.Paint(), decalPaints };
+  const sheetCache = await loadSheets(skia, loadImage, isNight);
+  const { sheets } = sheetCache;
+  const tools = { skia, isNight, colorPaint: skia.Paint(), opaquePaint: skia.Paint(), sheets };
   const opacityPaints = createOpacityPaints(skia);
   const recorder = skia.PictureRecorder();
   const images = createImageCache(loadImage);
@@ -107,7 +93,6 @@ export async function loadResources(
 
   return {
     ...tools,
-    sheetImages,
     opacityPaints,
     getPaint: paints.get,
     getPicture: pictures.get,
@@ -116,16 +101,12 @@ export async function loadResources(
     sweep() {
       pictures.sweep();
       images.sweep();
+      sheetCache.sweep();
     },
     dispose() {
-      for (const cache of [pictures, images, paints]) cache.clear();
-      const fixedPaints = [
-        tools.colorPaint,
-        tools.opaquePaint,
-        ...opacityPaints,
-        ...Object.values(decalPaints),
-      ];
-      for (const object of [recorder, ...fixedPaints, ...Object.values(sheetImages)]) object.dispose();
+      for (const cache of [pictures, images, paints, sheetCache]) cache.clear();
+      for (const object of [recorder, tools.colorPaint, tools.opaquePaint, ...opacityPaints])
+        object.dispose();
     },
   };
 }

@@ -41,16 +41,24 @@ export function unpackSprites<Manifest extends Record<string, PackedSprite | Pac
 
 /** Stretches `sprite` over `destination`, in screen coordinates. */
 export function drawSpriteInBox(frame: Frame, sprite: Sprite, destination: Box, opacity = 1): void {
-  const { sheetImages, opacityPaints } = frame.resources;
+  const { sheets, opacityPaints } = frame.resources;
   const { levels } = sprite;
-  const image = sheetImages[sprite.sheetName];
-  if (!image) return;
+  const sheet = sheets[sprite.sheetName];
+  if (!sheet) return;
+  sheet.idleSweepCount = 0;
   // `drawImageRectOptions` ignores its mipmap argument.
   const minHeightPx = destination.height * frame.view.pixelsPerUnit * MIN_TEXELS_PER_PIXEL;
   let index = levels.length - 1;
   while (index > 0 && levels[index].height < minHeightPx) index--;
   const paint = selectOpacityPaint(opacityPaints, opacity);
-  frame.canvas.drawImageRectOptions(image, levels[index], destination, FILTER_LINEAR, MIPMAP_NONE, paint);
+  frame.canvas.drawImageRectOptions(
+    sheet.image,
+    levels[index],
+    destination,
+    FILTER_LINEAR,
+    MIPMAP_NONE,
+    paint,
+  );
 }
 
 export function drawMirroredSpriteInBox(

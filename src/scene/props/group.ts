@@ -1,4 +1,5 @@
-import { collectProps, type DrawItem, type Prop } from './prop';
+import { collectProps, createDrawList } from './drawList';
+import type { Prop } from './prop';
 
 /**
  * Returns a prop that is sorted like `base` and draws `children` after it in the order given, for things that
@@ -18,10 +19,10 @@ export function createGroupProp(base: Prop, children: Prop[]): Prop {
         sin: -sin,
         cos,
       };
-      const drawList: DrawItem[] = [];
+      const drawList = createDrawList();
       collectProps(drawList, children, viewpoint, frame);
       base.draw(frame, projection);
-      for (const item of drawList) item.draw(frame, item);
+      for (const item of drawList.items) item.draw(frame, item);
     },
   };
 }

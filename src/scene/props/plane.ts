@@ -1,12 +1,10 @@
 import meanBy from 'lodash/meanBy';
 
-import type { Frame } from '../frame';
 import type { Color } from '../graphics/color';
 import type { Painter } from '../graphics/painter';
 import { type Artwork, PICTURE_OFFSET_M } from '../graphics/resources';
 import type { Point } from '../graphics/shapes';
-import { CAMERA_HEIGHT_M, FOCAL_LENGTH } from '../viewport';
-import type { Projection } from './prop';
+import { CAMERA_HEIGHT_M } from '../viewport';
 import {
   getCrossProduct,
   getDotProduct,
@@ -42,7 +40,7 @@ export interface PlaneOptions extends PlaneBasis, PlaneVisibility {
   shade?: number;
 }
 
-/** Flat artwork at a position in a model. The vectors are unpacked because every frame reads them. */
+/** Flat artwork at a position in a model. The vectors are unpacked because a turn reads them every frame. */
 export interface Plane extends Required<Omit<PlaneVisibility, 'isTwoSided'>> {
   artwork: Artwork;
   originX: number;
@@ -66,7 +64,6 @@ export function placeArtwork(artwork: Artwork, options: PlaneBasis & PlaneVisibi
   const normal = getCrossProduct(yAxis, xAxis);
   return {
     artwork,
-
     minDepthM: options.minDepthM ?? -Infinity,
     maxDepthM: options.maxDepthM ?? Infinity,
     isDecoration: options.isDecoration ?? false,
@@ -128,64 +125,4 @@ export function createFace(corners: readonly Vector[], options: FaceOptions): Pl
     if (options.isReflective) painter.paintReflective(paint);
     else paint();
   });
-}
-
-/** Returns the planes that the camera may see from within `marginM` of where it is. */
-export function selectPlanes(
-  planes: Plane[],
-  { rightM, depthM, yawRad }: Projection,
-  marginM: number,
-): Plane[] {
-  const sin = Math.sin(yawRad);
-  const cos = Math.cos(yawRad);
-  const cameraX = depthM * sin - rightM * cos;
-  const cameraZ = -rightM * sin - depthM * cos;
-  return planes.filter(
-    (plane) =>
-      plane.normalX * cameraX + plane.normalZ * cameraZ + marginM > plane.minFacingM &&
-      depthM - marginM <= plane.maxDepthM &&
-      depthM + marginM > plane.minDepthM,
-  );
-}
-
-// `concat` copies the matrix, so one array serves every plane.
-const matrix = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-
-/** Draws the planes that face the camera, in order, each under its own homography. */
-export function drawPlanes(frame: Frame, planes: Plane[], { rightM, depthM, yawRad }: Projection): void {
-  const { canvas, clipScale, hasDecorations } = frame;
-  const { getPicture } = frame.resources;
-  const sin = Math.sin(yawRad);
-  const cos = Math.cos(yawRad);
-  const cameraX = depthM * sin - rightM * cos;
-  const cameraZ = -rightM * sin - depthM * cos;
-  const clipSin = clipScale * sin;
-  const clipCos = clipScale * cos;
-  const focalSin = FOCAL_LENGTH * clipSin;
-  const focalCos = FOCAL_LENGTH * clipCos;
-  const verticalScale = -FOCAL_LENGTH * clipScale;
-  for (let index = 0; index < planes.length; index++) {
-    const plane = planes[index];
-    if (plane.normalX * cameraX + plane.normalZ * cameraZ <= plane.minFacingM) continue;
-    if (depthM > plane.maxDepthM || depthM <= plane.minDepthM) continue;
-    if (!hasDecorations && plane.isDecoration) continue;
-    const x = plane.originX - cameraX;
-    const y = plane.originY - CAMERA_HEIGHT_M;
-    const z = plane.originZ - cameraZ;
-    const { xAxisX, xAxisZ, yAxisX, yAxisZ } = plane;
-    matrix[0] = xAxisX * focalCos + xAxisZ * focalSin;
-    matrix[2] = x * focalCos + z * focalSin;
-    matrix[3] = verticalScale * plane.xAxisY;
-    matrix[4] = verticalScale * plane.yAxisY;
-    matrix[5] = verticalScale * y;
-    matrix[6] = xAxisZ * clipCos - xAxisX * clipSin;
-    matrix[8] = z * clipCos - x * clipSin;
-    const isUpright = yAxisX === 0 && yAxisZ === 0;
-    matrix[1] = isUpright ? 0 : yAxisX * focalCos + yAxisZ * focalSin;
-    matrix[7] = isUpright ? 0 : yAxisZ * clipCos - yAxisX * clipSin;
-    canvas.save();
-    canvas.concat(matrix);
-    canvas.drawPicture(getPicture(plane.artwork));
-    canvas.restore();
-  }
 }

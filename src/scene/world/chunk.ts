@@ -18,19 +18,31 @@ export interface ChunkContent {
   animations: ((frame: Frame) => Prop[])[];
   /** By index in `GROUND_LAYERS`; null for an empty layer. */
   ground: (Artwork | null)[];
+  /** How far `props` reach beyond the chunk's `halfWidthM`. */
+  propOverhangM: number;
 }
 
-/** The unit of streaming and culling. Its content is built when it first comes into view. */
-export interface Chunk {
+interface ChunkExtent {
   center: Pose;
   /** Half of its extent along the heading of `center`. */
   halfLengthM: number;
   /** How far its ground reaches to either side. Terrain and props may reach further. */
   halfWidthM: number;
-  build(): ChunkContent;
-  content: ChunkContent | null;
-  /** How far the props of `content` reach beyond `halfWidthM`. */
-  propOverhangM: number;
+}
+
+/** Work that yields wherever it may continue in a later frame. */
+export type BuildSteps<Result = void> = Generator<undefined, Result>;
+
+export interface ChunkPlan extends ChunkExtent {
+  decorate(site: Site): BuildSteps;
+}
+
+/** The unit of streaming and culling. Its content is built shortly before it comes into view. */
+export interface Chunk extends ChunkExtent {
+  buildSteps: BuildSteps<ChunkContent>;
+  content?: ChunkContent;
+  /** How many of `GROUND_LAYERS` have been recorded at least once. */
+  recordedLayerCount: number;
 }
 
 interface SectionContext {
@@ -58,19 +70,16 @@ function isInSightLine(pose: Pose, signPose: Pose): boolean {
   return Math.abs(x) < SIGHT_LINE.halfWidthM && z > -SIGHT_LINE.beyondM && z < SIGHT_LINE.beforeM;
 }
 
-export function getPropOverhang({ center, halfWidthM }: Chunk, props: Prop[]): number {
-  return (
-    Math.max(0, ...props.map(({ pose, radiusM }) => Math.abs(getRelativePose(center, pose).x) + radiusM)) -
-    halfWidthM
-  );
+function getPropOverhang({ center, halfWidthM }: ChunkExtent, props: Prop[]): number {
+  const sin = Math.sin(center.yawRad);
+  const cos = Math.cos(center.yawRad);
+  const getReach = ({ pose, radiusM }: Prop) =>
+    Math.abs((pose.x - center.x) * cos - (pose.z - center.z) * sin) + radiusM;
+  return Math.max(0, ...props.map(getReach)) - halfWidthM;
 }
 
-/** Runs `decorate` on a new site and returns what it has added. */
-export function buildChunkContent(
-  context: SectionContext,
-  seed: number,
-  decorate: (site: Site) => void,
-): ChunkContent {
+/** Decorates a new site and returns what has been added to it. */
+function* buildContent(context: SectionContext, seed: number, plan: ChunkPlan): BuildSteps<ChunkContent> {
   const { section, isNight, surroundings } = context;
   const props: Prop[] = [];
   const animations: ChunkContent['animations'] = [];
@@ -81,7 +90,7 @@ export function buildChunkContent(
     lines: [],
     overlay: [],
   };
-  decorate({
+  yield* plan.decorate({
     section,
     routeSpans: surroundings.routeSpans,
     isNight,
@@ -96,5 +105,20 @@ export function buildChunkContent(
   const ground = GROUND_LAYERS.map((layer, index) =>
     createGroundArtwork(section, paints[layer], seed + index + 1),
   );
-  return { props, animations, ground };
+  return { props, animations, ground, propOverhangM: getPropOverhang(plan, props) };
+}
+
+export function createChunk(context: SectionContext, seed: number, plan: ChunkPlan): Chunk {
+  const { center, halfLengthM, halfWidthM } = plan;
+  const buildSteps = buildContent(context, seed, plan);
+  return { center, halfLengthM, halfWidthM, buildSteps, content: undefined, recordedLayerCount: 0 };
+}
+
+export function advanceBuild(chunk: Chunk): void {
+  chunk.content ??= chunk.buildSteps.next().value;
+}
+
+export function finishBuild(chunk: Chunk): ChunkContent {
+  while (!chunk.content) advanceBuild(chunk);
+  return chunk.content;
 }

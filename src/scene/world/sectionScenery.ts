@@ -20,7 +20,7 @@ import type { Prop } from '../props/prop';
 import { SETTING_SCENERY } from '../settings';
 import { createSignProps } from '../signs/signProps';
 import { createTrafficLightProps } from '../signs/trafficLight';
-import { buildChunkContent, type Chunk } from './chunk';
+import { type BuildSteps, type Chunk, type ChunkPlan, createChunk } from './chunk';
 import { type Course, createArcCourse } from './course';
 import { createRoadside, createStretch } from './stretch';
 import { SIDES } from './stripGeometry';
@@ -42,28 +42,28 @@ export interface SectionScenery {
   signals: Prop[];
 }
 
-type ChunkPlan = Pick<Chunk, 'center' | 'halfLengthM' | 'halfWidthM'> & { decorate(site: Site): void };
-
-function decorateRoadside(roadside: Roadside): void {
+function* decorateRoadside(roadside: Roadside): BuildSteps {
   const setting = SETTING_SCENERY[roadside.section.profile.setting];
   paintEdge(roadside, setting);
   setting.decorateRoadside(roadside);
+  yield;
 }
 
 /** Decorates an edge of the asphalt that belongs to no stretch. The roadside is on its right. */
-function decorateEdge(site: Site, edge: Course): void {
+function* decorateEdge(site: Site, edge: Course): BuildSteps {
   const priorStrips = site.section.strips;
-  decorateRoadside(createRoadside(site, edge, { side: 'right', stretch: null, priorStrips }));
+  yield* decorateRoadside(createRoadside(site, edge, { side: 'right', stretch: null, priorStrips }));
 }
 
-function decorateStretch(stretch: Stretch): void {
+function* decorateStretch(stretch: Stretch): BuildSteps {
   const setting = SETTING_SCENERY[stretch.section.profile.setting];
   const landmark = getLandmarkScenery(stretch.section);
   const settingSides = SIDES.filter((side) => !landmark?.replacedSides?.includes(side));
   paintSurface(stretch);
   paintLaneLines(stretch, { hasEdgeLines: setting.kerb.length === 0 });
   addRoadworks(stretch);
-  for (const side of settingSides) decorateRoadside(stretch.roadsides[side]);
+  yield;
+  for (const side of settingSides) yield* decorateRoadside(stretch.roadsides[side]);
   if (settingSides.length > 0) setting.decorateStretch?.(stretch);
   landmark?.decorateStretch?.(stretch);
 }
@@ -86,11 +86,11 @@ function planJunction(section: Section, junction: Junction): ChunkPlan {
     center: junction.center,
     halfLengthM: radiusM + JUNCTION_MARKING_REACH_M,
     halfWidthM: radiusM + VERGE_REACH_M,
-    decorate(site) {
+    *decorate(site) {
       const edges = getJunctionEdges(section, junction).map(createArcCourse);
       const hasEdgeLines = SETTING_SCENERY[section.profile.setting].kerb.length === 0;
       decorateJunction(site, junction, { edges, hasEdgeLines });
-      for (const edge of edges) decorateEdge(site, edge);
+      for (const edge of edges) yield* decorateEdge(site, edge);
     },
   };
 }
@@ -100,9 +100,9 @@ function planDeadEnd(strip: Strip): ChunkPlan {
     center: getArcPose(strip, strip.lengthM, getAxisOffset(strip.to)),
     halfLengthM: TERRAIN_REACH_M,
     halfWidthM: getHalfWidth(strip.to) + VERGE_REACH_M,
-    decorate(site) {
+    *decorate(site) {
       addDeadEndBarriers(site, strip);
-      for (const edge of getDeadEndEdges(strip)) decorateEdge(site, createArcCourse(edge));
+      for (const edge of getDeadEndEdges(strip)) yield* decorateEdge(site, createArcCourse(edge));
     },
   };
 }
@@ -112,7 +112,7 @@ function planMarkings({ markings, profile }: Section): ChunkPlan[] {
     center: marking.pose,
     halfLengthM: OVERHANG_M,
     halfWidthM: 2 * getHalfWidth(profile),
-    decorate(site) {
+    *decorate(site) {
       paintMarking(site, marking);
       if (marking.kind === 'finishLine') addFinishGate(site, marking.pose);
     },
@@ -124,8 +124,15 @@ function planLandmark(section: Section): ChunkPlan[] {
   if (!decorateSite) return [];
   const [strip] = section.strips;
   const startM = strip.lengthM / 2;
-  const decorate = (site: Site) => decorateSite(createStretch(site, { strip, index: 0, startM, lengthM: 0 }));
-  return [{ ...LANDMARK_EXTENT, center: getArcPose(strip, startM), decorate }];
+  return [
+    {
+      ...LANDMARK_EXTENT,
+      center: getArcPose(strip, startM),
+      *decorate(site) {
+        decorateSite(createStretch(site, { strip, index: 0, startM, lengthM: 0 }));
+      },
+    },
+  ];
 }
 
 /** The result serves every placement of the section. */
@@ -143,12 +150,5 @@ export function createSectionScenery(placement: Placement, { road, seed }: Simul
   ];
   const signals = section.signs.flatMap((mount) => createSignProps(placement, mount));
   if (junction?.hasTrafficLight) signals.push(...createTrafficLightProps(section, junction));
-  return {
-    signals,
-    chunks: plans.map(({ center, halfLengthM, halfWidthM, decorate }) => {
-      const chunkSeed = createSeed(random);
-      const build = () => buildChunkContent(context, chunkSeed, decorate);
-      return { center, halfLengthM, halfWidthM, build, content: null, propOverhangM: 0 };
-    }),
-  };
+  return { signals, chunks: plans.map((plan) => createChunk(context, createSeed(random), plan)) };
 }

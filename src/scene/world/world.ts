@@ -1,63 +1,60 @@
-// Streams the scenery: finds the chunks in view, builds the new ones, and draws their ground.
+// Streams the scenery: finds the chunks in view, and builds and records the next ones a step at a time.
+import type { SkPicture } from '@shopify/react-native-skia';
+
 import type { Pose } from '../../road/geometry';
 import type { Placement } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
 import { getViewpoint, type Viewpoint } from '../camera';
 import type { Frame } from '../frame';
-import { type Artwork, PICTURE_OFFSET_M } from '../graphics/resources';
-import { collectProps, type DrawItem, EDGE_MARGIN_RATIO, type Prop } from '../props/prop';
-import { CAMERA_HEIGHT_M, FAR_DEPTH_M, FOCAL_LENGTH } from '../viewport';
-import { type Chunk, type ChunkContent, getPropOverhang } from './chunk';
+import { collectProps, type DrawList } from '../props/drawList';
+import type { Prop } from '../props/prop';
+import { advanceBuild, type Chunk, type ChunkContent, finishBuild } from './chunk';
+import { addPropsInFrustum, type Frustum, getGapToFrustum } from './culling';
 import { getNearbyPlacements } from './nearbyPlacements';
 import { createSectionScenery, type SectionScenery } from './sectionScenery';
 import { GROUND_LAYERS } from './types';
 
 /** How far terrain and props may reach beyond a chunk's own ground. */
 const SCENERY_REACH_M = 70;
-const NEAREST_GROUND_DEPTH_M = 3;
-const TERRAIN_LAYER_INDEX = GROUND_LAYERS.indexOf('terrain');
+const TERRAIN_LAYER_COUNT = GROUND_LAYERS.indexOf('terrain') + 1;
 
 /** The search for what is in view is repeated when the camera has moved or turned this far. */
 const SEARCH_INTERVAL = { distanceM: 2.5, yawRad: 0.012 };
 /** Widens the view for that search, by enough for its result to hold until the next. */
 const SEARCH_MARGIN = { distanceM: 3.5, slope: 0.02 };
+/** A chunk within this margin of the view is prepared, so that no frame has to build all of it. */
+const PREPARATION_MARGIN = { distanceM: 20, slope: 0.06 };
 
 /** What may be in view of one placement. */
-interface VisiblePart {
+export interface VisiblePart {
   origin: Pose;
+  /** The camera in this frame, relative to `origin`. */
+  viewpoint: Viewpoint;
   props: Prop[];
   animations: ChunkContent['animations'];
   /** By index in `GROUND_LAYERS`. */
-  layers: Artwork[][];
+  layers: SkPicture[][];
 }
 
 export interface World {
   sceneryBySection: WeakMap<Section, SectionScenery>;
-  /** How many more chunks this frame may build. A junction brings many into range at once, deep in the fog. */
+  /** How many more chunks this frame may finish. A junction brings many into range at once, deep in the fog. */
   buildBudget: number;
   visibleParts: VisiblePart[];
-  /** The camera's pose at the last search; null while chunks are waiting to be built. */
-  searchPose: Pose | null;
+  /** Each is about to show its first `layerCount` ground layers. */
+  upcomingChunks: { chunk: Chunk; layerCount: number }[];
+  /** Null while chunks in view are waiting to be built. */
+  lastSearch: { pose: Pose; cacheEpoch: symbol } | null;
 }
 
 export function createWorld(): World {
-  return { sceneryBySection: new WeakMap(), buildBudget: 0, visibleParts: [], searchPose: null };
-}
-
-/** Returns the smallest reach to either side of the road at which any part of `chunk` is in view. */
-function getMinVisibleReach(chunk: Chunk, viewpoint: Viewpoint, slope: number): number {
-  const { center } = chunk;
-  const halfLengthM = chunk.halfLengthM + SEARCH_MARGIN.distanceM;
-  const x = center.x - viewpoint.x;
-  const z = center.z - viewpoint.z;
-  const depthM = x * viewpoint.sin + z * viewpoint.cos;
-  const sideM = Math.abs(x * viewpoint.cos - z * viewpoint.sin);
-  const sin = Math.abs(Math.sin(center.yawRad - viewpoint.yawRad));
-  const cos = Math.sqrt(1 - sin * sin);
-  const farEndM = depthM + cos * halfLengthM;
-  const depthGapM = Math.max(NEAREST_GROUND_DEPTH_M - farEndM, depthM - cos * halfLengthM - FAR_DEPTH_M);
-  const sideGapM = sideM - sin * halfLengthM - farEndM * slope;
-  return Math.max(depthGapM > 0 ? depthGapM / sin : 0, sideGapM / (cos + sin * slope));
+  return {
+    sceneryBySection: new WeakMap(),
+    buildBudget: 0,
+    visibleParts: [],
+    upcomingChunks: [],
+    lastSearch: null,
+  };
 }
 
 function getScenery(world: World, placement: Placement, { simulation }: Frame): SectionScenery {
@@ -70,106 +67,106 @@ function getScenery(world: World, placement: Placement, { simulation }: Frame): 
 }
 
 function getContent(world: World, chunk: Chunk): ChunkContent | null {
-  if (!chunk.content && world.buildBudget > 0) {
-    world.buildBudget--;
-    chunk.content = chunk.build();
-    chunk.propOverhangM = getPropOverhang(chunk, chunk.content.props);
+  if (chunk.content) return chunk.content;
+  if (world.buildBudget === 0) {
+    world.lastSearch = null;
+    return null;
   }
-  if (!chunk.content) world.searchPose = null;
-  return chunk.content;
+  world.buildBudget--;
+  return finishBuild(chunk);
 }
 
-function addPropsNearView(
-  nearProps: Prop[],
-  props: Prop[],
-  { x, z, sin, cos }: Viewpoint,
-  slope: number,
-): void {
-  const marginM = SEARCH_MARGIN.distanceM;
-  for (let index = 0; index < props.length; index++) {
-    const { pose, radiusM, maxDepthM } = props[index];
-    const depthM = (pose.x - x) * sin + (pose.z - z) * cos;
-    if (depthM - marginM > maxDepthM) continue;
-    const sideM = Math.abs((pose.x - x) * cos - (pose.z - z) * sin);
-    if (sideM < depthM * slope + radiusM * EDGE_MARGIN_RATIO + marginM) nearProps.push(props[index]);
+function getVisibleLayerCount(gapM: number): number {
+  if (gapM < 0) return GROUND_LAYERS.length;
+  return gapM < SCENERY_REACH_M ? TERRAIN_LAYER_COUNT : 0;
+}
+
+function createFrustum({ view }: Frame, viewpoint: Viewpoint, margin: typeof SEARCH_MARGIN): Frustum {
+  return { viewpoint, slope: view.slope + margin.slope, marginM: margin.distanceM };
+}
+
+function addUpcomingChunks({ upcomingChunks }: World, chunks: Chunk[], frustum: Frustum): void {
+  for (const chunk of chunks) {
+    if (chunk.recordedLayerCount >= GROUND_LAYERS.length) continue;
+    const layerCount = getVisibleLayerCount(getGapToFrustum(chunk, frustum));
+    if (layerCount > chunk.recordedLayerCount) upcomingChunks.push({ chunk, layerCount });
   }
 }
 
-function findVisiblePart(world: World, placement: Placement, frame: Frame): VisiblePart {
+function searchPlacement(world: World, placement: Placement, frame: Frame): void {
   const { origin } = placement;
+  const { getPicture } = frame.resources;
   const { chunks, signals } = getScenery(world, placement, frame);
   const viewpoint = getViewpoint(frame.camera, origin);
-  const slope = frame.view.slope + SEARCH_MARGIN.slope;
+  const frustum = createFrustum(frame, viewpoint, SEARCH_MARGIN);
   const part: VisiblePart = {
     origin,
-    props: [...signals],
+    viewpoint,
+    props: [],
     animations: [],
     layers: GROUND_LAYERS.map(() => []),
   };
+  addPropsInFrustum(part.props, signals, frustum);
+  let isVisible = part.props.length > 0;
   for (const chunk of chunks) {
-    const gapM = getMinVisibleReach(chunk, viewpoint, slope) - chunk.halfWidthM - SEARCH_MARGIN.distanceM;
-    const content = gapM < SCENERY_REACH_M && getContent(world, chunk);
+    const gapM = getGapToFrustum(chunk, frustum);
+    const layerCount = getVisibleLayerCount(gapM);
+    const content = layerCount > 0 && getContent(world, chunk);
     if (!content) continue;
-    if (gapM < chunk.propOverhangM) addPropsNearView(part.props, content.props, viewpoint, slope);
+    isVisible = true;
+    if (gapM < content.propOverhangM) addPropsInFrustum(part.props, content.props, frustum);
     part.animations.push(...content.animations);
-    const layerCount = gapM < 0 ? GROUND_LAYERS.length : TERRAIN_LAYER_INDEX + 1;
     for (let index = 0; index < layerCount; index++) {
       const artwork = content.ground[index];
-      if (artwork) part.layers[index].push(artwork);
+      if (artwork) part.layers[index].push(getPicture(artwork));
     }
+    chunk.recordedLayerCount = Math.max(chunk.recordedLayerCount, layerCount);
   }
-  return part;
+  if (isVisible) world.visibleParts.push(part);
+  addUpcomingChunks(world, chunks, createFrustum(frame, viewpoint, PREPARATION_MARGIN));
 }
 
-function isSearchDue({ searchPose }: World, { x, z, yawRad }: Pose): boolean {
+function isSearchDue({ lastSearch }: World, { camera, cacheEpoch }: Frame): boolean {
+  if (lastSearch?.cacheEpoch !== cacheEpoch) return true;
+  const { x, z, yawRad } = lastSearch.pose;
+  const { pose } = camera;
   return (
-    !searchPose ||
-    Math.hypot(x - searchPose.x, z - searchPose.z) > SEARCH_INTERVAL.distanceM ||
-    Math.abs(yawRad - searchPose.yawRad) > SEARCH_INTERVAL.yawRad
+    Math.hypot(pose.x - x, pose.z - z) > SEARCH_INTERVAL.distanceM ||
+    Math.abs(pose.yawRad - yawRad) > SEARCH_INTERVAL.yawRad
   );
 }
 
+/** Runs one build step or records one ground layer. */
+function prepareUpcomingChunk({ upcomingChunks }: World, { resources }: Frame): void {
+  if (upcomingChunks.length === 0) return;
+  const { chunk, layerCount } = upcomingChunks[0];
+  if (!chunk.content) return advanceBuild(chunk);
+  const artwork = chunk.content.ground[chunk.recordedLayerCount++];
+  if (artwork) resources.getPicture(artwork);
+  if (chunk.recordedLayerCount >= layerCount) upcomingChunks.shift();
+}
+
+/** `buildBudget` is the number of chunks that may be finished at once because they are already in view. */
+export function updateWorld(world: World, frame: Frame, buildBudget: number): void {
+  const { camera, simulation, cacheEpoch } = frame;
+  if (!isSearchDue(world, frame)) {
+    for (const part of world.visibleParts) part.viewpoint = getViewpoint(camera, part.origin);
+    prepareUpcomingChunk(world, frame);
+    return;
+  }
+  world.buildBudget = buildBudget;
+  world.lastSearch = { pose: camera.pose, cacheEpoch };
+  world.visibleParts = [];
+  world.upcomingChunks = [];
+  for (const placement of getNearbyPlacements(simulation.car)) searchPlacement(world, placement, frame);
+}
+
 /** Appends the visible scenery and signs to `drawList`. */
-export function collectWorld(drawList: DrawItem[], world: World, frame: Frame): void {
-  const { camera, simulation } = frame;
-  if (isSearchDue(world, camera.pose)) {
-    world.searchPose = camera.pose;
-    world.visibleParts = getNearbyPlacements(simulation.car)
-      .map((placement) => findVisiblePart(world, placement, frame))
-      .filter(({ props, animations, layers }) =>
-        [props, animations, ...layers].some(({ length }) => length > 0),
-      );
-  }
-  for (const { origin, props, animations } of world.visibleParts) {
-    const viewpoint = getViewpoint(camera, origin);
+export function collectWorld(drawList: DrawList, world: World, frame: Frame): void {
+  for (const { viewpoint, props, animations } of world.visibleParts) {
     collectProps(drawList, props, viewpoint, frame);
-    for (const getProps of animations) collectProps(drawList, getProps(frame), viewpoint, frame);
-  }
-}
-
-function getGroundMatrix({ x, z, sin, cos }: Viewpoint, clipScale: number): number[] {
-  const originX = -PICTURE_OFFSET_M - x;
-  const originZ = -PICTURE_OFFSET_M - z;
-  const focalLength = FOCAL_LENGTH * clipScale;
-  // prettier-ignore
-  return [
-    focalLength * cos, -focalLength * sin, focalLength * (originX * cos - originZ * sin),
-    0, 0, focalLength * CAMERA_HEIGHT_M,
-    clipScale * sin, clipScale * cos, clipScale * (originX * sin + originZ * cos),
-  ];
-}
-
-export function drawGround({ canvas, resources, camera, clipScale }: Frame, { visibleParts }: World): void {
-  const matrices = visibleParts.map(({ origin }) => getGroundMatrix(getViewpoint(camera, origin), clipScale));
-  for (let layerIndex = 0; layerIndex < GROUND_LAYERS.length; layerIndex++) {
-    for (let partIndex = 0; partIndex < visibleParts.length; partIndex++) {
-      const artworks = visibleParts[partIndex].layers[layerIndex];
-      if (artworks.length === 0) continue;
-      canvas.save();
-      canvas.concat(matrices[partIndex]);
-      for (let index = 0; index < artworks.length; index++)
-        canvas.drawPicture(resources.getPicture(artworks[index]));
-      canvas.restore();
+    for (let index = 0; index < animations.length; index++) {
+      collectProps(drawList, animations[index](frame), viewpoint, frame);
     }
   }
 }
