@@ -5,7 +5,7 @@ import { interpolate } from '../interpolation';
 /** `#rrggbb` or `#rrggbbaa`. */
 export type Color = string;
 
-/** Multiplies the channels of a colour. */
+/** Multiplies the channels of a colour, each by at most 1: the native binding draws a channel above 1 as black. */
 export interface Light {
   red: number;
   green: number;
