@@ -1,15 +1,24 @@
 import { File, Paths } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { captureDeviceView } from '../../src/services/capture';
 import { deviceClock } from '../../src/services/clock';
+import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { deviceHaptics } from '../../src/services/haptics';
 import { deviceSnapshotFiles } from '../../src/services/snapshotFiles';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+test('the database opens on a connection that no other object shares', async () => {
+  await createDeviceServices().openDatabase();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('vung-lai.db', { useNewConnection: true });
+});
 
 describe('capture', () => {
   const captureView = () => captureDeviceView({} as View, { widthPx: 480, heightPx: 960 });
