@@ -58,7 +58,7 @@ export const KARST_SHAPES: PeakShape[] = [
 
 export type DayNightColors = Record<'day' | 'night', Color>;
 
-export interface Range {
+interface Range {
   baseY: number;
   maxHeight: number;
   halfWidth: number;

@@ -7,7 +7,7 @@ import { getRampRatio } from '../../interpolation';
 const OPENING = { gapM: 2, leadSec: 0.4, travelM: 7 };
 const CLOSING = { gapM: 1, travelM: 6 };
 
-export interface TollBarrier {
+interface TollBarrier {
   /** A route distance. */
   atM: number;
   /** The middle of its lane, which is negative for oncoming traffic. */
