@@ -1,4 +1,5 @@
 // Builds the drives that the contact sheets, the benchmarks and the scene's tests look at.
+import { SIGNS } from '../../src/content/signs';
 import type { Setting } from '../../src/content/types';
 import { createRunSimulation } from '../../src/drive/runSimulation';
 import type { Landmark } from '../../src/road/landmarks';
@@ -23,6 +24,8 @@ const EXIT_STEERING_RANGE_M = 200;
 export interface DriveSpec {
   level?: number;
   endless?: boolean;
+  /** The duration in minutes of a Practice over every sign. */
+  practice?: number;
   /** Defaults to the scenario of `sign`. */
   scenario?: string;
   sign?: string;
@@ -82,8 +85,12 @@ function createExitDriver(simulation: Simulation, exit: ExitDirection): Driver {
 }
 
 function createSpecSimulation(spec: DriveSpec): Simulation {
-  const { level, endless, seed = 1 } = spec;
+  const { level, endless, practice, seed = 1 } = spec;
   if (level) return createRunSimulation({ mode: 'level', levelId: level }, seed);
+  if (practice) {
+    const signIds = SIGNS.map(({ id }) => id);
+    return createRunSimulation({ mode: 'practice', signIds, durationMin: practice }, seed);
+  }
   return endless ? createRunSimulation({ mode: 'endless' }, seed) : createScenarioSimulation(spec, seed);
 }
 

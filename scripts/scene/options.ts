@@ -9,6 +9,7 @@ type OptionValue = string | number | boolean;
 const DRIVE_OPTION_TYPES: Record<keyof DriveSpec, string> = {
   level: 'number',
   endless: 'boolean',
+  practice: 'number',
   scenario: 'string',
   sign: 'string',
   variant: 'string',

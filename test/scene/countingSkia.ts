@@ -17,7 +17,7 @@ const CANVAS_METHODS = [
   'drawVertices',
 ];
 
-export interface CountingImage {
+interface CountingImage {
   source: number;
   isDecoded: boolean;
   hasMipmaps: boolean;

@@ -7,7 +7,10 @@ const SIDES = getCuboidSides({ widthM: 2, heightM: 2, lengthM: 2 });
 /** Returns the vertex colours of each mesh that is drawn. */
 function drawAhead(facets: Facet[], { isNight }: { isNight: boolean }) {
   const MakeVertices = jest.fn().mockReturnValue({ dispose: jest.fn() });
-  const frame = { canvas: { drawVertices: jest.fn() }, resources: { skia: { MakeVertices }, isNight } };
+  const frame = {
+    canvas: { drawVertices: jest.fn() },
+    resources: { skia: { MakeVertices }, opacityPaints: [], isNight },
+  };
   drawFacets(frame as unknown as Frame, facets, { rightM: 0, depthM: 20, yawRad: 0 });
   return MakeVertices.mock.calls.map(([, , , colors]) => colors);
 }

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import once from 'lodash/once';
 import times from 'lodash/times';
 
 import { createScene, type Scene } from '../../../src/scene/createScene';
@@ -39,8 +40,6 @@ function measureFrame({ skia, surface, gl, draws }: GpuEnvironment, scene: Scene
 async function sampleDrive(environment: GpuEnvironment, spec: DriveSpec) {
   const { simulation, step } = createDrive(spec);
   const scene = await createScene({ ...environment, simulation });
-  // Compiles the shaders and lets the WebAssembly warm up.
-  times(MEASURED_FRAME_COUNT, () => measureFrame(environment, scene));
   const samples = [];
   while (!simulation.outcome && simulation.stepCount < toStepCount(MAX_DRIVE_SEC)) {
     await environment.waitForImages();
@@ -52,14 +51,21 @@ async function sampleDrive(environment: GpuEnvironment, spec: DriveSpec) {
   return samples;
 }
 
-/** Samples the whole drive, then returns to its slowest frame and measures the median playback time there. */
-export async function measurePlayback(assetPaths: string[], spec: DriveSpec) {
+/** Every drive shares it, so that the shaders are compiled and the WebAssembly warms up only once. */
+const getWarmEnvironment = once(async (assetPaths: string[]) => {
   const { width, height, pixelRatio } = VIEWPORT;
   const environment = await createGpuEnvironment(assetPaths, {
     width: width * pixelRatio,
     height: height * pixelRatio,
   });
   environment.draws.isSkipped = true;
+  await sampleDrive(environment, { level: 1 });
+  return environment;
+});
+
+/** Samples the whole drive, then returns to its slowest frame and measures the median playback time there. */
+export async function measurePlayback(assetPaths: string[], spec: DriveSpec) {
+  const environment = await getWarmEnvironment(assetPaths);
   const samples = await sampleDrive(environment, spec);
   const { simulation, step } = createDrive(spec);
   times(maxBy(samples, 'durationMs')?.stepCount ?? 0, step);

@@ -143,7 +143,10 @@ export class Painter {
   /** Draws the areas and glows that have been collected. The owner of the canvas calls it last. */
   flush(): void {
     if (!this.pendingBatch) return;
-    drawTriangleBatch(this.canvas, this.pendingBatch, this.tools);
+    drawTriangleBatch(this.canvas, this.pendingBatch, {
+      skia: this.tools.skia,
+      paint: this.tools.opaquePaint,
+    });
     this.pendingBatch = null;
   }
 

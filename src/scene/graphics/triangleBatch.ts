@@ -65,8 +65,7 @@ export function addGlow({ points, colors, indices }: TriangleBatch, oval: Oval, 
 export function drawTriangleBatch(
   canvas: SkCanvas,
   { points, colors, indices }: TriangleBatch,
-  { skia, opaquePaint }: { skia: SkiaApi; opaquePaint: SkPaint },
-  paint = opaquePaint,
+  { skia, paint }: { skia: SkiaApi; paint: SkPaint },
 ): void {
   if (indices.length === 0) return;
   const vertices = skia.MakeVertices(VERTEX_TRIANGLES, points, null, colors, indices);

@@ -15,6 +15,8 @@ import { CAMERA_HEIGHT_M, FOCAL_LENGTH, NEAR_DEPTH_M } from '../viewport';
 import type { Projection } from './prop';
 import { getDotProduct, getFaceNormal, getShade, type Vector } from './vector';
 
+const HASH_FACTOR = 131;
+
 /** A flat-coloured polygon of a mesh. */
 export interface Facet {
   corners: readonly Vector[];
@@ -82,11 +84,21 @@ function projectOutline(
   return outline;
 }
 
-/** What is kept between frames. `batch` refers to the objects in `points`, which are moved in place. */
+/** `x` and `y` are its position on the screen, and are updated in place. */
+interface Vertex {
+  x: number;
+  y: number;
+  modelX: number;
+  modelY: number;
+  modelZ: number;
+}
+
+/** What is kept between frames. */
 interface MeshCache {
-  /** The distinct corners of the visible facets. */
-  vertices: Vector[];
-  points: { x: number; y: number }[];
+  facets: Facet[];
+  isNight: boolean;
+  /** The distinct corners of the visible facets. They are the points of `batch`. */
+  vertices: Vertex[];
   isFacetVisible: boolean[];
   batch: TriangleBatch | null;
   /** No facet turns towards or away from a camera within `rangeM` of this position. */
@@ -102,8 +114,9 @@ function getMeshCache(facets: Facet[], isNight: boolean): MeshCache {
   let cache = cacheByFacets.get(facets);
   if (!cache) {
     cache = {
+      facets,
+      isNight,
       vertices: [],
-      points: [],
       isFacetVisible: [],
       batch: null,
       culledAt: { x: 0, z: 0, rangeM: 0 },
@@ -113,8 +126,8 @@ function getMeshCache(facets: Facet[], isNight: boolean): MeshCache {
   return cache;
 }
 
-function cullBackFacets(cache: MeshCache, facets: Facet[], cameraX: number, cameraZ: number): void {
-  const { isFacetVisible, culledAt } = cache;
+function cullBackFacets(cache: MeshCache, cameraX: number, cameraZ: number): void {
+  const { facets, isFacetVisible, culledAt } = cache;
   if (Math.hypot(cameraX - culledAt.x, cameraZ - culledAt.z) < culledAt.rangeM) return;
   let rangeM = Infinity;
   for (let index = 0; index < facets.length; index++) {
@@ -130,39 +143,46 @@ function cullBackFacets(cache: MeshCache, facets: Facet[], cameraX: number, came
   cache.culledAt = { x: cameraX, z: cameraZ, rangeM };
 }
 
-/** Empties the cache's vertices, and returns a function that adds each distinct corner once. */
-function createPointLookup(cache: MeshCache): (corner: Vector) => SkPoint {
-  cache.vertices = [];
-  cache.points = [];
-  return (corner) => {
-    const { vertices, points } = cache;
-    const { 0: x, 1: y, 2: z } = corner;
-    for (let index = vertices.length - 1; index >= 0; index--) {
-      const vertex = vertices[index];
-      if (vertex[0] === x && vertex[1] === y && vertex[2] === z) return points[index];
-    }
-    const point = { x: 0, y: 0 };
-    vertices.push(corner);
-    points.push(point);
-    return point;
+function createBatch(
+  { facets, isFacetVisible, isNight }: MeshCache,
+  getOutline: (corners: readonly Vector[]) => SkPoint[],
+): TriangleBatch {
+  const batch = createTriangleBatch();
+  facets.forEach(({ corners, dayColor, nightColor }, index) => {
+    if (isFacetVisible[index]) addPolygon(batch, getOutline(corners), isNight ? nightColor : dayColor);
+  });
+  return batch;
+}
+
+/** Returns a function that finds the vertex of a corner, or appends it to `vertices`. */
+function createVertexLookup(vertices: Vertex[]): (corner: Vector) => Vertex {
+  const vertexByHash = new Map<number, Vertex>();
+  return ({ 0: modelX, 1: modelY, 2: modelZ }) => {
+    const hash = (modelX * HASH_FACTOR + modelY) * HASH_FACTOR + modelZ;
+    const existing = vertexByHash.get(hash);
+    if (existing?.modelX === modelX && existing.modelZ === modelZ) return existing;
+    const vertex = { x: 0, y: 0, modelX, modelY, modelZ };
+    vertexByHash.set(hash, vertex);
+    vertices.push(vertex);
+    return vertex;
   };
 }
 
-/** Moves `points` to the screen positions of `vertices`. Returns false if the near plane cuts the mesh. */
+/** Returns false if the near plane cuts the mesh. */
 function projectVertices(
-  { vertices, points }: MeshCache,
+  vertices: Vertex[],
   { rightM, depthM }: Projection,
   sin: number,
   cos: number,
 ): boolean {
   for (let index = 0; index < vertices.length; index++) {
-    const { 0: x, 1: y, 2: z } = vertices[index];
-    const vertexDepthM = depthM - x * sin + z * cos;
+    const vertex = vertices[index];
+    const { modelX, modelZ } = vertex;
+    const vertexDepthM = depthM - modelX * sin + modelZ * cos;
     if (vertexDepthM < NEAR_DEPTH_M) return false;
     const unitsPerM = FOCAL_LENGTH / vertexDepthM;
-    const point = points[index];
-    point.x = (rightM + x * cos + z * sin) * unitsPerM;
-    point.y = (CAMERA_HEIGHT_M - y) * unitsPerM;
+    vertex.x = (rightM + modelX * cos + modelZ * sin) * unitsPerM;
+    vertex.y = (CAMERA_HEIGHT_M - vertex.modelY) * unitsPerM;
   }
   return true;
 }
@@ -178,21 +198,15 @@ export function drawFacets(
   const sin = Math.sin(yawRad);
   const cos = Math.cos(yawRad);
   const cache = getMeshCache(facets, resources.isNight);
-  const createBatch = (getOutline: (corners: readonly Vector[]) => SkPoint[]) => {
-    const batch = createTriangleBatch();
-    facets.forEach(({ corners, dayColor, nightColor }, index) => {
-      if (cache.isFacetVisible[index])
-        addPolygon(batch, getOutline(corners), resources.isNight ? nightColor : dayColor);
-    });
-    return batch;
-  };
-  cullBackFacets(cache, facets, depthM * sin - rightM * cos, -rightM * sin - depthM * cos);
+  cullBackFacets(cache, depthM * sin - rightM * cos, -rightM * sin - depthM * cos);
   if (!cache.batch) {
-    const getPoint = createPointLookup(cache);
-    cache.batch = createBatch((corners) => corners.map(getPoint));
+    cache.vertices = [];
+    const getVertex = createVertexLookup(cache.vertices);
+    cache.batch = createBatch(cache, (corners) => corners.map(getVertex));
   }
-  const batch = projectVertices(cache, projection, sin, cos)
+  const batch = projectVertices(cache.vertices, projection, sin, cos)
     ? cache.batch
-    : createBatch((corners) => projectOutline(corners, projection, sin, cos));
-  drawTriangleBatch(canvas, batch, resources, selectOpacityPaint(resources.opacityPaints, opacity));
+    : createBatch(cache, (corners) => projectOutline(corners, projection, sin, cos));
+  const paint = selectOpacityPaint(resources.opacityPaints, opacity);
+  drawTriangleBatch(canvas, batch, { skia: resources.skia, paint });
 }
