@@ -6,7 +6,7 @@ import { createDrive, type DriveSpec } from '../../scripts/scene/drives';
 import { SETTINGS } from '../../src/content/types';
 import { createScene, type DrawOptions } from '../../src/scene/createScene';
 import { toStepCount } from '../../src/simulation/timing';
-import { createCountingSkia } from './countingSkia';
+import { createCountingSkia, waitForImages } from './countingSkia';
 
 async function startScene(spec: DriveSpec) {
   const counter = createCountingSkia();
@@ -30,10 +30,6 @@ async function startScene(spec: DriveSpec) {
     return values;
   };
   return { ...counter, scene, drawFrame, drive };
-}
-
-function waitForImages(): Promise<unknown> {
-  return new Promise(process.nextTick);
 }
 
 describe.each(SETTINGS)('%s at night', (setting) => {

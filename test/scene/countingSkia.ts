@@ -118,3 +118,7 @@ export function createCountingSkia(): CountingSkia {
     getDecodedImages: () => [...liveImages].filter(({ isDecoded }) => isDecoded),
   };
 }
+
+export function waitForImages(): Promise<unknown> {
+  return new Promise(process.nextTick);
+}
