@@ -1,3 +1,4 @@
+import { createDrive } from '../../scripts/scene/drives';
 import { LEVELS } from '../../src/content/levels';
 import { createLevelRoad } from '../../src/road/levelRoad';
 import { createSignalProps } from '../../src/scene/signs/signalProps';
@@ -20,6 +21,12 @@ describe.each(LEVELS)('level $id', (level) => {
       listUnreadableSigns(createLevelRoad(level, 1), { lane: RIGHTMOST_LANE, viewport: SMALL_PHONE }),
     ).toEqual([]);
   });
+});
+
+test('a mouth sign is readable behind an announcement of three faces on a 360 x 640 screen', () => {
+  const { road } = createDrive({ sign: 'i423c', setting: 'suburb', lanes: 3 }).simulation;
+
+  expect(listUnreadableSigns(road, { lane: RIGHTMOST_LANE, viewport: SMALL_PHONE })).toEqual([]);
 });
 
 describe('a face with a reading depth of 60 m', () => {

@@ -60,7 +60,8 @@ export function signSideRoad(
   const exits = section.exits.filter(({ direction }) =>
     side === 'both' ? direction !== 'straight' : direction === side,
   );
-  for (const exit of exits) postMouthSign(section, exit, faces);
+  // The mouth sign is raised above the announcement, where a second face would leave a small screen.
+  for (const exit of exits) postMouthSign(section, exit, [faces[0]]);
   if (isOneWay) makeArmOneWay(section, turn);
   if (!fineRuleId) return;
   banExits(layout, section, { bans: exits.map((exit) => exit.direction), sign: faces[0], fineRuleId });
