@@ -7,9 +7,10 @@ import {
   getPathPose,
   offsetPose,
   ORIGIN,
+  type Path,
   toRadians,
 } from '../geometry';
-import type { CrossSection, Junction, Section } from '../sectionTypes';
+import type { CrossSection, Junction, Section, Strip } from '../sectionTypes';
 import { addRoad, createStrip, createThroughExit, getApproachLength } from './carriageway';
 import { type JunctionSection, repeatSpeedLimit } from './junction';
 import { appendSection, type Layout } from './layout';
@@ -22,6 +23,12 @@ export const FORK_APPROACH = createStraight(90);
 const FORK_RUN_OUT = createStraight(70);
 // Long enough for its far end to stay out of view from the ramp.
 const MAIN_CARRIAGEWAY_M = 260;
+
+/** The bend gains the emergency lane of `main`, so that their edges meet. */
+function createMergingStrips([straight, bend]: Path, main: CrossSection): Strip[] {
+  const to = { ...RAMP, shoulderM: main.shoulderM };
+  return [createStrip(straight, RAMP), createStrip(bend, RAMP, { to })];
+}
 
 /** Continues a `RAMP` onto an expressway of `lanes` lanes, and returns the acceleration lane's section. */
 export function addEntryRamp(
@@ -36,7 +43,7 @@ export function addEntryRamp(
   const mainArc = { ...createStraight(MAIN_CARRIAGEWAY_M), start: offsetPose(end, 0, -MAIN_CARRIAGEWAY_M) };
   appendSection(layout, {
     lengthM: rampLengthM,
-    strips: [...path.map((arc) => createStrip(arc, RAMP)), createStrip(mainArc, main)],
+    strips: [...createMergingStrips(path, main), createStrip(mainArc, main)],
     exits: [{ direction: 'straight', path, pathLateralM: 0, end, clearM: layout.endM }],
   });
   layout.profile = { ...layout.profile, ...main, lanes: lanes + 1 };
@@ -51,7 +58,7 @@ export function addJoiningRamp(layout: Layout, lengthM: number): void {
   const end = offsetPose(ORIGIN, lanes * LANE_WIDTH_M, lengthM);
   const bendStart = getArcPose({ ...RAMP_BEND, start: end }, -RAMP_BEND.lengthM);
   const path = createPath(offsetPose(bendStart, 0, -RAMP_STRAIGHT.lengthM), [RAMP_STRAIGHT, RAMP_BEND]);
-  addRoad(layout, { lengthM }).strips.push(...path.map((arc) => createStrip(arc, RAMP)));
+  addRoad(layout, { lengthM }).strips.push(...createMergingStrips(path, layout.profile));
   layout.profile = { ...layout.profile, lanes: lanes + 1 };
 }
 
