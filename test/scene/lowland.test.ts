@@ -1,9 +1,12 @@
 import { createDrive, type DriveSpec } from '../../scripts/scene/drives';
+import { getLaneCenter } from '../../src/road/crossSection';
 import { getArcPose } from '../../src/road/geometry';
 import { getNextPlacement, type Placement } from '../../src/road/placement';
 import { finishBuild } from '../../src/scene/world/chunk';
 import { createSectionScenery } from '../../src/scene/world/sectionScenery';
 import { getSurroundings, getZoneDistance } from '../../src/scene/world/surroundings';
+import { DIMENSIONS } from '../../src/simulation/dimensions';
+import { LAY_BY } from '../../src/simulation/traffic/pullOver';
 
 function findJunctionPlacement(placement: Placement): Placement {
   const next = getNextPlacement(placement, placement.section.exits[0]);
@@ -46,4 +49,14 @@ test('a row of houses stands across a dead end in the city', () => {
   const [end] = strips.filter(({ isDeadEnd }) => isDeadEnd).map((strip) => getArcPose(strip, strip.lengthM));
 
   expect(poses.filter(({ x, z }) => z > end.z && Math.abs(x - end.x) < 10)).not.toEqual([]);
+});
+
+test.each([1, 2, 3, 4])('no prop stands where a lorry stops on a rural verge, with seed %i', (seed) => {
+  const { simulation } = createDrive({ setting: 'rural', seed });
+  const { chunks } = createSectionScenery(simulation.car.placement, simulation);
+  const lorryEdgeM = getLaneCenter(1) + DIMENSIONS.lorry.widthM / 2;
+
+  const poses = chunks.flatMap((chunk) => finishBuild(chunk).props).map(({ pose }) => pose);
+
+  expect(poses.filter(({ x, z }) => x > 0 && x < lorryEdgeM && z > 20 && z < LAY_BY.toM)).toEqual([]);
 });

@@ -12,14 +12,14 @@ const VERGE_LANE = 1;
 const LAST_CHANCE_M = 10;
 const VERGE_GAP = { minGapM: 1, reactionSec: 0 };
 /** From the start of a section. Signs stand at the ends of sections, so this stretch of verge is free. */
-const LAY_BY = { fromM: 10, toM: 48 };
+export const LAY_BY = { fromM: 10, toM: 48 };
 
-function hasLayBy({ profile, lengthM, strips, junction, landmark, markings }: Section): boolean {
+export function hasLayBy({ profile, lengthM, strips, junction, landmark, markings }: Section): boolean {
   const isPlainStraight = strips[0].curvature === 0 && !junction && !landmark && markings.length === 0;
   return profile.setting === 'rural' && isPlainStraight && lengthM > LAY_BY.toM;
 }
 
-function isSingleLane({ profile, endCrossSection }: Section): boolean {
+export function isSingleLane({ profile, endCrossSection }: Section): boolean {
   return profile.lanes === 1 && endCrossSection.lanes === 1;
 }
 

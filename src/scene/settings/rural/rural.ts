@@ -13,6 +13,7 @@ import {
   addRiceFields,
 } from './farmland';
 import { addFarmstead, addVillageGate } from './hamlet';
+import { bypassLayBy } from './layBy';
 import { addFarPaddies, CROP_STAGES, type CropStage, GRASS_COLOR } from './paddies';
 import { addKilometreStone, addVergeLife, paintOvergrowth, VERGE_BANDS } from './verge';
 
@@ -65,7 +66,7 @@ export const rural: SettingScenery = {
         pickNumber(random, GROVE.minSetbackM, GROVE.maxSetbackM),
       ]);
     }
-    const lot = findLot(roadside);
+    const lot = findLot(bypassLayBy(roadside));
     if (!lot) return;
     // Near a junction, the far fields of another road lie under the lot.
     if (lot.section.junction) fillLot(lot, GRASS_COLOR);

@@ -6,6 +6,7 @@ import { getEvenPositions, toGroundPoint } from '../../world/course';
 import type { EdgeBand, Roadside, Stretch } from '../../world/types';
 import { addDetail, LOT } from '../lot';
 import { findRepetition } from '../repetition';
+import { bypassLayBy } from './layBy';
 
 const SHOULDER_M = 0.9;
 const VERGE_COLOR = '#97c964';
@@ -61,7 +62,7 @@ export function addKilometreStone(stretch: Stretch): void {
   const { kilometreStones } = RURAL_SPRITES;
   const repetition = findRepetition(stretch, KILOMETRE_STONE);
   if (!repetition || section.junction || section.landmark) return;
-  const pose = roadsides.right.getPose(repetition.alongM, KILOMETRE_STONE.setbackM);
+  const pose = bypassLayBy(roadsides.right).getPose(repetition.alongM, KILOMETRE_STONE.setbackM);
   stretch.addProp(
     createPanel(kilometreStones[repetition.index % kilometreStones.length], pose, KILOMETRE_STONE),
   );
