@@ -24,10 +24,10 @@ interface Cover {
 const COVERS: Record<string, Cover> = {
   '01': { level: 1, situation: 'start', offsetM: -16 },
   '02': { level: 2, situation: 'r415', offsetM: -10 },
-  '03': { level: 3, situation: 'trafficLight', offsetM: -14 },
+  '03': { level: 3, situation: 'trafficLight', offsetM: -13 },
   '04': { level: 4, situation: 'w225', offsetM: -8 },
   '05': { level: 5, situation: 'roundabout', offsetM: -8 },
-  '06': { level: 6, situation: 'w218', offsetM: 28 },
+  '06': { level: 6, situation: 'w218', offsetM: -5 },
   '07': { level: 7, situation: 'i446', offsetM: -6 },
   '08': { level: 8, situation: 'gatedRailway', offsetM: -6 },
   '09': { level: 9, situation: 'w215b', offsetM: -6 },
@@ -36,13 +36,13 @@ const COVERS: Record<string, Cover> = {
   '12': { level: 12, situation: 'uTurn', offsetM: -36 },
   '13': { level: 13, situation: 'laneLimits', offsetM: -8 },
   '14': { level: 14, situation: 'nightLimit', offsetM: -26 },
-  '15': { level: 15, situation: 'tunnel', offsetM: -32 },
-  '16': { level: 16, situation: 'toll', offsetM: -28 },
+  '15': { level: 15, situation: 'tunnel', offsetM: -43 },
+  '16': { level: 16, situation: 'toll', offsetM: -26 },
   '17': { level: 17, situation: 'p108a', offsetM: -10 },
   '18': { level: 18, situation: 'w201c', offsetM: -6 },
   '19': { level: 19, situation: 'tunnel', offsetM: 50 },
-  '20': { level: 20, situation: 'finish', offsetM: -18 },
-  endless: { level: 9, situation: 'w215b', offsetM: 22, framing: CAR_FRAMING },
+  '20': { level: 20, situation: 'finish', offsetM: -26 },
+  endless: { level: 9, situation: 'w215b', offsetM: 26, framing: CAR_FRAMING },
 };
 
 async function renderCover(
