@@ -1,6 +1,8 @@
 // Fog is a series of translucent slices in the draw list. The near ones add haze, and the far ones draw the
 // panorama again, so that scenery of any height dissolves into exactly what is behind it. The slices keep
 // their position on the route and change opacity instead, so scenery never jumps from one to the next.
+import times from 'lodash/times';
+
 import { SKY_SPRITES } from '../assets.generated';
 import type { Frame } from '../frame';
 import { setOpacity } from '../graphics/color';
@@ -31,6 +33,10 @@ function getSliceOpacity(getOpacity: (distanceM: number) => number, distanceM: n
   return 1 - (1 - getOpacity(distanceM)) / (1 - getOpacity(distanceM - SLICE_SPACING_M));
 }
 
+const HAZE_SLICE_OPACITY_BY_METRE = times(HAZE.endM + SLICE_SPACING_M + 1, (distanceM) =>
+  getSliceOpacity(getHazeOpacity, distanceM),
+);
+
 function drawSlice(frame: Frame, backdrop: Backdrop, distanceM: number): void {
   const nextDistanceM = distanceM - SLICE_SPACING_M;
   if (distanceM > DISSOLVE.startM) {
@@ -42,7 +48,7 @@ function drawSlice(frame: Frame, backdrop: Backdrop, distanceM: number): void {
     const { halfWidth } = frame.view;
     const height = getScreenY(0, distanceM) + HAZE.softEdgeHeight - HAZE.topY;
     const box = { x: -halfWidth, y: HAZE.topY, width: 2 * halfWidth, height };
-    drawSpriteInBox(frame, SKY_SPRITES.haze, box, getSliceOpacity(getHazeOpacity, distanceM));
+    drawSpriteInBox(frame, SKY_SPRITES.haze, box, HAZE_SLICE_OPACITY_BY_METRE[Math.round(distanceM)]);
   }
 }
 

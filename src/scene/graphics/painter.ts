@@ -126,7 +126,7 @@ export class Painter {
   }
 
   /** Draws baked artwork, such as lettering, into the plane. */
-  drawDecal({ sheetName, bounds, levels: [source] }: Sprite, transform: Transform = {}): void {
+  drawDecal({ sheetName, bounds, source }: Sprite, transform: Transform = {}): void {
     const sheet = this.tools.sheets[sheetName];
     if (!sheet) return;
     sheet.idleSweepCount = 0;

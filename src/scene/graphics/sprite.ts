@@ -9,13 +9,22 @@ import { FILTER_LINEAR, MIPMAP_NONE } from './skiaEnums';
 // A level may be magnified slightly, so that none is ever minified enough to shimmer.
 const MIN_TEXELS_PER_PIXEL = 0.85;
 
+/** A rectangle of the sheet, half the size of `larger`. */
+interface SpriteLevel {
+  source: Box;
+  /** The tallest that it may be drawn. */
+  maxHeightPx: number;
+  larger: SpriteLevel | null;
+}
+
 /** Baked artwork in a sprite sheet. */
 export interface Sprite {
   sheetName: string;
   /** In metres from the sprite's anchor, with y up. */
   bounds: Box;
-  /** Rectangles of the sheet, each half the size of the one before. */
-  levels: Box[];
+  /** Its full-size rectangle in the sheet. */
+  source: Box;
+  smallestLevel: SpriteLevel;
 }
 
 /** `x, y, width, height` of the bounds, then of each level. */
@@ -25,13 +34,27 @@ type Sprites<Manifest> = {
   [Name in keyof Manifest]: Manifest[Name] extends PackedSprite ? Sprite : Sprite[];
 };
 
+function createLevel(larger: SpriteLevel | null, source: Box): SpriteLevel {
+  return { source, maxHeightPx: source.height / MIN_TEXELS_PER_PIXEL, larger };
+}
+
 export function unpackSprites<Manifest extends Record<string, PackedSprite | PackedSprite[]>>(
   sheetName: string,
   manifest: Manifest,
 ): Sprites<Manifest> {
   const unpackSprite = (values: PackedSprite): Sprite => {
-    const [bounds, ...levels] = chunk(values, 4).map(([x, y, width, height]) => ({ x, y, width, height }));
-    return { sheetName, bounds, levels };
+    const [bounds, source, ...halvedSources] = chunk(values, 4).map(([x, y, width, height]) => ({
+      x,
+      y,
+      width,
+      height,
+    }));
+    return {
+      sheetName,
+      bounds,
+      source,
+      smallestLevel: halvedSources.reduce(createLevel, createLevel(null, source)),
+    };
   };
   const isList = (entry: PackedSprite | PackedSprite[]): entry is PackedSprite[] => Array.isArray(entry[0]);
   return mapValues(manifest, (entry: PackedSprite | PackedSprite[]) =>
@@ -42,18 +65,17 @@ export function unpackSprites<Manifest extends Record<string, PackedSprite | Pac
 /** Stretches `sprite` over `destination`, in screen coordinates. */
 export function drawSpriteInBox(frame: Frame, sprite: Sprite, destination: Box, opacity = 1): void {
   const { sheets, opacityPaints } = frame.resources;
-  const { levels } = sprite;
   const sheet = sheets[sprite.sheetName];
   if (!sheet) return;
   sheet.idleSweepCount = 0;
   // `drawImageRectOptions` ignores its mipmap argument.
-  const minHeightPx = destination.height * frame.view.pixelsPerUnit * MIN_TEXELS_PER_PIXEL;
-  let index = levels.length - 1;
-  while (index > 0 && levels[index].height < minHeightPx) index--;
+  const heightPx = destination.height * frame.view.pixelsPerUnit;
+  let level = sprite.smallestLevel;
+  while (heightPx > level.maxHeightPx && level.larger) level = level.larger;
   const paint = selectOpacityPaint(opacityPaints, opacity);
   frame.canvas.drawImageRectOptions(
     sheet.image,
-    levels[index],
+    level.source,
     destination,
     FILTER_LINEAR,
     MIPMAP_NONE,

@@ -23,9 +23,15 @@ export interface Model {
 function createSortDistanceGetter({ widthM, lengthM, sortBiasM = 0 }: Model): Prop['getSortDistance'] {
   const halfWidthM = widthM / 2;
   const halfLengthM = lengthM / 2;
+  let previousYawRad = 0;
+  let sin = 0;
+  let cos = 1;
   return ({ rightM, depthM, yawRad }) => {
-    const sin = Math.sin(yawRad);
-    const cos = Math.cos(yawRad);
+    if (yawRad !== previousYawRad) {
+      previousYawRad = yawRad;
+      sin = Math.sin(yawRad);
+      cos = Math.cos(yawRad);
+    }
     const offsetX = depthM * sin - rightM * cos;
     const offsetZ = rightM * sin + depthM * cos;
     const x = (offsetX < 0 ? -offsetX : offsetX) - halfWidthM;

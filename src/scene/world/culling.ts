@@ -1,5 +1,4 @@
 import type { Viewpoint } from '../camera';
-import { EDGE_MARGIN_RATIO, type Prop } from '../props/prop';
 import { FAR_DEPTH_M } from '../viewport';
 import type { Chunk } from './chunk';
 
@@ -28,22 +27,4 @@ export function getGapToFrustum(chunk: Chunk, { viewpoint, slope, marginM }: Fru
   const sideGapM = sideM - sin * halfLengthM - farEndM * slope;
   const minReachM = Math.max(depthGapM > 0 ? depthGapM / sin : 0, sideGapM / (cos + sin * slope));
   return minReachM - chunk.halfWidthM - marginM;
-}
-
-export function addPropsInFrustum(
-  result: Prop[],
-  props: Prop[],
-  { viewpoint, slope, marginM }: Frustum,
-): void {
-  const { x, z, sin, cos } = viewpoint;
-  for (let index = 0; index < props.length; index++) {
-    const prop = props[index];
-    const { pose } = prop;
-    const offsetX = pose.x - x;
-    const offsetZ = pose.z - z;
-    const depthM = offsetX * sin + offsetZ * cos;
-    if (depthM - marginM > prop.maxDepthM) continue;
-    const sideM = Math.abs(offsetX * cos - offsetZ * sin);
-    if (sideM < depthM * slope + prop.radiusM * EDGE_MARGIN_RATIO + marginM) result.push(prop);
-  }
 }

@@ -1,16 +1,16 @@
 // Streams the scenery: finds the chunks in view, and builds and records the next ones a step at a time.
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import type { Pose } from '../../road/geometry';
+import { ORIGIN, type Pose } from '../../road/geometry';
 import type { Placement } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
 import { getViewpoint, type Viewpoint } from '../camera';
 import type { Frame } from '../frame';
 import { collectProps, type DrawList } from '../props/drawList';
-import type { Prop } from '../props/prop';
 import { advanceBuild, type Chunk, type ChunkContent, finishBuild } from './chunk';
-import { addPropsInFrustum, type Frustum, getGapToFrustum } from './culling';
+import { type Frustum, getGapToFrustum } from './culling';
 import { getNearbyPlacements } from './nearbyPlacements';
+import { addPropsInFrustum, collectNearbyProps, type NearbyProp } from './nearbyProps';
 import { createSectionScenery, type SectionScenery } from './sectionScenery';
 import { GROUND_LAYERS } from './types';
 
@@ -30,7 +30,6 @@ export interface VisiblePart {
   origin: Pose;
   /** The camera in this frame, relative to `origin`. */
   viewpoint: Viewpoint;
-  props: Prop[];
   animations: ChunkContent['animations'];
   /** By index in `GROUND_LAYERS`. */
   layers: SkPicture[][];
@@ -43,8 +42,10 @@ export interface World {
   visibleParts: VisiblePart[];
   /** Each is about to show its first `layerCount` ground layers. */
   upcomingChunks: { chunk: Chunk; layerCount: number }[];
-  /** Null while chunks in view are waiting to be built. */
-  lastSearch: { pose: Pose; cacheEpoch: symbol } | null;
+  nearbyProps: NearbyProp[];
+  searchPose: Pose;
+  /** The `cacheEpoch` of the last search; null while chunks in view are waiting to be built. */
+  searchEpoch: symbol | null;
 }
 
 export function createWorld(): World {
@@ -53,7 +54,9 @@ export function createWorld(): World {
     buildBudget: 0,
     visibleParts: [],
     upcomingChunks: [],
-    lastSearch: null,
+    nearbyProps: [],
+    searchPose: ORIGIN,
+    searchEpoch: null,
   };
 }
 
@@ -69,7 +72,7 @@ function getScenery(world: World, placement: Placement, { simulation }: Frame): 
 function getContent(world: World, chunk: Chunk): ChunkContent | null {
   if (chunk.content) return chunk.content;
   if (world.buildBudget === 0) {
-    world.lastSearch = null;
+    world.searchEpoch = null;
     return null;
   }
   world.buildBudget--;
@@ -102,19 +105,18 @@ function searchPlacement(world: World, placement: Placement, frame: Frame): void
   const part: VisiblePart = {
     origin,
     viewpoint,
-    props: [],
     animations: [],
     layers: GROUND_LAYERS.map(() => []),
   };
-  addPropsInFrustum(part.props, signals, frustum);
-  let isVisible = part.props.length > 0;
+  addPropsInFrustum(world.nearbyProps, signals, frustum);
+  let isVisible = false;
   for (const chunk of chunks) {
     const gapM = getGapToFrustum(chunk, frustum);
     const layerCount = getVisibleLayerCount(gapM);
     const content = layerCount > 0 && getContent(world, chunk);
     if (!content) continue;
     isVisible = true;
-    if (gapM < content.propOverhangM) addPropsInFrustum(part.props, content.props, frustum);
+    if (gapM < content.propOverhangM) addPropsInFrustum(world.nearbyProps, content.props, frustum);
     part.animations.push(...content.animations);
     for (let index = 0; index < layerCount; index++) {
       const artwork = content.ground[index];
@@ -126,9 +128,9 @@ function searchPlacement(world: World, placement: Placement, frame: Frame): void
   addUpcomingChunks(world, chunks, createFrustum(frame, viewpoint, PREPARATION_MARGIN));
 }
 
-function isSearchDue({ lastSearch }: World, { camera, cacheEpoch }: Frame): boolean {
-  if (lastSearch?.cacheEpoch !== cacheEpoch) return true;
-  const { x, z, yawRad } = lastSearch.pose;
+function isSearchDue({ searchPose, searchEpoch }: World, { camera, cacheEpoch }: Frame): boolean {
+  if (searchEpoch !== cacheEpoch) return true;
+  const { x, z, yawRad } = searchPose;
   const { pose } = camera;
   return (
     Math.hypot(pose.x - x, pose.z - z) > SEARCH_INTERVAL.distanceM ||
@@ -155,7 +157,9 @@ export function updateWorld(world: World, frame: Frame, buildBudget: number): vo
     return;
   }
   world.buildBudget = buildBudget;
-  world.lastSearch = { pose: camera.pose, cacheEpoch };
+  world.searchPose = camera.pose;
+  world.searchEpoch = cacheEpoch;
+  world.nearbyProps = [];
   world.visibleParts = [];
   world.upcomingChunks = [];
   for (const placement of getNearbyPlacements(simulation.car)) searchPlacement(world, placement, frame);
@@ -163,8 +167,8 @@ export function updateWorld(world: World, frame: Frame, buildBudget: number): vo
 
 /** Appends the visible scenery and signs to `drawList`. */
 export function collectWorld(drawList: DrawList, world: World, frame: Frame): void {
-  for (const { viewpoint, props, animations } of world.visibleParts) {
-    collectProps(drawList, props, viewpoint, frame);
+  collectNearbyProps(drawList, world.nearbyProps, getViewpoint(frame.camera, world.searchPose), frame);
+  for (const { viewpoint, animations } of world.visibleParts) {
     for (let index = 0; index < animations.length; index++) {
       collectProps(drawList, animations[index](frame), viewpoint, frame);
     }
