@@ -11,6 +11,8 @@ export const FAR_DEPTH_M = VIEW_DISTANCE_M + FOLLOW_DISTANCE_M;
 /** Every viewport shows at least this many design units. */
 const MIN_VIEW_SIZE = { width: 390, height: 730 };
 const HORIZON_HEIGHT_RATIO = 0.4;
+/** On a short screen, a higher horizon would put stacked signs behind the direction card. */
+const MIN_HORIZON_PT = 284;
 const CAR_SHADOW_DEPTH_M = 8.1;
 
 /** `width` and `height` are in points. */
@@ -33,7 +35,7 @@ export interface View {
 
 export function createView({ width, height, pixelRatio }: Viewport, shiftUpPt = 0): View {
   const pointsPerUnit = Math.min(width / MIN_VIEW_SIZE.width, height / MIN_VIEW_SIZE.height);
-  const horizonPt = height * HORIZON_HEIGHT_RATIO - shiftUpPt;
+  const horizonPt = Math.max(MIN_HORIZON_PT, height * HORIZON_HEIGHT_RATIO) - shiftUpPt;
   const halfWidth = width / 2 / pointsPerUnit;
   return {
     halfWidth,

@@ -6,6 +6,8 @@ import { createAutopilot, type Autopilot, type Touchscreen } from '../support/au
 
 /** The longest frame that does not make the app reduce its drawing quality. */
 const FRAME_MS = 25;
+/** Sign images load only between two batches of frames. */
+const MAX_BATCH_MS = 2000;
 
 /** Runs in the page. React commits a store's change in a microtask, so each frame is followed by one. */
 async function playFrames({ frameCount, deltaMs }: { frameCount: number; deltaMs: number }): Promise<void> {
@@ -23,8 +25,12 @@ async function createTouchscreen(page: Page): Promise<Touchscreen> {
   const touchPoints = new Map<string, { id: number; x: number; y: number }>();
 
   return {
-    advanceTime: (durationMs) =>
-      page.evaluate(playFrames, { frameCount: durationMs / FRAME_MS, deltaMs: FRAME_MS }),
+    async advanceTime(durationMs) {
+      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= MAX_BATCH_MS) {
+        const frameCount = Math.min(remainingMs, MAX_BATCH_MS) / FRAME_MS;
+        await page.evaluate(playFrames, { frameCount, deltaMs: FRAME_MS });
+      }
+    },
 
     async holdButton(label) {
       const box = await page.getByRole('button', { name: label }).boundingBox();

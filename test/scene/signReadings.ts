@@ -33,6 +33,13 @@ const MAX_TURN_RADIUS_M = 40;
 // A row of identical chevrons is read as one, and each hides the next.
 const CHEVRON_SIGN_IDS = ['s507', 'ie469'];
 
+interface ReadingOptions {
+  lane: number;
+  viewport: Viewport;
+  hud?: { statusRowBottomPt: number; directionCardBottomPt: number };
+  minLeadSec?: number;
+}
+
 const getSignals = memoize((placement: Placement) => {
   const { section } = placement;
   const lightProps = section.junction?.hasTrafficLight
@@ -48,12 +55,24 @@ function getCoveredRatio(box: Box, cover: Box): number {
   return (Math.max(0, width) * Math.max(0, height)) / (box.width * box.height);
 }
 
-function isLegible(box: Box, view: View): boolean {
-  const isOnScreen = box.x >= -view.halfWidth && box.x + box.width <= view.halfWidth && box.y >= view.top;
+function getHudBottomPt({ road, car }: Simulation, { hud }: ReadingOptions): number {
+  if (!hud) return 0;
+  const frontM = getFront(car);
+  const hasDirectionCard = road.situations.some(({ directions }) =>
+    directions.some(({ atM, places }) => frontM >= atM && places.some(({ endM }) => frontM <= endM)),
+  );
+  return hasDirectionCard ? hud.directionCardBottomPt : hud.statusRowBottomPt;
+}
+
+function isLegible(box: Box, view: View, hudBottomPt: number): boolean {
+  const top = view.top + hudBottomPt / view.pointsPerUnit;
+  const isOnScreen = box.x >= -view.halfWidth && box.x + box.width <= view.halfWidth && box.y >= top;
   return isOnScreen && Math.max(box.width, box.height) * view.pointsPerUnit >= MIN_SIZE_PT;
 }
 
-function listReadableMounts(simulation: Simulation, camera: Camera, view: View): SignMount[] {
+function listReadableMounts(simulation: Simulation, camera: Camera, options: ReadingOptions): SignMount[] {
+  const view = createView(options.viewport);
+  const hudBottomPt = getHudBottomPt(simulation, options);
   const { frame, drawnImages } = createImageFrame({ simulation, camera, view });
   const items = getNearbyPlacements(simulation.car).flatMap((placement) =>
     getSignals(placement).flatMap(({ mount, props }) =>
@@ -72,7 +91,7 @@ function listReadableMounts(simulation: Simulation, camera: Camera, view: View):
     const faces = images.filter(({ isSprite }) => !isSprite).filter((_image, index) => index % 2 === 1);
     const isReadable = faces.every(
       ({ box }) =>
-        isLegible(box, view) &&
+        isLegible(box, view, hudBottomPt) &&
         nearerBoxes.every((cover) => getCoveredRatio(box, cover) <= MAX_COVERED_RATIO),
     );
     nearerBoxes.push(...images.map(({ box }) => box));
@@ -106,17 +125,15 @@ function listSignsOnFirstExits({ situations }: Road): SignMount[] {
     .filter(({ faces }) => !CHEVRON_SIGN_IDS.includes(faces[0].signId));
 }
 
-/** Returns the signs that cannot be read for 1.5 s, starting at least 3.2 s before the car reaches them. */
-export function listUnreadableSigns(
-  road: Road,
-  { lane, viewport }: { lane: number; viewport: Viewport },
-): string[] {
+/** Returns the signs that cannot be read for 1.5 s, starting at least `minLeadSec` before the car reaches them. */
+export function listUnreadableSigns(road: Road, options: ReadingOptions): string[] {
+  const { lane, minLeadSec = MIN_LEAD_SEC } = options;
   const sampleIndicesByMount = new Map(listSignsOnFirstExits(road).map((mount) => [mount, [] as number[]]));
   const simulation = createSimulation({ road, seed: 1, initialLane: 0 });
   const frontsM: number[] = [];
   let camera = createCamera(simulation);
   while (simulation.car.distanceM < (road.finishM ?? 0)) {
-    for (const mount of new Set(listReadableMounts(simulation, camera, createView(viewport)))) {
+    for (const mount of new Set(listReadableMounts(simulation, camera, options))) {
       sampleIndicesByMount.get(mount)?.push(frontsM.length);
     }
     frontsM.push(getFront(simulation.car));
@@ -125,6 +142,6 @@ export function listUnreadableSigns(
   }
   return [...sampleIndicesByMount].flatMap(([{ atM, faces }, sampleIndices]) => {
     const leadSec = (sortedIndex(frontsM, atM) - findReadingStart(sampleIndices)) / SAMPLES_PER_SEC;
-    return leadSec < MIN_LEAD_SEC ? [`${faces[0].signId} at ${Math.round(atM)} m, lead ${leadSec} s`] : [];
+    return leadSec < minLeadSec ? [`${faces[0].signId} at ${Math.round(atM)} m, lead ${leadSec} s`] : [];
   });
 }

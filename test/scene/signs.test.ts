@@ -8,6 +8,7 @@ import { listUnreadableSigns } from './signReadings';
 
 const SMALL_PHONE = { width: 360, height: 640, pixelRatio: 2 };
 const LARGE_PHONE = { width: 430, height: 932, pixelRatio: 3 };
+const SMALL_PHONE_HUD = { statusRowBottomPt: 76, directionCardBottomPt: 140 };
 const RIGHTMOST_LANE = 3;
 
 describe.each(LEVELS)('level $id', (level) => {
@@ -20,6 +21,12 @@ describe.each(LEVELS)('level $id', (level) => {
     expect(
       listUnreadableSigns(createLevelRoad(level, 1), { lane: RIGHTMOST_LANE, viewport: SMALL_PHONE }),
     ).toEqual([]);
+  });
+
+  test('every sign is clear of the HUD for 1.5 s on a 360 x 640 screen', () => {
+    const options = { lane: RIGHTMOST_LANE, viewport: SMALL_PHONE, hud: SMALL_PHONE_HUD, minLeadSec: 1.5 };
+
+    expect(listUnreadableSigns(createLevelRoad(level, 1), options)).toEqual([]);
   });
 });
 

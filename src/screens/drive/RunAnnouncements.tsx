@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   disc: {
     ...shadows.floating,
     position: 'absolute',
-    top: '43%',
+    top: '45%',
     alignSelf: 'center',
     width: DISC_SIZE,
     height: DISC_SIZE,
