@@ -15,13 +15,19 @@ import type { Plot } from './types';
 const NEIGHBOR_RANGE_M = 90;
 
 /** The ground between two edges that follow an arc. */
-export interface Zone {
+interface Zone {
   arc: Arc;
   getEdge(side: Side, alongM: number): number;
 }
 
+interface BoundedZone extends Zone {
+  /** Of a circle that contains the zone. */
+  center: Pose;
+  radiusM: number;
+}
+
 export interface Surroundings {
-  zones: Zone[];
+  zones: BoundedZone[];
   signPoses: Pose[];
   routeSpans: RouteSpan[];
 }
@@ -76,11 +82,15 @@ function getSignPoses(section: Section): Pose[] {
   return [...signs.map(({ pose }) => pose), ...kerbPoses];
 }
 
+function placeZone({ arc: { start, lengthM, curvature }, getEdge }: Zone, origin: Pose): BoundedZone {
+  const arc = { start: composePose(origin, start), lengthM, curvature };
+  const getReach = (alongM: number) => Math.max(-getEdge('left', alongM), getEdge('right', alongM));
+  const radiusM = lengthM / 2 + Math.max(getReach(0), getReach(lengthM));
+  return { arc, getEdge, center: getArcPose(arc, lengthM / 2), radiusM };
+}
+
 function addSection(surroundings: Surroundings, section: Section, origin: Pose): void {
-  for (const { arc, getEdge } of getZones(section)) {
-    const { lengthM, curvature } = arc;
-    surroundings.zones.push({ arc: { start: composePose(origin, arc.start), lengthM, curvature }, getEdge });
-  }
+  for (const zone of getZones(section)) surroundings.zones.push(placeZone(zone, origin));
   for (const pose of getSignPoses(section)) surroundings.signPoses.push(composePose(origin, pose));
 }
 
@@ -111,10 +121,15 @@ function getLateralDistance(zone: Zone, alongM: number, lateralM: number): numbe
 }
 
 /** Returns the distance from `pose` to the nearest of `zones`, or 0 inside one. */
-export function getZoneDistance(zones: Zone[], pose: Pose): number {
+export function getZoneDistance(zones: BoundedZone[], pose: Pose): number {
+  const { x, z } = pose;
   let minDistanceM = Infinity;
   for (let index = 0; index < zones.length; index++) {
     const zone = zones[index];
+    const offsetX = x - zone.center.x;
+    const offsetZ = z - zone.center.z;
+    const rangeM = zone.radiusM + minDistanceM;
+    if (offsetX * offsetX + offsetZ * offsetZ > rangeM * rangeM) continue;
     const { alongM, lateralM } = getArcCoordinates(zone.arc, pose);
     const beyondEndM = Math.max(0, -alongM, alongM - zone.arc.lengthM);
     if (beyondEndM >= minDistanceM) continue;

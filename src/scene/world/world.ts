@@ -23,7 +23,7 @@ const SEARCH_INTERVAL = { distanceM: 2.5, yawRad: 0.024 };
 /** Widens the view for that search, by enough for its result to hold until the next. */
 const SEARCH_MARGIN = { distanceM: 4.2, slope: 0.03 };
 /** A chunk within this margin of the view is prepared, so that no frame has to build all of it. */
-const PREPARATION_MARGIN = { distanceM: 20, slope: 0.06 };
+const PREPARATION_MARGIN = { distanceM: 20, slope: 0.2 };
 
 /** What may be in view of one placement. */
 export interface VisiblePart {
@@ -35,13 +35,19 @@ export interface VisiblePart {
   layers: SkPicture[][];
 }
 
+/** It is about to show its first `layerCount` ground layers. */
+interface UpcomingChunk {
+  chunk: Chunk;
+  layerCount: number;
+}
+
 export interface World {
   sceneryBySection: WeakMap<Section, SectionScenery>;
   /** How many more chunks this frame may finish. A junction brings many into range at once, deep in the fog. */
   buildBudget: number;
   visibleParts: VisiblePart[];
-  /** Each is about to show its first `layerCount` ground layers. */
-  upcomingChunks: { chunk: Chunk; layerCount: number }[];
+  /** Null until the frame after a search. */
+  upcomingChunks: UpcomingChunk[] | null;
   nearbyProps: NearbyProp[];
   searchPose: Pose;
   /** The `cacheEpoch` of the last search; null while chunks in view are waiting to be built. */
@@ -53,7 +59,7 @@ export function createWorld(): World {
     sceneryBySection: new WeakMap(),
     buildBudget: 0,
     visibleParts: [],
-    upcomingChunks: [],
+    upcomingChunks: null,
     nearbyProps: [],
     searchPose: ORIGIN,
     searchEpoch: null,
@@ -84,27 +90,38 @@ function getVisibleLayerCount(gapM: number): number {
   return gapM < SCENERY_REACH_M ? TERRAIN_LAYER_COUNT : 0;
 }
 
-function createFrustum({ view }: Frame, viewpoint: Viewpoint, margin: typeof SEARCH_MARGIN): Frustum {
-  return { viewpoint, slope: view.slope + margin.slope, marginM: margin.distanceM };
+function createFrustum(
+  { view, camera }: Frame,
+  { origin }: Placement,
+  margin: typeof SEARCH_MARGIN,
+): Frustum {
+  return {
+    viewpoint: getViewpoint(camera, origin),
+    slope: view.slope + margin.slope,
+    marginM: margin.distanceM,
+  };
 }
 
-function addUpcomingChunks({ upcomingChunks }: World, chunks: Chunk[], frustum: Frustum): void {
-  for (const chunk of chunks) {
-    if (chunk.recordedLayerCount >= GROUND_LAYERS.length) continue;
-    const layerCount = getVisibleLayerCount(getGapToFrustum(chunk, frustum));
-    if (layerCount > chunk.recordedLayerCount) upcomingChunks.push({ chunk, layerCount });
+function findUpcomingChunks(world: World, frame: Frame): UpcomingChunk[] {
+  const upcomingChunks: UpcomingChunk[] = [];
+  for (const placement of getNearbyPlacements(frame.simulation.car, PREPARATION_MARGIN.distanceM)) {
+    const frustum = createFrustum(frame, placement, PREPARATION_MARGIN);
+    for (const chunk of getScenery(world, placement, frame).chunks) {
+      if (chunk.recordedLayerCount >= GROUND_LAYERS.length) continue;
+      const layerCount = getVisibleLayerCount(getGapToFrustum(chunk, frustum));
+      if (layerCount > chunk.recordedLayerCount) upcomingChunks.push({ chunk, layerCount });
+    }
   }
+  return upcomingChunks;
 }
 
 function searchPlacement(world: World, placement: Placement, frame: Frame): void {
-  const { origin } = placement;
   const { getPicture } = frame.resources;
   const { chunks, signals } = getScenery(world, placement, frame);
-  const viewpoint = getViewpoint(frame.camera, origin);
-  const frustum = createFrustum(frame, viewpoint, SEARCH_MARGIN);
+  const frustum = createFrustum(frame, placement, SEARCH_MARGIN);
   const part: VisiblePart = {
-    origin,
-    viewpoint,
+    origin: placement.origin,
+    viewpoint: frustum.viewpoint,
     animations: [],
     layers: GROUND_LAYERS.map(() => []),
   };
@@ -125,7 +142,6 @@ function searchPlacement(world: World, placement: Placement, frame: Frame): void
     chunk.recordedLayerCount = Math.max(chunk.recordedLayerCount, layerCount);
   }
   if (isVisible) world.visibleParts.push(part);
-  addUpcomingChunks(world, chunks, createFrustum(frame, viewpoint, PREPARATION_MARGIN));
 }
 
 function isSearchDue({ searchPose, searchEpoch }: World, { camera, cacheEpoch }: Frame): boolean {
@@ -139,12 +155,13 @@ function isSearchDue({ searchPose, searchEpoch }: World, { camera, cacheEpoch }:
 }
 
 /** Runs one build step or records one ground layer. */
-function prepareUpcomingChunk({ upcomingChunks }: World, { resources }: Frame): void {
+function prepareUpcomingChunk(world: World, frame: Frame): void {
+  const upcomingChunks = (world.upcomingChunks ??= findUpcomingChunks(world, frame));
   if (upcomingChunks.length === 0) return;
   const { chunk, layerCount } = upcomingChunks[0];
   if (!chunk.content) return advanceBuild(chunk);
   const artwork = chunk.content.ground[chunk.recordedLayerCount++];
-  if (artwork) resources.getPicture(artwork);
+  if (artwork) frame.resources.getPicture(artwork);
   if (chunk.recordedLayerCount >= layerCount) upcomingChunks.shift();
 }
 
@@ -161,7 +178,7 @@ export function updateWorld(world: World, frame: Frame, buildBudget: number): vo
   world.searchEpoch = cacheEpoch;
   world.nearbyProps = [];
   world.visibleParts = [];
-  world.upcomingChunks = [];
+  world.upcomingChunks = null;
   for (const placement of getNearbyPlacements(simulation.car)) searchPlacement(world, placement, frame);
 }
 
