@@ -74,7 +74,7 @@ function shouldStart({ car, lights }: Simulation, active: ActiveCrossing): boole
   );
 }
 
-/** Returns how far the column may still move. It waits for good for a car that entered first. */
+/** Returns how far the column may still move. It waits indefinitely if the car entered first. */
 function getFreeDistance(active: ActiveCrossing, car: Car): number {
   const { crossing } = active;
   if (getFront(car) <= crossing.obstacleM || !crossing.conflictingExits.includes(car.exit.direction)) {

@@ -5,7 +5,7 @@ import { BRAKE_MPS2, getBrakingDistance } from './kinematics';
 import type { Simulation, Vehicle } from './types';
 import { getRear, setLane } from './vehicle';
 
-// Two exits of a junction are a lane apart within this distance of its line; a fork's part slowly.
+// Two exits of a junction are a lane apart within this distance of its line. A fork's exits diverge slowly.
 const DIVERGENCE_M = { crossroads: 24, medianOpening: 20, roundabout: 45, fork: 45 };
 const SIDE_CLEARANCE_M = 0.4;
 
@@ -70,7 +70,7 @@ function isInSamePath(first: Vehicle, second: Vehicle): boolean {
 }
 
 /** A motorbike that shares a lane is in the way too, unlike the vehicle directly ahead or behind. */
-function isInWayToLane(vehicle: Vehicle, lane: number, other: Vehicle): boolean {
+function blocksLaneChange(vehicle: Vehicle, lane: number, other: Vehicle): boolean {
   const targetLateralM = vehicle.targetLateralM + (lane - vehicle.lane) * LANE_WIDTH_M;
   return (
     isInSamePath({ ...vehicle, lateralM: targetLateralM, targetLateralM }, other) ||
@@ -90,7 +90,7 @@ export function isLaneClear(
     const closingKmh = Math.max(0, Math.sign(aheadM) * (vehicle.speedKmh - velocityKmh));
     const safeGapM = minGapM + toMps(closingKmh) * reactionSec + getBrakingDistance(closingKmh, BRAKE_MPS2);
     const gapM = Math.abs(aheadM) - vehicle.halfLengthM - other.halfLengthM;
-    return other !== vehicle && gapM < safeGapM && isInWayToLane(vehicle, lane, other);
+    return other !== vehicle && gapM < safeGapM && blocksLaneChange(vehicle, lane, other);
   };
   return (
     !isTooClose(car, car.speedKmh) &&
@@ -98,7 +98,7 @@ export function isLaneClear(
   );
 }
 
-/** Starts a lane change, and tells those behind at once, because they plan only a few times a second. */
+/** Starts a lane change, and updates the `leader` of those behind at once, because they plan only a few times a second. */
 export function changeLane(simulation: Simulation, vehicle: Vehicle, lane: number): void {
   setLane(vehicle, lane);
   vehicle.leader = findLeader(simulation, vehicle);

@@ -104,14 +104,14 @@ function handlePresses(simulation: Simulation): void {
 }
 
 /** One step can cross the last sign of one situation and the first direction of the next. */
-function announceRoad(simulation: Simulation): void {
+function emitRoadEvents(simulation: Simulation): void {
   const { road, car, situation } = simulation;
   passSigns(simulation);
   issueDirections(simulation);
   const next = getFront(car) > situation.endM && road.situations[road.situations.indexOf(situation) + 1];
   if (!next) return;
   enterSituation(simulation, next);
-  announceRoad(simulation);
+  emitRoadEvents(simulation);
 }
 
 /** Crossing a junction's line settles the route, and what waited for that is placed before it is in view. */
@@ -140,7 +140,7 @@ export function stepSimulation(simulation: Simulation): void {
 
   judgeRules(simulation);
   updateDirection(simulation);
-  announceRoad(simulation);
+  emitRoadEvents(simulation);
   if (shouldStreamRoad(simulation)) streamRoad(simulation);
 
   simulation.outcome = findOutcome(simulation);

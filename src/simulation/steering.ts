@@ -1,5 +1,6 @@
 import { ONCOMING_LANE } from '../road/crossSection';
 import type { JunctionSection } from '../road/layout/junction';
+import { getTurnLane } from '../road/layout/junctionShapes';
 import { findExit } from '../road/placement';
 import type { ExitDirection } from '../road/sectionTypes';
 import { toMps } from '../road/units';
@@ -26,8 +27,7 @@ export function getTurnSide(turn: ExitDirection | null): Side | null {
 }
 
 function findSelectableTurn(car: Car, section: JunctionSection, side: Side): ExitDirection | undefined {
-  const edgeLane = side === 'left' ? 0 : section.profile.lanes - 1;
-  if (car.lane !== edgeLane) return undefined;
+  if (car.lane !== getTurnLane(side, section.profile)) return undefined;
   const leftTurns: ExitDirection[] = car.selectedTurn ? ['uturn', 'left'] : ['left', 'uturn'];
   const turns: ExitDirection[] = side === 'left' ? leftTurns : ['right'];
   return turns.find((turn) => findExit(section, turn));

@@ -1,4 +1,4 @@
-// Whether ordinary traffic may be added at a spot.
+// Whether ordinary traffic may be added at a route position.
 import type { RoutePosition } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
 import type { Situation } from '../../road/types';
@@ -53,7 +53,7 @@ function admitsOncoming({ hasTraffic, vehicles, sections }: Situation): boolean 
 }
 
 /** A ramp has no oncoming lane, a U-turn's is the car's old lane, and a side road's may hold a crossing column. */
-function hasOncomingWay({ car, closedCrossings }: Simulation, vehicle: TrafficVehicle): boolean {
+function hasOncomingRoute({ car, closedCrossings }: Simulation, vehicle: TrafficVehicle): boolean {
   let position: RoutePosition | null = vehicle;
   for (; position && position !== car.placement.previous; position = position.placement.previous) {
     const { junction } = position.placement.section;
@@ -64,7 +64,7 @@ function hasOncomingWay({ car, closedCrossings }: Simulation, vehicle: TrafficVe
   return true;
 }
 
-function isSpacedOut({ car, vehicles }: Simulation, vehicle: TrafficVehicle, spacingM: number): boolean {
+function hasMinSpacing({ car, vehicles }: Simulation, vehicle: TrafficVehicle, spacingM: number): boolean {
   return !vehicles.some(
     (other) =>
       other.isOncoming === vehicle.isOncoming &&
@@ -80,13 +80,13 @@ function canAddOncoming(simulation: Simulation, vehicle: TrafficVehicle): boolea
   return (
     distanceM > car.distanceM &&
     !isOverCenterLine(car) &&
-    isSpacedOut(simulation, vehicle, spacingM) &&
-    hasOncomingWay(simulation, vehicle) &&
+    hasMinSpacing(simulation, vehicle, spacingM) &&
+    hasOncomingRoute(simulation, vehicle) &&
     getSituationsBetween(road, Math.max(0, car.distanceM - LINE_CLEARANCE_M), distanceM).every(admitsOncoming)
   );
 }
 
-function isInForeignLane({ checks }: Simulation, { distanceM, lane, kind }: TrafficVehicle): boolean {
+function isInWrongLaneForKind({ checks }: Simulation, { distanceM, lane, kind }: TrafficVehicle): boolean {
   return checks.some(
     (check) =>
       check.kind === 'reservedLanes' &&
@@ -109,10 +109,10 @@ function canAddForward(simulation: Simulation, vehicle: TrafficVehicle): boolean
   const { distanceM, lane, kind, placement } = vehicle;
   const spacingM = Math.max(DISTANT_SPACING_M, getSafeGap(placement.section.profile.limit.maxKmh));
   return (
-    (distanceM < car.distanceM + VIEW_DISTANCE_M / 2 || isSpacedOut(simulation, vehicle, spacingM)) &&
+    (distanceM < car.distanceM + VIEW_DISTANCE_M / 2 || hasMinSpacing(simulation, vehicle, spacingM)) &&
     !isBeforeSingleLane(vehicle, checks) &&
     !isSecondHeavyVehicle(simulation, vehicle) &&
-    !isInForeignLane(simulation, vehicle) &&
+    !isInWrongLaneForKind(simulation, vehicle) &&
     getLawfulLaneEnd(vehicle, lane, checks) === Infinity &&
     isLaneClear(simulation, vehicle, lane, SPAWN_GAP) &&
     getSituationsBetween(road, Math.max(0, distanceM), distanceM + PLANNING_RANGE_M).every(

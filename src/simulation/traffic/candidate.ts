@@ -44,27 +44,29 @@ function getMaxCount({ car, direction }: Simulation, isOncoming: boolean): numbe
 }
 
 /** Traffic that the car has passed takes no room from the road ahead. */
-function hasVacancy(simulation: Simulation, isOncoming: boolean, atM: number): boolean {
+function hasCapacity(simulation: Simulation, isOncoming: boolean, atM: number): boolean {
   const { car, vehicles } = simulation;
   const maxCount = getMaxCount(simulation, isOncoming);
-  const sameWay = vehicles.filter(
+  const sameDirectionVehicles = vehicles.filter(
     (vehicle) =>
       vehicle.isOncoming === isOncoming && (vehicle.distanceM > car.distanceM || atM < car.distanceM),
   );
-  if (sameWay.length < maxCount) return true;
+  if (sameDirectionVehicles.length < maxCount) return true;
   // Traffic on the road that the car turns off is about to be removed, so it counts half.
   const isTurning = car.exit.direction !== 'straight';
   return (
     isTurning &&
-    sameWay.length + sameWay.filter((vehicle) => isOnSameRoute(car, vehicle)).length < 2 * maxCount
+    sameDirectionVehicles.length +
+      sameDirectionVehicles.filter((vehicle) => isOnSameRoute(car, vehicle)).length <
+      2 * maxCount
   );
 }
 
-/** Returns a random vehicle at `distanceM`, or null where the road has no use for one. */
+/** Returns a random vehicle at `distanceM`, or null where the road has no capacity or no lane for one. */
 export function createCandidate(simulation: Simulation, distanceM: number): TrafficVehicle | null {
   const { car, random } = simulation;
   const isOncoming = random() < ONCOMING_SHARE;
-  const position = hasVacancy(simulation, isOncoming, distanceM) && findRoutePosition(car, distanceM);
+  const position = hasCapacity(simulation, isOncoming, distanceM) && findRoutePosition(car, distanceM);
   if (!position || !isOpenRoad(simulation, position, distanceM)) return null;
   const { profile } = position.placement.section;
   const kind = pickItem(random, TRAFFIC_MIXES[profile.setting].kinds);

@@ -66,8 +66,8 @@ function choosePreferredLane(simulation: Simulation, vehicle: TrafficVehicle): b
   const prefersRight =
     isInCarPath || (kind !== 'car' && (lane + 1 !== car.lane || isOwnLane(vehicle, lane + 1, checks)));
   if (prefersRight && tryOptionalLane(simulation, vehicle, lane + 1)) return true;
-  const wouldShield = isInCarPath && vehicle.stopM < getFront(vehicle) + PLANNING_RANGE_M;
-  return wouldShield && tryOptionalLane(simulation, vehicle, lane - 1);
+  const wouldQueueAheadOfCar = isInCarPath && vehicle.stopM < getFront(vehicle) + PLANNING_RANGE_M;
+  return wouldQueueAheadOfCar && tryOptionalLane(simulation, vehicle, lane - 1);
 }
 
 export function chooseLane(simulation: Simulation, vehicle: TrafficVehicle): void {

@@ -87,9 +87,9 @@ function getRestrictionStart(vehicle: Vehicle, lane: number, checks: Check[]): n
   const horizonM = getFront(vehicle) + PLANNING_RANGE_M;
   for (const check of checks) {
     if (check.atM > horizonM || !isLaneRestricted(vehicle, lane, check)) continue;
-    // Beside reserved lanes, a required lane is required only of those whom they shut out.
-    const siblings = checks.filter(({ atM }) => atM === check.atM);
-    if (!isOwnLane(vehicle, lane, siblings)) return check.atM;
+    // Beside reserved lanes, a required lane is required only of the vehicle kinds that they exclude.
+    const coincidentChecks = checks.filter(({ atM }) => atM === check.atM);
+    if (!isOwnLane(vehicle, lane, coincidentChecks)) return check.atM;
   }
   return Infinity;
 }

@@ -17,10 +17,10 @@ const STOP_LANDMARKS: Landmark[] = ['openRailway', 'doubleRailway', 'obliqueRail
 const LANDMARK_LINE_M = 10;
 const HEAD_ON_GAP_M = 10;
 // Without a green light to announce it, pulling away any later would surprise a player who is about to cross its lane.
-const SURPRISE_RANGE = { minM: 12, durationSec: 3 };
+const PULL_AWAY_CLEARANCE = { minM: 12, durationSec: 3 };
 
 /** Returns true where `other` is on the road that `vehicle` drives along, and not on another arm. */
-function isOnWay(vehicle: TrafficVehicle, other: TrafficVehicle): boolean {
+function isOnOncomingRoute(vehicle: TrafficVehicle, other: TrafficVehicle): boolean {
   let position: RoutePosition | null = vehicle;
   while (position && position.placement !== other.placement) position = position.placement.previous;
   return position?.exit === other.exit;
@@ -31,7 +31,8 @@ function findOncomingLeader({ vehicles }: Simulation, follower: TrafficVehicle):
   let leader: TrafficVehicle | null = null;
   for (const vehicle of vehicles) {
     if (!vehicle.isOncoming || vehicle.distanceM >= follower.distanceM) continue;
-    if ((!leader || vehicle.distanceM > leader.distanceM) && isOnWay(follower, vehicle)) leader = vehicle;
+    if ((!leader || vehicle.distanceM > leader.distanceM) && isOnOncomingRoute(follower, vehicle))
+      leader = vehicle;
   }
   return leader;
 }
@@ -94,11 +95,11 @@ function getLineForCar(simulation: Simulation, vehicle: TrafficVehicle): number 
   const conflict = findOncomingConflict(simulation);
   if (!conflict || conflict.farEntryM > getRear(vehicle)) return -Infinity;
   const toEntryM = conflict.entryM - getFront(car);
-  const wouldSurprise =
+  const mustKeepWaiting =
     vehicle.speedKmh === 0 &&
     !car.placement.section.junction?.hasTrafficLight &&
-    toEntryM < SURPRISE_RANGE.minM + toMps(car.speedKmh) * SURPRISE_RANGE.durationSec;
-  return toEntryM < 0 || wouldSurprise ? conflict.farEntryM : -Infinity;
+    toEntryM < PULL_AWAY_CLEARANCE.minM + toMps(car.speedKmh) * PULL_AWAY_CLEARANCE.durationSec;
+  return toEntryM < 0 || mustKeepWaiting ? conflict.farEntryM : -Infinity;
 }
 
 export function planOncomingRoute(vehicle: TrafficVehicle): void {

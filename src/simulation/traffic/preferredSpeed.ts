@@ -22,10 +22,10 @@ function getSpeedRatio({ car, checks }: Simulation, vehicle: TrafficVehicle, max
   const aheadSec = aheadM / toMps(Math.max(maxKmh, car.speedKmh));
   const farShare = clamp((aheadSec - NEAR_SEC) / (FAR_SEC - NEAR_SEC), 0, 1);
   // A heavy vehicle that stayed just ahead would hide signs.
-  const isInTheWay = aheadM < ALONGSIDE_M || car.needsLaneChange || isHeavy(vehicle.kind);
+  const isObstructing = aheadM < ALONGSIDE_M || car.needsLaneChange || isHeavy(vehicle.kind);
   return Math.min(
     near + (far - near) * farShare,
-    isInTheWay ? alongside : near,
+    isObstructing ? alongside : near,
     isBeforeSingleLane(vehicle, checks) ? beforeSingleLane : near,
   );
 }
@@ -46,7 +46,7 @@ export function getPreferredSpeed(simulation: Simulation, vehicle: TrafficVehicl
   const { car } = simulation;
   const { profile } = vehicle.placement.section;
   const maxKmh = getLawfulSpeed(profile, vehicle.kind, vehicle.lane);
-  // Traffic never dawdles in front of the player, nor where the player is about to be.
+  // Traffic holds the limit in front of the player, and where the player is about to be.
   const opensGap = car.needsLaneChange && hasRoomBehind(car, vehicle);
   if (profile.lanes === 1 || vehicle.lane === car.lane || opensGap || isEnteringSideRoad(vehicle))
     return maxKmh;

@@ -9,7 +9,7 @@ import { COMFORTABLE_MPS2 } from './following';
 import { PLANNING_RANGE_M } from './lawfulRoute';
 
 const VERGE_LANE = 1;
-const LAST_CHANCE_M = 10;
+const MIN_PULL_OVER_DISTANCE_M = 10;
 const VERGE_GAP = { minGapM: 1, reactionSec: 0 };
 /** From the start of a section. Signs stand at the ends of sections, so this stretch of verge is free. */
 export const LAY_BY = { fromM: 10, toM: 48 };
@@ -46,7 +46,7 @@ export function pullOver(simulation: Simulation, vehicle: TrafficVehicle): boole
   const remainingM = vehicle.pullOverM - getFront(vehicle);
   if (vehicle.lane < VERGE_LANE && remainingM < LAY_BY.toM - LAY_BY.fromM) {
     // With the verge full, stopping would block the road.
-    if (remainingM < LAST_CHANCE_M) {
+    if (remainingM < MIN_PULL_OVER_DISTANCE_M) {
       vehicle.pullOverM = Infinity;
       return false;
     }

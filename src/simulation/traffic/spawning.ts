@@ -63,7 +63,7 @@ export function populateRoad(simulation: Simulation): void {
   }
 }
 
-/** Picks a spot down the side road that the car turns into, behind the camera, or beyond the fog. */
+/** Picks an offset down the side road that the car turns into, behind the camera, or beyond the fog. */
 function pickSpawnOffset({ car, random }: Simulation): number {
   const { behindM, sideRoadM, minAheadM, aheadM } = SPAWN_RANGE;
   const isTurning = car.exit.direction !== 'straight' && car.distanceM < car.exit.clearM;
@@ -80,7 +80,7 @@ export function spawnTraffic(simulation: Simulation): void {
   if (vehicle && !mayBeSeen(car, vehicle)) tryAddCandidate(simulation, vehicle);
 }
 
-/** Ordinary traffic that is already at the spot replaces the scripted vehicle. */
+/** Ordinary traffic that is already at `script.atM` replaces the scripted vehicle. */
 export function addScriptedVehicle(
   simulation: Simulation,
   script: ScriptedVehicle,

@@ -22,7 +22,7 @@ function updateSpeed(vehicle: TrafficVehicle, deltaSec: number): number {
     vehicle.speedKmh = Math.max(targetSpeedKmh, speedKmh - toKmh(vehicle.brakingMps2 * deltaSec));
   }
   const travelM = toMps(vehicle.speedKmh) * deltaSec;
-  // Only something that no plan foresees gets this close, such as the car stopping dead after a collision.
+  // Only something that no plan foresees gets this close, such as the car stopping instantly after a collision.
   if (travelM > getStopDistance(vehicle) || travelM > getLeaderGap(vehicle) - BODY_CLEARANCE_M) {
     vehicle.speedKmh = 0;
     return 0;
