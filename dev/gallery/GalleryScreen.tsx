@@ -31,7 +31,7 @@ export function GalleryScreen({ navigation }: RootScreenProps<'Tabs'>) {
   const [selection, setSelection] = useState(INITIAL_SELECTION);
   const { situation, signIds, settings } = resolveSelection(selection, previewOptions.seed ?? 1);
   const { request } = situation;
-  const select = (changes: Partial<Selection>) => setSelection({ ...selection, ...changes });
+  const updateSelection = (changes: Partial<Selection>) => setSelection({ ...selection, ...changes });
   const startDrive = () =>
     navigation.navigate('Drive', { request: { mode: 'retry', mistakeId: 'gallery', situation } });
 
@@ -41,27 +41,31 @@ export function GalleryScreen({ navigation }: RootScreenProps<'Tabs'>) {
         label="Setting"
         values={settings}
         selectedValue={situation.setting}
-        onSelect={(setting) => select({ setting })}
+        onSelect={(setting) => updateSelection({ setting })}
       />
       <Choice
         label="Lanes"
         values={LANE_COUNTS}
         selectedValue={situation.lanes}
-        onSelect={(lanes) => select({ lanes })}
+        onSelect={(lanes) => updateSelection({ lanes })}
       />
-      <ToggleRow label="Night" isOn={situation.isNight} onChange={(isNight) => select({ isNight })} />
+      <ToggleRow
+        label="Night"
+        isOn={situation.isNight}
+        onChange={(isNight) => updateSelection({ isNight })}
+      />
       <Choice
         label="Scenario"
         values={SCENARIO_NAMES}
         selectedValue={request.scenario}
-        onSelect={(scenario) => select({ scenario })}
+        onSelect={(scenario) => updateSelection({ scenario })}
       />
       {request.signId && (
         <Choice
           label="Sign"
           values={signIds}
           selectedValue={request.signId}
-          onSelect={(signId) => select({ signId })}
+          onSelect={(signId) => updateSelection({ signId })}
         />
       )}
     </ScrollPage>

@@ -7,7 +7,7 @@ import type { SituationSpec } from '../../src/road/types';
 /** Every gallery road has a start and a finish already. */
 export const SCENARIO_NAMES = Object.keys(SCENARIOS).filter((name) => name !== 'start' && name !== 'finish');
 
-const SPEEDS_KMH: Record<Setting, number> = {
+export const TYPICAL_LIMITS_KMH: Record<Setting, number> = {
   city: 50,
   suburb: 50,
   rural: 80,
@@ -30,7 +30,7 @@ export function resolveSelection(selection: Selection, seed: number) {
   const signId = signIds.find((id) => id === selection.signId) ?? signIds[0] ?? null;
   const fit = getRoadFit({ scenario, signId });
   const setting = fit.settings.includes(selection.setting) ? selection.setting : fit.settings[0];
-  const conditions = fitConditions(fit, { setting, lanes, speedMax: SPEEDS_KMH[setting] });
+  const conditions = fitConditions(fit, { setting, lanes, speedMax: TYPICAL_LIMITS_KMH[setting] });
   const situation: SituationSpec = {
     ...conditions,
     request: createRequest(scenario, { signId }),

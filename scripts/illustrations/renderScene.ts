@@ -1,10 +1,11 @@
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
+import { toRadians } from '../../src/road/geometry';
 import { getGroundShadowOpacity, shadeSurface } from './lighting';
 import { GAMMA, PALETTE, type Color } from './palette';
 import type { Solid } from './solids';
-import { clampToUnit, movePoint, toRadians } from './vector';
+import { clampToUnit, movePoint } from './vector';
 
 /** An orthographic camera. Every scene is modelled to fill this view. */
 const CAMERA = { pitchDeg: 20, targetY: 1.2, viewWidth: 4.7, distance: 3.5 };

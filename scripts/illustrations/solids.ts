@@ -1,8 +1,9 @@
 import minBy from 'lodash/minBy';
 
+import { toRadians } from '../../src/road/geometry';
 import type { Color } from './palette';
 import type { Shape } from './shapes';
-import { toRadians, type Vector } from './vector';
+import type { Vector } from './vector';
 
 export interface Solid {
   getDistance: Shape;
@@ -49,7 +50,7 @@ export function createSolid(shape: Shape, paint: Color | Solid['getColor'], plac
   return placement ? placeSolid(solid, placement) : solid;
 }
 
-/** Adds the left-hand twin of a solid that lies at positive x. */
+/** Adds the mirror image of a solid that lies at positive x. */
 export function mirrorSolid(solid: Solid): Solid {
   return transformSolid(solid, ({ x, y, z }) => ({ x: Math.abs(x), y, z }));
 }

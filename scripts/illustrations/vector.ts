@@ -26,10 +26,6 @@ export function movePoint(point: Vector, direction: Vector, distance: number): V
   };
 }
 
-export function toRadians(angleDeg: number): number {
-  return (angleDeg * Math.PI) / 180;
-}
-
 export function clampToUnit(value: number): number {
   return Math.min(1, Math.max(0, value));
 }

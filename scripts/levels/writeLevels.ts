@@ -1,9 +1,6 @@
 // Usage: npm run levels:layout [-- LEVEL_ID...]
 // Rewrites the derived numbers in content/levels/*.json.
-import { writeFile } from 'node:fs/promises';
-
 import range from 'lodash/range';
-import { format, resolveConfig } from 'prettier';
 
 import { getLevel, LEVELS } from '../../src/content/levels';
 import type { Level } from '../../src/content/levelTypes';
@@ -11,6 +8,7 @@ import { createLevelRoad } from '../../src/road/levelRoad';
 import { createSimulation } from '../../src/simulation/simulation';
 import { createLawfulDriver } from '../../test/drivers/drivers';
 import { runDriver } from '../../test/drivers/runDriver';
+import { writeFormattedFile } from '../writeFormattedFile';
 import { layOutLevel } from './layOutLevel';
 
 const SEED_COUNT = 12;
@@ -30,8 +28,7 @@ async function writeLevel(source: Level): Promise<void> {
   const slowestSec = Math.max(...range(SEED_COUNT).map((seed) => measureLawfulSec(level, seed)));
   const timeLimitSec = Math.ceil((slowestSec * TIME_LIMIT_RATIO) / TIME_LIMIT_STEP_SEC) * TIME_LIMIT_STEP_SEC;
   const filepath = `content/levels/${String(level.id).padStart(2, '0')}.json`;
-  const options = { ...(await resolveConfig(filepath)), filepath };
-  await writeFile(filepath, await format(JSON.stringify({ ...level, timeLimitSec }, null, 2), options));
+  await writeFormattedFile(filepath, JSON.stringify({ ...level, timeLimitSec }, null, 2));
   console.log(`${filepath}: ${level.lengthM} m, slowest lawful time ${slowestSec.toFixed(0)} s`);
 }
 

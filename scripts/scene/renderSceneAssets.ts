@@ -1,13 +1,12 @@
 // Usage: npm run render:scene [-- NAME...]. NAME is a file in sheets/ or panoramas/, without its extension.
 import { readdirSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import snakeCase from 'lodash/snakeCase';
-import { format, resolveConfig } from 'prettier';
 import sharp, { type Sharp } from 'sharp';
 
 import type { SkiaApi } from '../../src/scene/graphics/resources';
+import { writeFormattedFile } from '../writeFormattedFile';
 import { renderPanorama } from './bakePanorama';
 import { createManifest, layOutSheet, renderSheet } from './bakeSheet';
 import { loadSkia } from './nodeSkia';
@@ -27,10 +26,6 @@ function listNames(directory: string, suffix: string): string[] {
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith(suffix))
     .map((fileName) => path.basename(fileName, suffix));
-}
-
-async function writeFormattedFile(filepath: string, source: string): Promise<void> {
-  await writeFile(filepath, await format(source, { ...(await resolveConfig(filepath)), filepath }));
 }
 
 async function writeImages(kind: AssetKind, name: string, render: (isNight: boolean) => Promise<Sharp>) {

@@ -1,9 +1,7 @@
 // Usage: npm run render:signs [-- KEY_PREFIX...]
-import { writeFile } from 'node:fs/promises';
-
-import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 
+import { writeFormattedFile } from '../writeFormattedFile';
 import { AUXILIARY_ARTWORK } from './groups/auxiliary';
 import { EXPRESSWAY_ARTWORK } from './groups/expressway';
 import { GUIDANCE_ARTWORK } from './groups/guidance';
@@ -46,8 +44,7 @@ async function writeManifest(artworks: [string, Artwork][]): Promise<void> {
     import type { SignImage } from './signImages';
 
     export const SIGN_IMAGES: Record<string, SignImage> = {\n${entries.join('\n')}};`;
-  const prettierOptions = { ...(await resolveConfig(MANIFEST_PATH)), filepath: MANIFEST_PATH };
-  await writeFile(MANIFEST_PATH, await format(source, prettierOptions));
+  await writeFormattedFile(MANIFEST_PATH, source);
 }
 
 async function renderSigns(keyPrefixes: string[]): Promise<void> {

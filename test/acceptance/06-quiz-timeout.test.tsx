@@ -5,7 +5,7 @@ import { createPedalDriver, hasQuiz } from '../support/autopilot';
 import { startFirstLevel } from '../support/startDrive';
 
 test("no answer for 8 s counts as wrong and increases the sign's quizWrong", async () => {
-  const { services, twin, driveWith } = await startFirstLevel();
+  const { services, replica, driveWith } = await startFirstLevel();
   await driveWith(createLawfulDriver(), { until: hasQuiz });
 
   await driveWith(createPedalDriver(null), { durationSec: 7.8 });
@@ -14,5 +14,5 @@ test("no answer for 8 s counts as wrong and increases the sign's quizWrong", asy
 
   expect(screen.getByText(/^Time is up/)).toBeOnTheScreen();
   const progressById = await services.storage.getSignProgress();
-  expect(progressById[twin.answers[0].signId]).toMatchObject({ quizWrong: 1, quizCorrect: 0 });
+  expect(progressById[replica.answers[0].signId]).toMatchObject({ quizWrong: 1, quizCorrect: 0 });
 });

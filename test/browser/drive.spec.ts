@@ -17,7 +17,7 @@ test('level 1 is won through the on-screen buttons, with a lane change while the
   page,
 }) => {
   await openFirstLevel(page, 'frames=manual');
-  const { twin, driveWith, driveToResult } = await waitForDrive(page, t, { mode: 'level', levelId: 1 });
+  const { replica, driveWith, driveToResult } = await waitForDrive(page, t, { mode: 'level', levelId: 1 });
   const accelerator = createPedalDriver('accelerator');
 
   await driveWith(accelerator, { durationSec: 1 });
@@ -29,7 +29,7 @@ test('level 1 is won through the on-screen buttons, with a lane change while the
   await driveWith(accelerator, { durationSec: 0.9 });
   await driveWith(createPedalDriver(null), { durationSec: 0.2 });
 
-  expect(twin.car.lane).toBe(2);
+  expect(replica.car.lane).toBe(2);
   await expect(page.getByText(t('drive.notice.laneBlocked'))).toBeVisible();
   await expect(page.getByLabel('Speed 40 km/h')).toBeVisible();
 

@@ -71,12 +71,22 @@ test('a pause during a question keeps its remaining time', async () => {
   expect(Math.ceil(session.hud.getState().quizRemainingSec)).toBe(5);
 });
 
-test('muting stops speech at once, and the next direction is shown but not spoken', async () => {
-  const { session, driveUntil, speech } = await createTestSession();
-  session.setVoice({ voiceId: 'linh', rate: 1 });
+async function createMutedSession() {
+  const drive = await createTestSession();
+  drive.session.setVoice({ voiceId: 'linh', rate: 1 });
+  drive.session.setVoice(null);
+  return drive;
+}
 
-  session.setVoice(null);
+test('muting stops speech at once', async () => {
+  const { speech } = await createMutedSession();
+
   expect(speech.stop).toHaveBeenCalledTimes(1);
+});
+
+test('after muting, the next direction is shown but not spoken', async () => {
+  const { session, driveUntil, speech } = await createMutedSession();
+
   driveUntil(createLawfulDriver(), hasDirection);
   session.advanceFrame(200);
 

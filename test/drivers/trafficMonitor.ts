@@ -90,8 +90,8 @@ export function createTrafficMonitor(simulation: Simulation): TrafficMonitor {
 
   const onStep = () => {
     const users = listRoadUsers(simulation);
-    const jumper = users.find(hasJumped);
-    if (jumper) reportFault('jumped', jumper);
+    const jumpedUser = users.find(hasJumped);
+    if (jumpedUser) reportFault('jumped', jumpedUser);
     checkPresence(users);
     if (simulation.stepCount % CONDUCT_INTERVAL_STEPS === 0) checkConduct(users);
   };

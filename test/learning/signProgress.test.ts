@@ -39,14 +39,18 @@ test('an answer is scheduled after the clock was set back', () => {
 });
 
 test('two right answers in a row offer the learned mark without setting it', () => {
-  const { p101, p102 } = createProgress([
-    ...[createCorrectAnswer('p101'), createWrongAnswer('p101'), createCorrectAnswer('p101')],
-    ...[createCorrectAnswer('p102'), createCorrectAnswer('p102')],
+  const { p102 } = createProgress([createCorrectAnswer('p102'), createCorrectAnswer('p102')]);
+
+  expect(isReadyToMarkLearned(p102)).toBe(true);
+  expect(p102.learned).toBe(false);
+});
+
+test('two right answers with a wrong one between them do not offer the learned mark', () => {
+  const { p101 } = createProgress([
+    createCorrectAnswer('p101'),
+    createWrongAnswer('p101'),
+    createCorrectAnswer('p101'),
   ]);
 
-  expect([isReadyToMarkLearned(p101), isReadyToMarkLearned(p102), p102.learned]).toEqual([
-    false,
-    true,
-    false,
-  ]);
+  expect(isReadyToMarkLearned(p101)).toBe(false);
 });

@@ -30,15 +30,15 @@ test('a road that stays blocked is reported', () => {
   expect(auditRoad((layout) => addTestVehicle(layout, { atM: 100 }))).toContain('did not finish');
 });
 
-test.each<{ fault: string; tamper: (simulation: Simulation) => unknown }>([
-  { fault: 'overlap', tamper: ({ car, vehicles }) => (vehicles[0].distanceM = car.distanceM + 4) },
-  { fault: 'vanished in view', tamper: ({ vehicles }) => vehicles.pop() },
-  { fault: 'exceeded its limit', tamper: ({ vehicles }) => (vehicles[0].speedKmh = 60) },
-])('the traffic monitor reports: $fault', ({ fault, tamper }) => {
+test.each<{ fault: string; injectFault: (simulation: Simulation) => unknown }>([
+  { fault: 'overlap', injectFault: ({ car, vehicles }) => (vehicles[0].distanceM = car.distanceM + 4) },
+  { fault: 'vanished in view', injectFault: ({ vehicles }) => vehicles.pop() },
+  { fault: 'exceeded its limit', injectFault: ({ vehicles }) => (vehicles[0].speedKmh = 60) },
+])('the traffic monitor reports: $fault', ({ fault, injectFault }) => {
   const simulation = createTestSimulation({ build: (layout) => addTestVehicle(layout, { atM: 50 }) });
   const { faults, onStep } = createTrafficMonitor(simulation);
 
-  tamper(simulation);
+  injectFault(simulation);
   runDriver(simulation, createConstantSpeedDriver(0), { timeoutSec: 0.2, onStep });
 
   expect(faults.join()).toContain(fault);

@@ -27,7 +27,7 @@ function getOptions({ id, confusableSignIds }: Sign, seed: number): Sign[] {
   return simulation.quiz?.optionSignIds.map(getSign) ?? [];
 }
 
-function isSoundQuestion(sign: Sign, options: Sign[]): boolean {
+function isValidQuestion(sign: Sign, options: Sign[]): boolean {
   const trueAnswers = options.filter(({ id }) => id === sign.id || id === sign.confusableSignIds[0]);
   return (
     uniqBy(options, 'shortNameVi').length === 4 &&
@@ -40,10 +40,10 @@ function isSoundQuestion(sign: Sign, options: Sign[]): boolean {
 test.each(SIGN_GROUPS)(
   'every %s sign gets four distinct names from its group and one right answer',
   (group) => {
-    const unsoundSigns = getSignsInGroup(group).filter((sign) =>
-      SEEDS.some((seed) => !isSoundQuestion(sign, getOptions(sign, seed))),
+    const failingSigns = getSignsInGroup(group).filter((sign) =>
+      SEEDS.some((seed) => !isValidQuestion(sign, getOptions(sign, seed))),
     );
 
-    expect(unsoundSigns.map(({ id }) => id)).toEqual([]);
+    expect(failingSigns.map(({ id }) => id)).toEqual([]);
   },
 );

@@ -4,10 +4,12 @@ import sumBy from 'lodash/sumBy';
 
 import { FINE_RULES } from '../../src/content/fineRules';
 import { LEVELS } from '../../src/content/levels';
+import { getCheckEnd } from '../../src/road/checks';
 import { createCrossSection } from '../../src/road/crossSection';
 import { getPathLength } from '../../src/road/geometry';
 import { MIN_LINE_TO_END_M } from '../../src/road/layout/junction';
 import { createLevelRoad } from '../../src/road/levelRoad';
+import { getSectionEnd } from '../../src/road/placement';
 import type { Direction, Situation } from '../../src/road/types';
 import { toMps } from '../../src/road/units';
 import { VIEW_DISTANCE_M } from '../../src/simulation/view';
@@ -77,10 +79,10 @@ test('every exit is as long as its section', () => {
 });
 
 test('the seed changes neither the anchor nor the length of a situation', () => {
-  const measure = ({ startM, anchorM, endM }: Situation) => [anchorM - startM, endM - startM];
+  const getOffsets = ({ startM, anchorM, endM }: Situation) => [anchorM - startM, endM - startM];
 
   expectEvery(({ spec }) =>
-    isEqual(measure(buildSpec({ ...spec, seed: 2 })), measure(buildSpec({ ...spec, seed: 5 }))),
+    isEqual(getOffsets(buildSpec({ ...spec, seed: 2 })), getOffsets(buildSpec({ ...spec, seed: 5 }))),
   );
 });
 
@@ -102,7 +104,7 @@ test('a limit changes only at a sign or where a median starts or ends', () => {
   expectEvery((situation) =>
     getLimitChanges(situation).every(
       ({ section }) =>
-        section.signs.some(({ atM }) => atM === section.startM + section.lengthM) ||
+        section.signs.some(({ atM }) => atM === getSectionEnd(section)) ||
         section.profile.medianM !== section.endCrossSection.medianM,
     ),
   );
@@ -144,9 +146,7 @@ test('every sign is passed inside its situation, before the question', () => {
 });
 
 test('nothing is judged while a question can be open', () => {
-  expectEvery(({ checks, questionM }) =>
-    checks.every((check) => ('endM' in check ? check.endM : check.atM) <= questionM),
-  );
+  expectEvery(({ checks, questionM }) => checks.every((check) => getCheckEnd(check) <= questionM));
 });
 
 test('every offence names a bundled fine rule', () => {

@@ -1,3 +1,4 @@
+import { TYPICAL_LIMITS_KMH } from '../../dev/gallery/gallerySelection';
 import type { ScenarioRequest } from '../../src/content/levelTypes';
 import { fitConditions, getRoadFit } from '../../src/road/generators/signPlan';
 import { getScenario } from '../../src/road/scenarios';
@@ -25,7 +26,7 @@ export function createScenarioRun({ scenario, road, initialLane, ...fields }: Sc
   });
   const fit = getRoadFit(request);
   const setting = road?.setting ?? fit.settings[0];
-  const speedMax = { city: 50, suburb: 50, rural: 80, mountain: 60, expressway: 100 }[setting];
+  const speedMax = TYPICAL_LIMITS_KMH[setting];
   const conditions = fitConditions(fit, { setting, lanes: 2, speedMax, ...road });
   return createRetryRun({ ...conditions, request, isNight: false, seed: 1 }, initialLane);
 }

@@ -50,12 +50,12 @@ test('passing a retry marks the mistake as understood', async () => {
 });
 
 test('failing a retry shows the correct handling', async () => {
-  const { driveToResult, twin } = await startRetry();
+  const { driveToResult, replica } = await startRetry();
 
   await driveToResult(createConstantSpeedDriver(70));
 
   expect(
-    await screen.findByText(getFineRule(twin.violations[0].fineRuleId).correctHandlingEn),
+    await screen.findByText(getFineRule(replica.violations[0].fineRuleId).correctHandlingEn),
   ).toBeOnTheScreen();
 });
 
@@ -81,9 +81,9 @@ test('quitting Endless shows the new record, and a sign met opens its detail', a
   const services = await renderApp();
   fireEvent.press(screen.getByRole('button', { name: /^Endless/ }));
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
-  const { driveWith, tapButton, twin } = await waitForDrive(services, { mode: 'endless' });
+  const { driveWith, tapButton, replica } = await waitForDrive(services, { mode: 'endless' });
   await driveWith(createLawfulDriver(), { until: ({ recentSignIds }) => recentSignIds.length > 0 });
-  const sign = getSign(twin.recentSignIds[0]);
+  const sign = getSign(replica.recentSignIds[0]);
 
   await tapButton('Pause');
   fireEvent.press(screen.getByRole('button', { name: 'Quit' }));

@@ -45,7 +45,7 @@ test('says so when no sign is due or new', async () => {
   expect(screen.getByText('You are done for today')).toBeOnTheScreen();
 });
 
-test('a wrong answer marks both options, and shows and announces the explanation', async () => {
+test('a wrong answer marks the chosen option and the correct one', async () => {
   await openReview([NO_ENTRY.id]);
   const wrongOption = findWrongOption();
 
@@ -53,6 +53,13 @@ test('a wrong answer marks both options, and shows and announces the explanation
 
   expect(getControl(`${wrongOption}, your answer, wrong`)).toBeDisabled();
   expect(getControl(`${NO_ENTRY.shortNameVi}, correct answer`)).toBeDisabled();
+});
+
+test('a wrong answer shows and announces the explanation', async () => {
+  await openReview([NO_ENTRY.id]);
+
+  await pressControls(findWrongOption());
+
   expect(screen.getByText(`P.102 · ${NO_ENTRY.shortNameVi}`)).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringContaining(`Not quite. ${NO_ENTRY.shortNameVi}`),

@@ -94,7 +94,7 @@ export function holdSpeed(simulation: Simulation, speedKmh: number, durationSec 
   driveFor(simulation, durationSec);
 }
 
-/** Stops dead with the front bumper just past `atM`, and stands there. */
+/** Stops instantly with the front bumper just past `atM`, and stands there. */
 export function stopAt(simulation: Simulation, atM: number, durationSec = 0.1): void {
   drivePast(simulation, atM);
   holdSpeed(simulation, 0, durationSec);

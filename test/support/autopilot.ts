@@ -1,4 +1,4 @@
-// Plays a test driver through the on-screen buttons, in Jest and in Chromium. The driver watches a twin of the
+// Plays a test driver through the on-screen buttons, in Jest and in Chromium. The driver watches a replica of the
 // app's simulation, which stays identical because it has the same seed and gets the same input on the same steps.
 import type { TFunction } from 'i18next';
 import escapeRegExp from 'lodash/escapeRegExp';
@@ -33,7 +33,7 @@ interface AutopilotOptions {
 }
 
 interface DriveOptions {
-  until?: (twin: Simulation) => boolean;
+  until?: (replica: Simulation) => boolean;
   durationSec?: number;
 }
 
@@ -55,14 +55,14 @@ function createLabelPattern(...labels: string[]): RegExp {
 }
 
 export function createAutopilot({ touchscreen, t, request, seed }: AutopilotOptions) {
-  const twin = createRunSimulation(request, seed);
+  const replica = createRunSimulation(request, seed);
   const pressLabels = {
     left: [t('drive.control.left'), t('drive.maneuver.left'), t('drive.maneuver.uturn')],
     right: [t('drive.control.right'), t('drive.maneuver.right')],
     park: [t('drive.maneuver.park')],
   };
   let heldPedal: Controls['pedal'] = null;
-  /** How far the app is behind the twin. It catches up before a touch and at a violation. */
+  /** How far the app is behind the replica. It catches up before a touch and at a violation. */
   let lagMs = COUNTDOWN_MS;
 
   async function synchronizeApp(): Promise<void> {
@@ -89,16 +89,16 @@ export function createAutopilot({ touchscreen, t, request, seed }: AutopilotOpti
 
   /** Drops what the screen does not offer at this moment. */
   function restrictControls(controls: Controls): Controls {
-    if (twin.quiz) {
-      const isGuarded = getQuizRemainingSec(twin.quiz) >= QUIZ_DURATION_SEC - QUIZ_TOUCH_GUARD_SEC;
+    if (replica.quiz) {
+      const isGuarded = getQuizRemainingSec(replica.quiz) >= QUIZ_DURATION_SEC - QUIZ_TOUCH_GUARD_SEC;
       return {
         pedal: null,
         press: null,
-        answerSignId: isGuarded || twin.quiz.answer ? null : controls.answerSignId,
+        answerSignId: isGuarded || replica.quiz.answer ? null : controls.answerSignId,
       };
     }
     const isParkEarly =
-      controls.press === 'park' && twin.car.stoppedStepCount < toStepCount(PARK_BUTTON_DELAY_SEC);
+      controls.press === 'park' && replica.car.stoppedStepCount < toStepCount(PARK_BUTTON_DELAY_SEC);
     return { ...controls, press: isParkEarly ? null : controls.press, answerSignId: null };
   }
 
@@ -107,12 +107,12 @@ export function createAutopilot({ touchscreen, t, request, seed }: AutopilotOpti
     driver: Driver,
     { until, durationSec = TIMEOUT_SEC }: DriveOptions = {},
   ): Promise<void> {
-    const endStepCount = twin.stepCount + toStepCount(durationSec);
-    while (!twin.outcome && twin.stepCount < endStepCount && !until?.(twin)) {
-      const controls = restrictControls(driver(createView(twin)));
+    const endStepCount = replica.stepCount + toStepCount(durationSec);
+    while (!replica.outcome && replica.stepCount < endStepCount && !until?.(replica)) {
+      const controls = restrictControls(driver(createView(replica)));
       await touchControls(controls);
-      applyControls(twin, controls);
-      const events = advanceSimulation(twin, DECISION_INTERVAL_MS);
+      applyControls(replica, controls);
+      const events = advanceSimulation(replica, DECISION_INTERVAL_MS);
       lagMs += DECISION_INTERVAL_MS;
       // The snapshot is taken asynchronously, and would otherwise show a later frame.
       if (events.some(({ type }) => type === 'violationRecorded')) await synchronizeApp();
@@ -121,7 +121,7 @@ export function createAutopilot({ touchscreen, t, request, seed }: AutopilotOpti
   }
 
   return {
-    twin,
+    replica,
     touchscreen,
     tapButton,
     driveWith,

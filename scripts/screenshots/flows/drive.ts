@@ -36,7 +36,7 @@ export const captureDrive: Flow = async (preview) => {
   const { t, saveScreenshot, pressControl } = preview;
   const { driveWith, driveToResult, tapButton } = await startLevel(preview, 1);
   const driver = createLawfulDriver();
-  const states: Record<string, (twin: Simulation) => boolean> = {
+  const states: Record<string, (replica: Simulation) => boolean> = {
     hint: ({ car }) => car.hasMoved,
     quiz: hasQuiz,
     'quiz-correct': ({ answers }) => answers.length > 0,
@@ -64,14 +64,14 @@ export const captureDrive: Flow = async (preview) => {
 
 export const captureViolations: Flow = async (preview) => {
   const { t, page, saveScreenshot, pressControl, scrollToHeading } = preview;
-  const { twin, driveWith, driveToResult } = await startLevel(preview, 1);
+  const { replica, driveWith, driveToResult } = await startLevel(preview, 1);
   const driver = createLawfulDriver();
 
   await driveWith(createPedalDriver('accelerator'), { until: hasViolation });
   await saveScreenshot('drive-violation');
   await driveWith(createPedalDriver('brake'), { durationSec: 1 });
   await driveWith(driver, { until: hasQuiz });
-  const answerSignId = twin.quiz?.optionSignIds.find((signId) => signId !== twin.quiz?.signId);
+  const answerSignId = replica.quiz?.optionSignIds.find((signId) => signId !== replica.quiz?.signId);
   await driveWith(overrideDriver(driver, { answerSignId }), { durationSec: 1 });
   await saveScreenshot('drive-quiz-wrong');
   const signIgnoringDriver = createSignIgnoringDriver();

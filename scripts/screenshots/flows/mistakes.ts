@@ -54,11 +54,11 @@ export const captureDeletedMistake: Flow = async (driver) => {
   await openPreview('frames=manual&data=empty');
   await pressControl(t('common.mode.endless'));
   await pressControl(t('common.start'));
-  const { twin, driveWith, tapButton } = await waitForDrive(page, t, { mode: 'endless' });
+  const { replica, driveWith, tapButton } = await waitForDrive(page, t, { mode: 'endless' });
   await driveWith(createPedalDriver('accelerator'), { until: hasViolation });
   await tapButton(t('drive.pause'));
   await pressControl(t('drive.pauseMenu.quit'));
-  const title = getLocalizedText(getFineRule(twin.violations[0].fineRuleId), 'title', language);
+  const title = getLocalizedText(getFineRule(replica.violations[0].fineRuleId), 'title', language);
 
   await pressControl(t('result.reviewMistakes'));
   await swipeRowLeft(driver, title);
