@@ -39,10 +39,10 @@ interface FigureView {
 
 /** Returns `capsules`, which are on the right of a figure, and their mirror images. */
 export function mirrorCapsules(capsules: Capsule[]): Capsule[] {
-  const mirror = ([x, y, z]: Vector): Vector => [-x, y, z];
+  const mirrorPoint = ([x, y, z]: Vector): Vector => [-x, y, z];
   return capsules.flatMap((capsule) => [
     capsule,
-    { ...capsule, from: mirror(capsule.from), to: mirror(capsule.to ?? capsule.from) },
+    { ...capsule, from: mirrorPoint(capsule.from), to: mirrorPoint(capsule.to ?? capsule.from) },
   ]);
 }
 
@@ -53,12 +53,18 @@ function projectCapsule(
   const sin = Math.sin(toRadians(azimuthDeg));
   const cos = Math.cos(toRadians(azimuthDeg));
   const getDepth = ([x, , z]: Vector) => z * cos - x * sin;
-  const project = (point: Vector): Point => [
+  const projectPoint = (point: Vector): Point => [
     (point[0] * cos + point[2] * sin) * scale,
     (point[1] + RIDER_ELEVATION_SLOPE * getDepth(point)) * scale,
   ];
   const depthM = getDepth(from) + getDepth(to) - (from[1] + to[1]) * RIDER_ELEVATION_SLOPE * 1.5;
-  return { ...capsule, diameterM: capsule.diameterM * scale, from: project(from), to: project(to), depthM };
+  return {
+    ...capsule,
+    diameterM: capsule.diameterM * scale,
+    from: projectPoint(from),
+    to: projectPoint(to),
+    depthM,
+  };
 }
 
 function paintCone(painter: ArtPainter, { from: [x, y], diameterM, color }: ProjectedCapsule): void {
@@ -78,9 +84,9 @@ function paintCapsule(painter: ArtPainter, capsule: ProjectedCapsule): void {
   }
   painter.fillLine({ from, to, width, isRounded: true }, color);
   if (width < MIN_HIGHLIGHT_DIAMETER_M) return;
-  const raise = ([x, y]: Point): Point => [x, y + width * 0.13];
+  const raisePoint = ([x, y]: Point): Point => [x, y + width * 0.13];
   painter.fillLine(
-    { from: raise(from), to: raise(to), width: width * 0.62, isRounded: true },
+    { from: raisePoint(from), to: raisePoint(to), width: width * 0.62, isRounded: true },
     mixColors(color, '#ffffff', 0.18),
   );
 }

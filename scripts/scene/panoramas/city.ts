@@ -1,9 +1,9 @@
 import { pickNumber, type Random } from '../../../src/content/random';
 import { getHazeColor, PANORAMA } from '../../../src/scene/atmosphere/palette';
-import type { Color } from '../../../src/scene/graphics/color';
 import { type Box, getBoxCorners } from '../../../src/scene/graphics/shapes';
 import type { ArtPainter } from '../artPainter';
 import { paintLowSky } from '../artwork/horizon';
+import { type DayNightColors, selectColor } from '../artwork/ridges';
 import type { PaintArtwork, PanoramaArtwork } from '../types';
 
 const BASE_Y = -12;
@@ -22,9 +22,9 @@ function paintTower(
   painter: ArtPainter,
   random: Random,
   { x, width, height }: Omit<Box, 'y'>,
-  colors: Record<'day' | 'night', Color>,
+  colors: DayNightColors,
 ): void {
-  const color = painter.isNight ? colors.night : colors.day;
+  const color = selectColor(painter, colors);
   const stops = [
     { y: BASE_Y, color: getHazeColor(painter.isNight) },
     { y: 45, color },
@@ -43,7 +43,7 @@ function paintTower(
   });
 }
 
-function createSkyline(maxHeight: number, maxGap: number, colors: typeof FAR_COLORS): PaintArtwork {
+function createSkyline(maxHeight: number, maxGap: number, colors: DayNightColors): PaintArtwork {
   return (painter, random) => {
     for (let x = 0; x < PANORAMA.width; x += pickNumber(random, 12, maxGap)) {
       paintTower(

@@ -8,7 +8,7 @@ import { createCaption } from '../caption';
 const { gold, red, black } = LANDMARK_COLORS;
 
 /** A tiled roof with upturned eaves, 8 m wide, whose underside is at y = 0. */
-function paintCurvedRoof(painter: ArtPainter): void {
+function paintPavilionRoof(painter: ArtPainter): void {
   painter.fillPath('M-4 0.75Q-3.6 0 -2.7 0H2.7Q3.6 0 4 0.75Q3 0.3 2.1 1.3H-2.1Q-3 0.3 -4 0.75Z', '#c9553a');
   for (let x = -2; x <= 2; x += 0.4)
     painter.fillLine({ from: [x * 1.35, 0.1], to: [x, 1.25], width: 0.09 }, '#e2794e');
@@ -36,8 +36,8 @@ const gatePavilion: SpriteArtwork = {
         painter.fillRect({ x: x - 0.16, y: 0, width: 0.32, height: 2.5 }, '#b8362f');
       painter.fillRect({ x: -1.5, y: 3.4, width: 3, height: 1 }, '#f6cf7a');
       for (const x of [-0.9, 0, 0.9]) painter.fillOval({ x, y: 4.05, radius: 0.17 }, '#7d3530');
-      painter.paintTransformed({ y: 2.4 }, () => paintCurvedRoof(painter));
-      painter.paintTransformed({ y: 4.35, scale: 0.68 }, () => paintCurvedRoof(painter));
+      painter.paintTransformed({ y: 2.4 }, () => paintPavilionRoof(painter));
+      painter.paintTransformed({ y: 4.35, scale: 0.68 }, () => paintPavilionRoof(painter));
       painter.fillOval({ x: 0, y: 5.5, radius: 0.22 }, gold);
     });
     painter.paintEmissive(() => {

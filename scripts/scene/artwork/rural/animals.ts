@@ -29,11 +29,12 @@ export const BUFFALO: Species = {
 function createHead({ color, horns, hornDiameterM, bodyDiameterM }: Species, heightM: number): Capsule[] {
   const z = 1.15;
   const diameterM = 0.12 + bodyDiameterM * 0.34;
-  const onHead = (point: Capsule['from']) => [point[0], heightM + 0.16 + point[1], z + point[2]] as const;
+  const getHeadPoint = (point: Capsule['from']) =>
+    [point[0], heightM + 0.16 + point[1], z + point[2]] as const;
   const hornCapsules = horns.flatMap((points) =>
     points.slice(1).map((point, index) => ({
-      from: onHead(points[index]),
-      to: onHead(point),
+      from: getHeadPoint(points[index]),
+      to: getHeadPoint(point),
       diameterM: hornDiameterM * (1 - 0.22 * index),
       color: '#f1e6cf',
     })),
@@ -48,8 +49,13 @@ function createHead({ color, horns, hornDiameterM, bodyDiameterM }: Species, hei
     },
     ...mirrorCapsules([
       ...hornCapsules,
-      { from: onHead([0.16, -0.1, -0.06]), to: onHead([0.38, -0.12, -0.1]), diameterM: 0.12, color },
-      { from: onHead([diameterM * 0.42, -0.14, 0.16]), diameterM: 0.06, color: HOOF_COLOR },
+      {
+        from: getHeadPoint([0.16, -0.1, -0.06]),
+        to: getHeadPoint([0.38, -0.12, -0.1]),
+        diameterM: 0.12,
+        color,
+      },
+      { from: getHeadPoint([diameterM * 0.42, -0.14, 0.16]), diameterM: 0.06, color: HOOF_COLOR },
     ]),
   ];
 }
