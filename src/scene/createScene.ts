@@ -11,6 +11,7 @@ import { type ImageLoader, loadResources, type SkiaApi } from './graphics/resour
 import { getNearbyImageSources } from './nearbyImages';
 import { createDrawList, drawItemsBeyond, drawItemsWithin, sortFarToNear } from './props/drawList';
 import { BELOW_GROUND_BIAS_M } from './props/prop';
+import { predecodePeopleSheet } from './traffic/people';
 import { collectRoadUsers } from './traffic/roadUsers';
 import { createView, type Viewport } from './viewport';
 import { drawGround } from './world/ground';
@@ -22,7 +23,9 @@ import { collectWorld, createWorld, updateWorld, type World } from './world/worl
  * does not need it, and drops `drawVertices` under such a matrix.
  */
 const CLIP_SCALES = { gpu: 2 ** -14, cpu: 1 };
-const SWEEP_INTERVAL_SEC = 0.5;
+const SWEEP_INTERVAL_SEC = 1;
+// Longer than one frame, because the screen may skip a recorded frame.
+const PREDECODE_SEC = 0.2;
 
 interface SceneOptions {
   skia: SkiaApi;
@@ -56,6 +59,7 @@ function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   canvas.save();
   canvas.scale(view.pointsPerUnit, view.pointsPerUnit);
   canvas.translate(view.halfWidth, -view.top);
+  if (frame.timeSec < PREDECODE_SEC) predecodePeopleSheet(frame);
   drawBackdrop(frame, backdrop);
   drawItemsBeyond(frame, sortedList, BELOW_GROUND_BIAS_M);
   drawGround(frame, world.visibleParts);

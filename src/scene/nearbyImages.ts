@@ -4,8 +4,8 @@ import type { Simulation } from '../simulation/types';
 import { VIEW_DISTANCE_M } from '../simulation/view';
 import { getPanoramaSource } from './atmosphere/backdrop';
 
-// Leaves an image 2 s to load at the highest speed.
-const PRELOAD_RANGE_M = VIEW_DISTANCE_M + 80;
+// Leaves an image at least 1.5 s to load at the highest speed.
+const PRELOAD_RANGE_M = VIEW_DISTANCE_M + 100;
 
 /** Returns the asset ids of the signs and panoramas that the car is about to see. */
 export function getNearbyImageSources({ car, road }: Simulation): number[] {

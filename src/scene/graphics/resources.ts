@@ -25,7 +25,8 @@ export interface Artwork {
  */
 export const PICTURE_OFFSET_M = 1024;
 
-const MAX_IDLE_SWEEP_COUNT = 6;
+// A picture outlasts a turn, after which much of the ground that left the view returns.
+const MAX_IDLE_SWEEP_COUNTS = { image: 3, picture: 6 };
 
 type PaintFactory = (skia: SkiaApi, isNight: boolean) => SkPaint;
 
@@ -50,7 +51,7 @@ interface ImageRequest {
 
 function createImageCache(loadImage: ImageLoader) {
   return createExpiringCache({
-    maxIdleSweepCount: MAX_IDLE_SWEEP_COUNT,
+    maxIdleSweepCount: MAX_IDLE_SWEEP_COUNTS.image,
     createValue(source: number) {
       const request: ImageRequest = {
         image: null,
@@ -79,7 +80,7 @@ export async function loadResources(
     disposeValue: (paint) => paint.dispose(),
   });
   const pictures = createExpiringCache({
-    maxIdleSweepCount: MAX_IDLE_SWEEP_COUNT,
+    maxIdleSweepCount: MAX_IDLE_SWEEP_COUNTS.picture,
     createValue(artwork: Artwork) {
       const canvas = recorder.beginRecording();
       const painter = new Painter(canvas, tools, getAmbientLight(isNight, artwork.shade));

@@ -7,7 +7,7 @@ import { createDecalPaint } from './paints';
 import type { ImageLoader, SkiaApi } from './resources';
 
 // Much longer than for a picture, because decoding a sheet again delays a frame.
-const MAX_IDLE_SWEEP_COUNT = 120;
+const MAX_IDLE_SWEEP_COUNT = 45;
 
 export interface Sheet {
   image: SkImage;

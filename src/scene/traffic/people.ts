@@ -33,6 +33,11 @@ function getViewAzimuth({ rightM, yawRad }: Projection): number {
   return normalizeAngle(yawRad - Math.max(-MAX_PARALLAX_RAD, Math.min(MAX_PARALLAX_RAD, parallaxRad)));
 }
 
+/** Draws a tiny rider for the backdrop to cover, so that the first rider does not wait for the largest sheet to decode. */
+export function predecodePeopleSheet(frame: Frame): void {
+  drawSprite(frame, commuter[0], { x: 0, y: 0, unitsPerM: 1 });
+}
+
 export function drawRider(frame: Frame, rider: RoadUser, projection: Projection): void {
   const { rightM, depthM } = projection;
   if (depthM < MIN_DEPTH_M) return;
