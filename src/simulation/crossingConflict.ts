@@ -15,11 +15,11 @@ export function getColumnLength({ members, spacingM }: Crossing): number {
   return (members.length - 1) * spacingM;
 }
 
-export function getNoseDistance({ crossing, headDistanceM }: ActiveCrossing): number {
+export function getColumnFrontDistance({ crossing, headDistanceM }: ActiveCrossing): number {
   return headDistanceM + DIMENSIONS[crossing.members[0]].lengthM / 2;
 }
 
-export function getTailDistance({ crossing, headDistanceM }: ActiveCrossing): number {
+export function getColumnRearDistance({ crossing, headDistanceM }: ActiveCrossing): number {
   const lastKind = crossing.members[crossing.members.length - 1];
   return headDistanceM - getColumnLength(crossing) - DIMENSIONS[lastKind].lengthM / 2;
 }
@@ -48,18 +48,18 @@ function isYetToPass(active: ActiveCrossing, car: Car): boolean {
   return (
     active.phase === 'crossing' &&
     active.crossing.conflictingExits.includes(car.exit.direction) &&
-    getTailDistance(active) < getSweptRange(active.crossing, car).toM
+    getColumnRearDistance(active) < getSweptRange(active.crossing, car).toM
   );
 }
 
 function hasEntered(active: ActiveCrossing, car: Car): boolean {
   const commitmentM = toMps(active.speedKmh) * COMMITMENT_SEC;
-  return getNoseDistance(active) + commitmentM > getEntryDistance(active.crossing, car);
+  return getColumnFrontDistance(active) + commitmentM > getEntryDistance(active.crossing, car);
 }
 
 /** Returns true while the column is in the shared area, or within `arrivalSec` of the car's path. */
 export function isInConflict(active: ActiveCrossing, car: Car, arrivalSec: number): boolean {
-  const reachM = getNoseDistance(active) + toMps(active.speedKmh) * arrivalSec;
+  const reachM = getColumnFrontDistance(active) + toMps(active.speedKmh) * arrivalSec;
   const isNear = hasEntered(active, car) || reachM > getSweptRange(active.crossing, car).fromM;
   return isNear && isYetToPass(active, car);
 }

@@ -10,8 +10,8 @@ import {
   getColumnLength,
   getConflictDistance,
   getEntryDistance,
-  getNoseDistance,
-  getTailDistance,
+  getColumnFrontDistance,
+  getColumnRearDistance,
 } from './crossingConflict';
 import { BRAKE_MPS2, getApproachSpeed } from './kinematics';
 import { addVehicle } from './traffic/spawning';
@@ -80,14 +80,16 @@ function getFreeDistance(active: ActiveCrossing, car: Car): number {
   if (getFront(car) <= crossing.obstacleM || !crossing.conflictingExits.includes(car.exit.direction)) {
     return Infinity;
   }
-  const toEntryM = getEntryDistance(crossing, car) - getNoseDistance(active);
+  const toEntryM = getEntryDistance(crossing, car) - getColumnFrontDistance(active);
   return toEntryM >= 0 ? toEntryM : Infinity;
 }
 
 function hasLeftCarriageway(active: ActiveCrossing): boolean {
   const { crossing, placement, members } = active;
   if (crossing.joinedExit) return members.length === 0;
-  return getTailDistance(active) > getConflictDistance(crossing, getLeftEdge(placement.section.profile));
+  return (
+    getColumnRearDistance(active) > getConflictDistance(crossing, getLeftEdge(placement.section.profile))
+  );
 }
 
 /** Turns the first member, which is `overshootM` beyond the end of the path, into ordinary traffic. */

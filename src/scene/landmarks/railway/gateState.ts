@@ -1,6 +1,6 @@
 import { getLeftEdge } from '../../../road/crossSection';
 import type { Section } from '../../../road/sectionTypes';
-import { getConflictDistance, getTailDistance } from '../../../simulation/crossingConflict';
+import { getConflictDistance, getColumnRearDistance } from '../../../simulation/crossingConflict';
 import type { ActiveCrossing, Side, Simulation } from '../../../simulation/types';
 import { getRampRatio } from '../../interpolation';
 
@@ -29,5 +29,5 @@ export function getGateOpenRatio(train: ActiveCrossing | undefined, role: BoomRo
   }
   const clearedAtM = getConflictDistance(train.crossing, getLeftEdge(train.placement.section.profile));
   // Traffic may start at once, so the boom rises fastest at first.
-  return 1 - getRampRatio(getTailDistance(train), clearedAtM + OPENING_TRAVEL_M, clearedAtM) ** 3;
+  return 1 - getRampRatio(getColumnRearDistance(train), clearedAtM + OPENING_TRAVEL_M, clearedAtM) ** 3;
 }
