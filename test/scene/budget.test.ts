@@ -1,7 +1,8 @@
 import max from 'lodash/max';
 import times from 'lodash/times';
 
-import { getPercentile, VIEWPORT } from '../../scripts/scene/benchmarks/selection';
+import { getPercentile } from '../../scripts/percentile';
+import { VIEWPORT } from '../../scripts/scene/benchmarks/selection';
 import { createDrive, type DriveSpec } from '../../scripts/scene/drives';
 import { SETTINGS } from '../../src/content/types';
 import { createScene, type DrawOptions } from '../../src/scene/createScene';

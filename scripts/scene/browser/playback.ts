@@ -5,7 +5,8 @@ import times from 'lodash/times';
 import { createScene, type Scene } from '../../../src/scene/createScene';
 import { advanceSimulation } from '../../../src/simulation/simulation';
 import { toStepCount } from '../../../src/simulation/timing';
-import { getPercentile, MAX_DRIVE_SEC, VIEWPORT } from '../benchmarks/selection';
+import { getPercentile } from '../../percentile';
+import { MAX_DRIVE_SEC, VIEWPORT } from '../benchmarks/selection';
 import { createDrive, type DriveSpec } from '../drives';
 import { createGpuEnvironment, type GpuEnvironment } from './surfaces';
 
