@@ -28,7 +28,7 @@ interface ImageSampler {
   image?: CountingImage;
 }
 
-interface CountingSkia {
+export interface CountingSkia {
   skia: SkiaApi;
   canvas: SkCanvas;
   loadImage: ImageLoader;
