@@ -36,6 +36,7 @@ function passSign(simulation: Simulation, signId: string): void {
 export function passSigns(simulation: Simulation): void {
   const { car, situation } = simulation;
   for (const section of situation.sections) {
+    if (section.startM > getFront(car)) return;
     for (const mount of section.signs) {
       if (!hasJustCrossed(car, mount.atM) || !isOnCarRoute(mount, car)) continue;
       for (const face of mount.faces) passSign(simulation, face.signId);

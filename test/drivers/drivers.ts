@@ -1,7 +1,7 @@
 import { createRandom, pickItem } from '../../src/content/random';
-import { chooseSteeringPress } from './lanePlan';
+import { chooseLane, chooseLanePress, chooseTurnPress } from './lanePlan';
 import { createPerceiver } from './perception';
-import { chooseKerbStop } from './routePlan';
+import { chooseKerbStop, planRoute } from './routePlan';
 import { choosePedal, getTargetSpeed } from './speedPlan';
 import { createStopPlanner } from './stopPlan';
 import type { Controls, Driver, DriverView } from './types';
@@ -43,10 +43,12 @@ export function createLawfulDriver(): Driver {
     const answerSignId = solveQuiz(view);
     const perception = perceive(view);
     if (!perception) return { pedal: null, press: null, answerSignId };
+    const route = planRoute(perception);
+    const lane = chooseLane(perception, route);
     const shouldPark = car.canPark && chooseKerbStop(perception) - car.frontM < PARKING_RANGE_M;
     return {
-      pedal: choosePedal(car.speedKmh, getTargetSpeed(perception, planStop(perception))),
-      press: shouldPark ? 'park' : chooseSteeringPress(perception),
+      pedal: choosePedal(car.speedKmh, getTargetSpeed(perception, lane, planStop(perception, route))),
+      press: shouldPark ? 'park' : (chooseTurnPress(car, route) ?? chooseLanePress(perception, lane)),
       answerSignId,
     };
   };

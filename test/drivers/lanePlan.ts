@@ -7,7 +7,6 @@ import { toMps } from '../../src/road/units';
 import type { Side } from '../../src/simulation/types';
 import { canStartOvertaking, canReturnFromOvertaking } from './overtaking';
 import {
-  findNextJunction,
   getGap,
   getLaneAt,
   getSectionAt,
@@ -15,8 +14,9 @@ import {
   getVehiclesInLane,
   type Perception,
 } from './perception';
-import { chooseExit } from './routePlan';
+import type { RoutePlan } from './routePlan';
 import { getRegulations, getSpeedMax } from './signMemory';
+import type { CarView } from './types';
 
 const LANE_CHANGE_SEC = 1;
 const MIN_GAP_M = 4;
@@ -27,8 +27,8 @@ const SLOW_LEADER = { rangeM: 80, deficitKmh: 15 };
 export function getLaneEnd(perception: Perception, lane: number): number {
   const blockedSection = getSectionsAhead(perception, Infinity).find(({ startM, to, closedLanes }) => {
     const index = getLaneAt(perception, lane, startM);
-    const { passingSide } = getRegulations(perception.timeline, startM);
-    const isOnBannedSide = (closedLane: number) => passingSide === (index < closedLane ? 'right' : 'left');
+    const isOnBannedSide = (closedLane: number) =>
+      getRegulations(perception.timeline, startM).passingSide === (index < closedLane ? 'right' : 'left');
     return index >= to.lanes || closedLanes.includes(index) || closedLanes.some(isOnBannedSide);
   });
   const ban = perception.timeline.find(({ regulations }) => regulations.bannedLanes.includes(lane));
@@ -52,21 +52,20 @@ function hasSlowLeader(perception: Perception, lane: number): boolean {
 }
 
 /** Each criterion, from the most important one, narrows the lanes unless it would leave none. */
-export function chooseLane(perception: Perception): number {
+export function chooseLane(perception: Perception, { junction, exit }: RoutePlan): number {
   const { car, world } = perception;
   const { from, to } = getSectionAt(world, car.distanceM);
   const lanes = range(Math.min(from.lanes, to.lanes));
   if (lanes.length === 1) return 0;
   const laneEndsM = lanes.map((lane) => getLaneEnd(perception, lane));
-  const junction = findNextJunction(perception);
-  const exit = junction ? chooseExit(perception, junction) : 'straight';
+  const furthestEndM = Math.max(...laneEndsM);
   const isKerbTask = world.direction?.maneuver === 'stop' || world.direction?.maneuver === 'park';
   const criteria = [
     (lane: number) => isKerbTask && lane === lanes.length - 1,
     (lane: number) => laneEndsM[lane] > (junction?.lineM ?? Infinity),
     (lane: number) => isLaneFor(exit, lane, lanes.length),
     (lane: number) => junction?.laneArrows?.[lane]?.includes(exit) ?? true,
-    (lane: number) => laneEndsM[lane] === Math.max(...laneEndsM),
+    (lane: number) => laneEndsM[lane] === furthestEndM,
     (lane: number) => isLaneFor(world.direction?.maneuver, lane, lanes.length),
     (lane: number) => !hasSlowLeader(perception, lane),
   ];
@@ -92,10 +91,7 @@ function canChangeLane(perception: Perception, lane: number): boolean {
   );
 }
 
-function chooseTurnPress(perception: Perception): Side | null {
-  const { turn, buttons } = perception.car;
-  const junction = findNextJunction(perception);
-  const exit = junction ? chooseExit(perception, junction) : 'straight';
+export function chooseTurnPress({ turn, buttons }: CarView, { exit }: RoutePlan): Side | null {
   if (exit === (turn ?? 'straight')) return null;
   const side = exit === 'right' ? 'right' : 'left';
   const action = buttons[side];
@@ -104,16 +100,12 @@ function chooseTurnPress(perception: Perception): Side | null {
   return (['left', 'right'] as const).find((candidate) => buttons[candidate].type === 'cancelTurn') ?? null;
 }
 
-function chooseLanePress(perception: Perception): Side | null {
+export function chooseLanePress(perception: Perception, targetLane: number): Side | null {
   const { car } = perception;
   if (car.lane === ONCOMING_LANE) return canReturnFromOvertaking(perception) ? 'right' : null;
   if (canStartOvertaking(perception)) return 'left';
-  const step = Math.sign(chooseLane(perception) - car.lane);
+  const step = Math.sign(targetLane - car.lane);
   const side = step < 0 ? 'left' : 'right';
   const isPossible = step !== 0 && car.buttons[side].type === 'changeLane';
   return isPossible && canChangeLane(perception, car.lane + step) ? side : null;
-}
-
-export function chooseSteeringPress(perception: Perception): Side | null {
-  return chooseTurnPress(perception) ?? chooseLanePress(perception);
 }

@@ -1,11 +1,8 @@
 import minBy from 'lodash/minBy';
-import pick from 'lodash/pick';
 
 import { getSectionEnd } from '../../src/road/placement';
-import type { Section, SignMount } from '../../src/road/sectionTypes';
+import type { CrossSection, Section, SignMount } from '../../src/road/sectionTypes';
 import type { SectionView, SignView } from './types';
-
-const CROSS_SECTION_KEYS = ['lanes', 'oncomingLanes', 'medianM', 'shoulderM'] as const;
 
 interface RoadView {
   section: SectionView;
@@ -15,20 +12,32 @@ interface RoadView {
 // A driver recognises a sign that it has read by its identity.
 const cache = new WeakMap<Section, RoadView>();
 
+/** Leaves out the speed limit that a profile carries. */
+function createCrossSectionView({ lanes, oncomingLanes, medianM, shoulderM }: CrossSection): CrossSection {
+  return { lanes, oncomingLanes, medianM, shoulderM };
+}
+
 function createSectionView(section: Section): SectionView {
-  const { junction, exits, markings, startM } = section;
+  const { junction, exits, markings, startM, laneShift, closedLanes, landmark } = section;
+  const { hasSolidCenterLine, hasSolidLaneLines } = section.strips[0];
   const paintedLinesM = markings
     .filter(({ kind }) => kind === 'stopLine' || kind === 'yieldLine')
     .map(({ pose }) => startM + pose.z);
   return {
-    ...pick(section, 'startM', 'laneShift', 'closedLanes', 'landmark'),
-    ...pick(section.strips[0], 'hasSolidCenterLine', 'hasSolidLaneLines'),
+    startM,
+    laneShift,
+    closedLanes,
+    landmark,
+    hasSolidCenterLine,
+    hasSolidLaneLines,
     endM: getSectionEnd(section),
     setting: section.profile.setting,
-    from: pick(section.profile, CROSS_SECTION_KEYS),
-    to: pick(section.endCrossSection, CROSS_SECTION_KEYS),
+    from: createCrossSectionView(section.profile),
+    to: createCrossSectionView(section.endCrossSection),
     junction: junction && {
-      ...pick(junction, 'kind', 'lineM', 'laneArrows'),
+      kind: junction.kind,
+      lineM: junction.lineM,
+      laneArrows: junction.laneArrows,
       exits: exits.map((exit) => exit.direction),
       farSideM: exits[0].clearM,
     },
@@ -43,7 +52,9 @@ function createSignView({ junction, exits }: Section, { atM, faces, pose }: Sign
 }
 
 export function getRoadView(section: Section): RoadView {
-  const view = cache.get(section) ?? {
+  const cachedView = cache.get(section);
+  if (cachedView) return cachedView;
+  const view = {
     section: createSectionView(section),
     signs: section.signs.map((mount) => createSignView(section, mount)),
   };

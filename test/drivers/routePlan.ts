@@ -1,12 +1,18 @@
 import type { ExitDirection } from '../../src/road/sectionTypes';
-import type { Perception } from './perception';
+import { findNextJunction, type Perception } from './perception';
 import { getPermittedExits, getRegulations } from './signMemory';
 import type { JunctionView } from './types';
 
 const EXIT_PREFERENCE: ExitDirection[] = ['straight', 'right', 'left', 'uturn'];
 
+/** The next junction, and the exit that the driver takes there. */
+export interface RoutePlan {
+  junction: JunctionView | null;
+  exit: ExitDirection;
+}
+
 /** Returns the directed exit where the signs permit it, or else the simplest one that they permit. */
-export function chooseExit({ world, timeline }: Perception, junction: JunctionView): ExitDirection {
+function chooseExit({ world, timeline }: Perception, junction: JunctionView): ExitDirection {
   const { direction } = world;
   const permittedExits = getPermittedExits(timeline, world, junction);
   const isDirectedHere = direction?.places.some(({ atM }) => atM === junction.lineM);
@@ -15,6 +21,11 @@ export function chooseExit({ world, timeline }: Perception, junction: JunctionVi
     EXIT_PREFERENCE.find((exit) => permittedExits.includes(exit)) ??
     'straight'
   );
+}
+
+export function planRoute(perception: Perception): RoutePlan {
+  const junction = findNextJunction(perception);
+  return { junction, exit: junction ? chooseExit(perception, junction) : 'straight' };
 }
 
 /** Returns the middle of the next place at which the signs permit the directed stop or parking. */

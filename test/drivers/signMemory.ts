@@ -66,17 +66,32 @@ function extendTimeline(current: Timeline[number], world: WorldView): Timeline {
   return timeline;
 }
 
+/** Signs and sections enter a view in order, so their counts identify them. */
+function hasSameRoad(first: WorldView, second: WorldView): boolean {
+  return (
+    first.sections[0] === second.sections[0] &&
+    first.sections.length === second.sections.length &&
+    first.signs.length === second.signs.length &&
+    first.direction === second.direction
+  );
+}
+
+/** Only at the start does the scenery stand in for R.420. */
+function createFirstEntry({ sections }: WorldView): Timeline[number] {
+  const isBuiltUp = ['city', 'suburb'].includes(sections[0].setting);
+  return { fromM: -Infinity, regulations: { ...NO_REGULATIONS, isBuiltUp } };
+}
+
 /** Returns a function that remembers the signs behind `frontM` and reads those ahead of it. */
 export function createSignMemory(): (world: WorldView, frontM: number) => Timeline {
-  let current: Timeline[number] | undefined;
+  let timeline: Timeline = [];
+  let previousWorld: WorldView | null = null;
   return (world, frontM) => {
-    // Only at the start does the scenery stand in for R.420.
-    const isBuiltUp = ['city', 'suburb'].includes(world.sections[0].setting);
-    current ??= { fromM: -Infinity, regulations: { ...NO_REGULATIONS, isBuiltUp } };
-    const timeline = extendTimeline(current, world);
-    const index = timeline.findLastIndex(({ fromM }) => fromM < frontM);
-    current = timeline[index];
-    return timeline.slice(index);
+    if (!previousWorld || !hasSameRoad(previousWorld, world))
+      timeline = extendTimeline(timeline[0] ?? createFirstEntry(world), world);
+    previousWorld = world;
+    while (timeline.length > 1 && timeline[1].fromM < frontM) timeline = timeline.slice(1);
+    return timeline;
   };
 }
 

@@ -1,5 +1,4 @@
 import { toKmh, toMps } from '../../src/road/units';
-import { chooseLane } from './lanePlan';
 import { getGap, getLaneAt, getSectionAt, getVehiclesInLane, type Perception } from './perception';
 import { getRegulations, getSpeedMax } from './signMemory';
 import type { Controls, VehicleView } from './types';
@@ -22,16 +21,18 @@ function getApproachSpeed(distanceM: number, endSpeedKmh: number): number {
 /** The limit can change at a sign, and where a median starts or ends. */
 function getLawfulSpeed(perception: Perception): number {
   const { car, world, timeline } = perception;
-  const pointsM = [...timeline.map(({ fromM }) => fromM), ...world.sections.map(({ startM }) => startM)];
-  const speedsKmh = pointsM.map((pointM) => {
-    const atM = Math.max(pointM, car.frontM);
+  const getSpeedFor = (atM: number) => {
     const lane = getLaneAt(perception, car.lane, atM);
     const maxKmh = getSpeedMax(getRegulations(timeline, atM), getSectionAt(world, atM), lane);
     const approachKmh = getApproachSpeed(atM - car.frontM - LIMIT_MARGIN_M, maxKmh);
     // Nobody accelerates beyond a limit that is already in view.
     return Math.max(maxKmh, Math.min(approachKmh, car.speedKmh));
-  });
-  return Math.min(...speedsKmh);
+  };
+  let speedKmh = getSpeedFor(car.frontM);
+  for (const { fromM } of timeline) if (fromM > car.frontM) speedKmh = Math.min(speedKmh, getSpeedFor(fromM));
+  for (const { startM } of world.sections)
+    if (startM > car.frontM) speedKmh = Math.min(speedKmh, getSpeedFor(startM));
+  return speedKmh;
 }
 
 /** Circular 38/2024, Article 11. Below 60 km/h the driver chooses the gap. */
@@ -49,9 +50,9 @@ function getFollowingSpeed({ car, timeline }: Perception, leader: VehicleView): 
 }
 
 /** A driver who needs another lane for an exit falls in behind the traffic there. */
-function getLeaders(perception: Perception): VehicleView[] {
+function getLeaders(perception: Perception, targetLane: number): VehicleView[] {
   const { car, world } = perception;
-  const nextLane = car.lane + (world.direction ? Math.sign(chooseLane(perception) - car.lane) : 0);
+  const nextLane = car.lane + (world.direction ? Math.sign(targetLane - car.lane) : 0);
   const neighbours = nextLane === car.lane ? [] : getVehiclesInLane(perception, nextLane);
   return [
     ...getVehiclesInLane(perception, car.lane),
@@ -61,11 +62,11 @@ function getLeaders(perception: Perception): VehicleView[] {
   ].filter(({ distanceM }) => distanceM > car.distanceM);
 }
 
-export function getTargetSpeed(perception: Perception, stopM: number): number {
+export function getTargetSpeed(perception: Perception, targetLane: number, stopM: number): number {
   return Math.min(
     getLawfulSpeed(perception),
     getApproachSpeed(stopM - STOP_MARGIN_M - perception.car.frontM, 0),
-    ...getLeaders(perception).map((leader) => getFollowingSpeed(perception, leader)),
+    ...getLeaders(perception, targetLane).map((leader) => getFollowingSpeed(perception, leader)),
   );
 }
 

@@ -3,8 +3,8 @@ import { getLeftEdge, getRightEdge } from '../../src/road/crossSection';
 import { toMps } from '../../src/road/units';
 import { DIMENSIONS } from '../../src/simulation/dimensions';
 import { getLaneEnd } from './lanePlan';
-import { findNextJunction, getSectionAt, type Perception } from './perception';
-import { chooseExit, chooseKerbStop } from './routePlan';
+import { getSectionAt, type Perception } from './perception';
+import { chooseKerbStop, type RoutePlan } from './routePlan';
 import { getRegulations } from './signMemory';
 import type { CrossingUserView, WorldView } from './types';
 
@@ -78,16 +78,15 @@ function getNarrowPassageLine({ car, world, timeline }: Perception): number {
 }
 
 /** A car that has not reached the lane of its exit waits for a gap, except on an expressway. */
-function getUnselectedExitLine(perception: Perception): number {
-  const junction = findNextJunction(perception);
+function getUnselectedExitLine({ car }: Perception, { junction, exit }: RoutePlan): number {
   if (!junction || junction.kind === 'fork') return Infinity;
-  return chooseExit(perception, junction) === (perception.car.turn ?? 'straight') ? Infinity : junction.lineM;
+  return exit === (car.turn ?? 'straight') ? Infinity : junction.lineM;
 }
 
 /** Returns a function that returns the nearest point at which the car must stop. */
-export function createStopPlanner(): (perception: Perception) => number {
+export function createStopPlanner(): (perception: Perception, route: RoutePlan) => number {
   let servedLineM = -Infinity;
-  return (perception) => {
+  return (perception, route) => {
     const { car } = perception;
     const laneEndM = getLaneEnd(perception, car.lane);
     // A car that has been left in a banned lane with no way out drives on.
@@ -100,7 +99,7 @@ export function createStopPlanner(): (perception: Perception) => number {
       getCrossingLine(perception),
       getLeftTurnLine(perception),
       getNarrowPassageLine(perception),
-      getUnselectedExitLine(perception),
+      getUnselectedExitLine(perception, route),
       chooseKerbStop(perception),
     );
   };

@@ -16,11 +16,23 @@ interface TrafficMonitor {
   onStep: (simulation: Simulation) => void;
 }
 
-/** Returns half the extent of the body of `user` along the axis at `axisRad`. */
-function getHalfExtent({ kind, pose }: RoadUser, axisRad: number): number {
-  const { lengthM, widthM } = DIMENSIONS[kind];
-  const angleRad = pose.yawRad - axisRad;
-  return (lengthM * Math.abs(Math.cos(angleRad)) + widthM * Math.abs(Math.sin(angleRad))) / 2;
+/** Returns true where the body of `other` lies wholly beside, ahead of or behind that of `user`. */
+function isOutsideBody(user: RoadUser, other: RoadUser): boolean {
+  const { x, z, yawRad } = user.pose;
+  const eastM = other.pose.x - x;
+  const northM = other.pose.z - z;
+  const sin = Math.sin(yawRad);
+  const cos = Math.cos(yawRad);
+  const parallelShare = Math.abs(Math.cos(other.pose.yawRad - yawRad));
+  const crosswiseShare = Math.sqrt(1 - parallelShare * parallelShare);
+  const { lengthM, widthM } = DIMENSIONS[other.kind];
+  const body = DIMENSIONS[user.kind];
+  return (
+    2 * Math.abs(eastM * cos - northM * sin) >=
+      body.widthM + widthM * parallelShare + lengthM * crosswiseShare ||
+    2 * Math.abs(eastM * sin + northM * cos) >=
+      body.lengthM + lengthM * parallelShare + widthM * crosswiseShare
+  );
 }
 
 /** Tests the two oriented boxes for a separating axis. */
@@ -28,12 +40,7 @@ function areOverlapping(first: RoadUser, second: RoadUser): boolean {
   const eastM = second.pose.x - first.pose.x;
   const northM = second.pose.z - first.pose.z;
   if (eastM * eastM + northM * northM > MAX_CONTACT_RANGE_M * MAX_CONTACT_RANGE_M) return false;
-  const isSeparating = (axisRad: number) =>
-    Math.abs(eastM * Math.sin(axisRad) + northM * Math.cos(axisRad)) >=
-    getHalfExtent(first, axisRad) + getHalfExtent(second, axisRad);
-  return ![first, second].some(
-    ({ pose }) => isSeparating(pose.yawRad + Math.PI / 2) || isSeparating(pose.yawRad),
-  );
+  return !isOutsideBody(first, second) && !isOutsideBody(second, first);
 }
 
 function hasJumped({ pose, previousPose }: RoadUser): boolean {

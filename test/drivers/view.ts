@@ -80,7 +80,8 @@ function createWorldView({ car, road, lights, crossings, vehicles, direction }: 
   for (; section && section.startM < horizonM; section = section.next) {
     const roadView = getRoadView(section);
     world.sections.push(roadView.section);
-    world.signs.push(...roadView.signs.filter((sign) => getApparentDistance(sign) < readingHorizonM));
+    for (const sign of roadView.signs)
+      if (getApparentDistance(sign) < readingHorizonM) world.signs.push(sign);
   }
   return world;
 }

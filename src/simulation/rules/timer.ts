@@ -7,6 +7,7 @@ export function updateTimer(
   name: string,
   isActive: boolean,
 ): number {
-  stepCounts[name] = isActive ? (stepCounts[name] ?? 0) + 1 : 0;
-  return stepCounts[name] / STEPS_PER_SEC;
+  const stepCount = isActive ? (stepCounts[name] ?? 0) + 1 : 0;
+  stepCounts[name] = stepCount;
+  return stepCount / STEPS_PER_SEC;
 }
