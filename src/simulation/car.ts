@@ -32,9 +32,15 @@ export function getPedalRate({ isBraking, isDecelerating, isAccelerating }: Driv
   return isAccelerating ? PEDAL_KMH_PER_SEC.accelerator : 0;
 }
 
+/** A question holds the speed, and beyond the finish line the car slows by itself. */
+function getEffectivePedalRate({ input, quiz, outcome }: Simulation): number {
+  if (outcome) return PEDAL_KMH_PER_SEC.decelerator;
+  return quiz ? 0 : getPedalRate(input);
+}
+
 export function updateCarSpeed(simulation: Simulation, deltaSec: number): void {
-  const { car, input, quiz } = simulation;
-  const pedalRate = quiz ? 0 : getPedalRate(input);
+  const { car } = simulation;
+  const pedalRate = getEffectivePedalRate(simulation);
   const speedKmh = Math.min(
     car.speedKmh + pedalRate * deltaSec,
     MAX_SPEED_KMH,

@@ -122,14 +122,7 @@ function shouldStreamRoad({ car, stepCount }: Simulation): boolean {
   );
 }
 
-/** Advances by one fixed step of real time and appends to `simulation.events`. */
-export function stepSimulation(simulation: Simulation): void {
-  if (simulation.outcome) return;
-  const deltaSec = STEP_SEC * getTimeScale(simulation);
-  simulation.stepCount++;
-  simulation.elapsedSec += deltaSec;
-
-  handlePresses(simulation);
+function moveRoadUsers(simulation: Simulation, deltaSec: number): void {
   updateSteering(simulation);
   updateLights(simulation, deltaSec);
   updateCrossings(simulation, deltaSec);
@@ -137,6 +130,13 @@ export function stepSimulation(simulation: Simulation): void {
   updateCarSpeed(simulation, deltaSec);
   resolveCollision(simulation, deltaSec);
   moveCar(simulation, deltaSec);
+}
+
+function stepRun(simulation: Simulation): void {
+  const deltaSec = STEP_SEC * getTimeScale(simulation);
+  simulation.elapsedSec += deltaSec;
+  handlePresses(simulation);
+  moveRoadUsers(simulation, deltaSec);
 
   judgeRules(simulation);
   updateDirection(simulation);
@@ -146,6 +146,19 @@ export function stepSimulation(simulation: Simulation): void {
   simulation.outcome = findOutcome(simulation);
   if (simulation.outcome) simulation.events.push({ type: 'runEnded', outcome: simulation.outcome });
   else updateQuiz(simulation);
+}
+
+/** After a finish the car rolls on; every other outcome freezes the road. */
+function isFrozen({ outcome }: Simulation): boolean {
+  return outcome !== null && outcome !== 'finished';
+}
+
+/** Advances by one fixed step of real time and appends to `simulation.events`. */
+export function stepSimulation(simulation: Simulation): void {
+  if (isFrozen(simulation)) return;
+  simulation.stepCount++;
+  if (simulation.outcome) moveRoadUsers(simulation, STEP_SEC);
+  else stepRun(simulation);
 }
 
 /** Runs the steps that fit into a frame of `deltaMs`, and returns the events since the last call. */
@@ -159,6 +172,6 @@ export function advanceSimulation(simulation: Simulation, deltaMs: number): Simu
 }
 
 /** Returns how far to draw each road user from its `previousPose` towards its `pose`. */
-export function getInterpolationRatio({ pendingMs, outcome }: Simulation): number {
-  return outcome ? 1 : Math.max(0, pendingMs / STEP_MS);
+export function getInterpolationRatio(simulation: Simulation): number {
+  return isFrozen(simulation) ? 1 : Math.max(0, simulation.pendingMs / STEP_MS);
 }

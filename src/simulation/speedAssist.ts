@@ -16,7 +16,7 @@ const EMERGENCY_MPS2 = 30;
 const MAX_ASSIST_KMH_PER_SEC = 60;
 const LINE_CLEARANCE_M = 0.5;
 const LANE_END_CLEARANCE_M = 2;
-const QUIZ_GAP_M = 10;
+const FOLLOWING_GAP_M = 10;
 
 function getJunctionSpeedLimit(car: Car, section: JunctionSection, minSpeedKmh: number): number {
   const { kind, lineM } = section.junction;
@@ -57,21 +57,26 @@ function getObstacleSpeedLimit(simulation: Simulation, minSpeedKmh: number): num
   );
 }
 
-function getQuizSpeedLimit(car: Car, minSpeedKmh: number): number {
+/** Keeps the gap while the player has no controls. */
+function getFollowingSpeedLimit(car: Car, minSpeedKmh: number): number {
   if (!car.leader) return Infinity;
-  const followingKmh = getApproachSpeed(getLeaderGap(car) - QUIZ_GAP_M, ASSIST_MPS2, car.leader.speedKmh);
+  const followingKmh = getApproachSpeed(
+    getLeaderGap(car) - FOLLOWING_GAP_M,
+    ASSIST_MPS2,
+    car.leader.speedKmh,
+  );
   return Math.max(minSpeedKmh, followingKmh);
 }
 
 export function getAssistedSpeedLimit(simulation: Simulation, deltaSec: number): number {
-  const { car, quiz } = simulation;
+  const { car, quiz, outcome } = simulation;
   const minSpeedKmh = car.speedKmh - MAX_ASSIST_KMH_PER_SEC * deltaSec;
   const section = isInJunction(car)
     ? (car.placement.section as JunctionSection)
     : findJunctionAhead(car, TURN_SELECTION_RANGE_M);
   return Math.min(
     section ? getJunctionSpeedLimit(car, section, minSpeedKmh) : Infinity,
-    quiz ? getQuizSpeedLimit(car, minSpeedKmh) : Infinity,
+    quiz || outcome ? getFollowingSpeedLimit(car, minSpeedKmh) : Infinity,
     getObstacleSpeedLimit(simulation, minSpeedKmh),
   );
 }

@@ -16,13 +16,13 @@ function isAboutToTouch(car: Car, deltaSec: number): boolean {
  * vehicle.
  */
 export function resolveCollision(simulation: Simulation, deltaSec: number): void {
-  const { car, quiz, stepCount } = simulation;
+  const { car, quiz, outcome, stepCount } = simulation;
   if (stepCount % LEADER_INTERVAL_STEPS !== 0 && !isAboutToTouch(car, deltaSec)) return;
   const leader = findLeader(simulation, car);
   car.leader = leader;
   if (!leader || car.speedKmh <= leader.speedKmh || !isAboutToTouch(car, deltaSec)) return;
   const isOnExpressway = car.placement.section.profile.setting === 'expressway';
   const fineRuleId = isOnExpressway ? 'expresswayFollowingTooClosely' : 'rearEndCollision';
-  if (!quiz) recordOffence(simulation, `collision:${leader.id}`, { fineRuleId, sign: null });
+  if (!quiz && !outcome) recordOffence(simulation, `collision:${leader.id}`, { fineRuleId, sign: null });
   car.speedKmh = leader.speedKmh;
 }
