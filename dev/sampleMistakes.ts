@@ -34,12 +34,21 @@ const MISSED_STOP = {
   limitKmh: null,
   situation: createCitySituation(createRequest('stopSign')),
 };
+const WRONG_LANE = {
+  fineRuleId: 'wrongLane',
+  signId: 'r415',
+  signVariant: null,
+  speedKmh: 44,
+  limitKmh: null,
+  situation: createCitySituation(createRequest('laneBoard', { signId: 'r415' })),
+};
 
+/** Each level's cover, which stands in for the snapshot, shows the offence's sign or light. */
 const SAMPLES = [
-  { offence: SPEEDING, mode: 'level', levelId: 3, hoursAgo: 0, understood: false },
-  { offence: RED_LIGHT, mode: 'level', levelId: 2, hoursAgo: 1, understood: false },
+  { offence: SPEEDING, mode: 'level', levelId: 1, hoursAgo: 0, understood: false },
+  { offence: RED_LIGHT, mode: 'level', levelId: 3, hoursAgo: 1, understood: false },
   { offence: MISSED_STOP, mode: 'practice', levelId: null, hoursAgo: 26, understood: false },
-  { offence: MISSED_STOP, mode: 'level', levelId: 1, hoursAgo: 75, understood: true },
+  { offence: WRONG_LANE, mode: 'level', levelId: 2, hoursAgo: 75, understood: true },
   { offence: RED_LIGHT, mode: 'endless', levelId: null, hoursAgo: 120, understood: true },
 ] as const;
 

@@ -1,26 +1,27 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ILLUSTRATIONS } from '../assets/illustrations';
 import { useSnapshotUri } from '../hooks/queries/useSnapshotUri';
 import type { MistakeRecord } from '../storage/types';
 import { colors, radius, sizes } from '../theme';
 import { SignImage } from './SignImage';
+import { getCropPositionPercent } from './snapshotCrop';
 
-/** A snapshot is as tall as the screen; the signs and the car are just below its middle. */
-const SNAPSHOT_FOCUS = { top: '55%', left: '50%' };
 const FALLBACK_SIZE = '62%';
 
 interface MistakeImageProps {
   mistake: Pick<MistakeRecord, 'snapshotPath' | 'signId' | 'signVariant'>;
-  /** Replaces the thumbnail's size and radius. */
+  /** Replaces the thumbnail's width and radius. */
   style?: StyleProp<ViewStyle>;
 }
 
 export function MistakeImage({ mistake, style = styles.thumbnail }: MistakeImageProps) {
   const { t } = useTranslation();
   const snapshotUri = useSnapshotUri(mistake.snapshotPath);
+  const cropPositionPercent = getCropPositionPercent(useSafeAreaFrame());
 
   return (
     <View style={[styles.frame, style]}>
@@ -33,7 +34,7 @@ export function MistakeImage({ mistake, style = styles.thumbnail }: MistakeImage
           source={{ uri: snapshotUri }}
           // A disk cache would keep a copy of the snapshot after its mistake is deleted.
           cachePolicy="memory"
-          contentPosition={SNAPSHOT_FOCUS}
+          contentPosition={{ top: `${cropPositionPercent}%`, left: '50%' }}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -49,11 +50,12 @@ function FallbackImage({ mistake: { signId, signVariant } }: Pick<MistakeImagePr
 
 const styles = StyleSheet.create({
   frame: {
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.panel,
   },
-  thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.control },
+  thumbnail: { width: sizes.thumbnail, borderRadius: radius.control },
   illustration: { width: '100%', height: FALLBACK_SIZE },
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getCropPositionPercent } from '../../src/components/snapshotCrop';
+import { createView } from '../../src/scene/viewport';
 import type { MistakeRecord } from '../../src/storage/types';
 import { createFakeServices } from '../fakes/fakeServices';
 import { flushUpdates, getControl, pressControls, queryControl } from '../support/controls';
@@ -70,6 +72,30 @@ test('the detail opens without a snapshot whose file has gone', async () => {
 
   await pressControls(SPEEDING_TITLE);
 
-  expect(screen.getByText('66 km/h · limit 50')).toBeOnTheScreen();
+  expect(screen.getByText('66 km/h')).toBeOnTheScreen();
   expect(queryControl('Snapshot of the violation')).toBeNull();
+});
+
+test('the detail of a minimum-speed mistake calls its limit a minimum', async () => {
+  await openMistakes([{ fineRuleId: 'belowMinimumSpeed', speedKmh: 40, limitKmh: 60 }]);
+
+  await pressControls('Below the minimum speed');
+
+  expect(screen.getByText('minimum 60')).toBeOnTheScreen();
+});
+
+test.each([
+  { width: 360, height: 640 },
+  { width: 360, height: 800 },
+  { width: 390, height: 844 },
+  { width: 411, height: 960 },
+])('the crop of a $width x $height snapshot holds the traffic light and the car', ({ width, height }) => {
+  // In design units from the horizon, with the car at the stop line.
+  const [lightTopY, carBottomY] = [-80, 290];
+  const { top, pointsPerUnit } = createView({ width, height, pixelRatio: 1 });
+
+  const cropTopPt = (getCropPositionPercent({ width, height }) / 100) * (height - width);
+
+  expect(top + cropTopPt / pointsPerUnit).toBeLessThan(lightTopY);
+  expect(top + (cropTopPt + width) / pointsPerUnit).toBeGreaterThan(carBottomY);
 });

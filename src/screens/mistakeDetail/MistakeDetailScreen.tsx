@@ -37,6 +37,7 @@ export function MistakeDetailScreen({ navigation, route }: RootScreenProps<'Mist
         illustration="search"
         title={t('mistakes.missingTitle')}
         message={t('mistakes.missingMessage')}
+        action={{ label: t('mistakes.backToResult'), onPress: navigation.goBack }}
       />
     </ScrollPage>
   );
@@ -87,7 +88,7 @@ function MistakeDetail({ mistake }: { mistake: MistakeRecord }) {
         </FullBleed>
       )}
       <Section title={t('mistakes.correctHandling')}>
-        <AppText style={styles.handling}>{getLocalizedText(fineRule, 'correctHandling', language)}</AppText>
+        <AppText>{getLocalizedText(fineRule, 'correctHandling', language)}</AppText>
         <FineCard fineRule={fineRule} />
       </Section>
       <Disclaimer />
@@ -98,5 +99,4 @@ function MistakeDetail({ mistake }: { mistake: MistakeRecord }) {
 const styles = StyleSheet.create({
   title: { marginTop: spacing.lg },
   signRow: { marginTop: spacing.xs, marginBottom: -spacing.lg },
-  handling: { marginBottom: spacing.xs },
 });

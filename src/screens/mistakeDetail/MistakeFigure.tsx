@@ -1,33 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Fade } from '../../components/Fade';
 import { Icon } from '../../components/Icon';
 import { MistakeImage } from '../../components/MistakeImage';
 import type { MistakeRecord } from '../../storage/types';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 
-/** The snapshot, labelled with the car's speed and with whether the mistake is understood. */
+const LABEL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
+
+/** The snapshot. Its labels take the bottom corners, where they cover neither a sign nor the car. */
 export function MistakeFigure({ mistake }: { mistake: MistakeRecord }) {
   const { t } = useTranslation();
   const { speedKmh, limitKmh, understood } = mistake;
-  const isSpeeding = limitKmh !== null && speedKmh > limitKmh;
 
   return (
     <View>
       <MistakeImage mistake={mistake} style={styles.image} />
-      <View style={[styles.label, styles.speedLabel]}>
-        <AppText variant="footnote" numberOfLines={1}>
-          <AppText variant="footnoteStrong" color={isSpeeding ? 'danger' : 'text'}>
-            {speedKmh} km/h
-          </AppText>
-          {limitKmh !== null && ` · ${t('mistakes.limit', { limitKmh })}`}
+      <View accessible style={[styles.label, styles.speedLabel]}>
+        <AppText {...LABEL_TEXT_PROPS} variant="labelStrong" color={limitKmh === null ? 'text' : 'danger'}>
+          {speedKmh} km/h
         </AppText>
+        {limitKmh !== null && (
+          <AppText {...LABEL_TEXT_PROPS} variant="caption">
+            {t(speedKmh > limitKmh ? 'mistakes.maximumSpeed' : 'mistakes.minimumSpeed', { limitKmh })}
+          </AppText>
+        )}
       </View>
       <Fade isVisible={understood} style={[styles.label, styles.understoodLabel]}>
-        <Icon name="checkmark" size={sizes.smallIcon} color={colors.onAccent} />
-        <AppText variant="footnoteStrong" color="onAccent" numberOfLines={1}>
+        <Icon name="checkmark-circle" size={sizes.smallIcon} color={colors.onAccent} />
+        <AppText {...LABEL_TEXT_PROPS} variant="caption" color="onAccent">
           {t('mistakes.understood')}
         </AppText>
       </Fade>
@@ -36,18 +39,19 @@ export function MistakeFigure({ mistake }: { mistake: MistakeRecord }) {
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 4 / 3, borderRadius: radius.mainCard },
+  image: { width: '100%', borderRadius: radius.mainCard },
   label: {
     ...shadows.thumb,
     position: 'absolute',
-    left: spacing.md,
-    flexDirection: 'row',
+    bottom: spacing.md,
+    minWidth: sizes.thumbnail,
+    minHeight: sizes.button,
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radius.round,
+    borderRadius: radius.control,
   },
-  speedLabel: { top: spacing.md, backgroundColor: colors.page },
-  understoodLabel: { bottom: spacing.md, backgroundColor: colors.accent },
+  speedLabel: { left: spacing.md, backgroundColor: colors.page },
+  understoodLabel: { right: spacing.md, backgroundColor: colors.accent },
 });

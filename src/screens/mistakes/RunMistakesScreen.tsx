@@ -23,6 +23,7 @@ export function RunMistakesScreen({ navigation, route }: RootScreenProps<'RunMis
           illustration="greenLight"
           title={t('mistakes.emptyRunTitle')}
           message={t('mistakes.emptyRunMessage')}
+          action={{ label: t('mistakes.backToResult'), onPress: navigation.goBack }}
         />
       }
     />
