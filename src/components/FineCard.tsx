@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FineRule } from '../content/types';
-import { formatFineAmount, formatLicenceSanction } from '../i18n/formatters';
+import { formatDecreeRef, formatFineAmount, formatLicenceSanction } from '../i18n/formatters';
 import { colors, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -24,7 +24,7 @@ export function FineCard({ fineRule, title }: FineCardProps) {
         {formatLicenceSanction(fineRule, t)}
       </AppText>
       <AppText variant="footnote" color="textSecondary">
-        {fineRule.decreeRef}
+        {formatDecreeRef(fineRule.decreeRef)}
       </AppText>
       {fineRule.basis === 'interpreted' && (
         <AppText variant="footnote" color="textSecondary">

@@ -2,10 +2,9 @@ import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import type { Sign } from '../content/types';
+import { sizes } from '../theme';
 import { ListRow } from './ListRow';
 import { SignImage } from './SignImage';
-
-const IMAGE_SIZE = 54;
 
 interface SignRowProps {
   sign: Sign;
@@ -22,7 +21,7 @@ export function SignRow({ sign, variant, onPress, trailing, statusLabel }: SignR
       aria-label={compact([sign.code, sign.nameVi, statusLabel]).join(', ')}
       title={sign.nameVi}
       details={[sign.code]}
-      leading={<SignImage signId={sign.id} variant={variant} height={IMAGE_SIZE} />}
+      leading={<SignImage signId={sign.id} variant={variant} height={sizes.rowImage} />}
       trailing={trailing}
       onPress={() => onPress()}
     />

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
+import compact from 'lodash/compact';
 
 import type { FineRule } from '../content/types';
 import type { Language } from '../storage/types';
@@ -9,6 +10,7 @@ const DECIMAL_SEPARATORS: Record<Language, string> = { vi: ',', en: '.' };
 const NO_BREAK_SPACE = '\u00A0';
 const METRES_PER_KM = 1000;
 const SECONDS_PER_MINUTE = 60;
+const DECREE_REF_PATTERN = /^(?:Điểm (\S+) )?khoản (\d+) Điều (\d+) (Nghị định|Luật) \D*(\d+\/\d{4})/i;
 
 function groupThousands(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
@@ -50,6 +52,20 @@ export function formatFineAmount(fineRule: FineRule, t: TFunction): string {
   return fineRule.fineMaxVnd === 0
     ? t('fine.reminderOnly')
     : formatVnd(fineRule.fineMinVnd, fineRule.fineMaxVnd);
+}
+
+/** Starts the decree on its own line, so that the text cannot wrap at the hyphen of `NĐ-CP`. */
+export function formatDecreeRef(decreeRef: string): string {
+  return decreeRef.replace(' Nghị định ', '\nNghị định ');
+}
+
+/** `Điều 6.5.đ NĐ 168/2024`: article, clause and point, without any amending decree. */
+export function formatShortDecreeRef(decreeRef: string): string {
+  const match = DECREE_REF_PATTERN.exec(decreeRef);
+  if (!match) throw new RangeError(`decreeRef must match ${DECREE_REF_PATTERN}, received ${decreeRef}`);
+  const [, point, clause, article, documentType, documentNumber] = match;
+  const shortType = documentType === 'Nghị định' ? 'NĐ' : documentType;
+  return `Điều ${compact([article, clause, point]).join('.')} ${shortType}${NO_BREAK_SPACE}${documentNumber}`;
 }
 
 /** What the offence does to the licence: a suspension, a deduction or nothing. */

@@ -24,6 +24,7 @@ export const sizes = {
   button: 48,
   header: 44,
   row: 72,
+  rowImage: 54,
   thumbnail: 72,
   drivingControl: 64,
 } as const;

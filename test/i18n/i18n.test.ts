@@ -6,6 +6,7 @@ import {
   formatDuration,
   formatFineAmount,
   formatLicenceSanction,
+  formatShortDecreeRef,
   formatVnd,
 } from '../../src/i18n/formatters';
 import * as stringsByArea from '../../src/i18n/strings';
@@ -89,4 +90,16 @@ test('a suspension is never worded as a deduction', () => {
   const fineRule = FINE_RULES.find(({ licenceSuspensionMonths }) => licenceSuspensionMonths?.[1] === 3)!;
 
   expect(formatLicenceSanction(fineRule, t)).toBe('Licence suspended for 1–3 months');
+});
+
+test.each([
+  ['speedingFrom10To20', 'Điều 6.5.đ NĐ\u00A0168/2024'],
+  ['runningRailCrossingSignal', 'Điều 13.9 NĐ\u00A081/2026'],
+  ['speedingUnder5', 'Điều 12.1 Luật\u00A036/2024'],
+])('the short decree reference of %s is "%s"', (fineRuleId, expected) => {
+  expect(formatShortDecreeRef(getFineRule(fineRuleId).decreeRef)).toBe(expected);
+});
+
+test("every rule's decree reference has a short form", () => {
+  expect(() => FINE_RULES.map(({ decreeRef }) => formatShortDecreeRef(decreeRef))).not.toThrow();
 });

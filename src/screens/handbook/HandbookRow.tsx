@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { CheckBadge } from '../../components/CheckBadge';
 import { SignRow } from '../../components/SignRow';
+import { StatusBadge } from '../../components/StatusBadge';
 import type { Sign } from '../../content/types';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 
@@ -26,7 +26,7 @@ export const HandbookRow = memo(function HandbookRow({
   return (
     <SignRow
       sign={sign}
-      trailing={isLearned && <CheckBadge label={learnedLabel} />}
+      trailing={isLearned && <StatusBadge label={learnedLabel} />}
       statusLabel={isLearned ? learnedLabel : undefined}
       onPress={openSign}
     />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { CheckBadge } from '../../components/CheckBadge';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { MistakeImage } from '../../components/MistakeImage';
 import { PressableScale } from '../../components/PressableScale';
+import { StatusBadge } from '../../components/StatusBadge';
 import { getFineRule } from '../../content/fineRules';
 import { useDeleteMistake } from '../../hooks/mutations/useDeleteMistake';
 import { useLanguage } from '../../hooks/queries/useLanguage';
@@ -60,7 +60,7 @@ const MistakeRow = memo(function MistakeRow({ mistake }: { mistake: MistakeRecor
         title={title}
         details={[caption]}
         leading={<MistakeImage mistake={mistake} />}
-        trailing={mistake.understood && <CheckBadge label={t('mistakes.understood')} />}
+        trailing={mistake.understood && <StatusBadge label={t('mistakes.understood')} />}
         onPress={() => navigation.navigate('MistakeDetail', { mistakeId: mistake.id })}
       />
     </Swipeable>

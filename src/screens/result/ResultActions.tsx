@@ -32,16 +32,17 @@ export function ResultActions({ summary, onStartRun, onClose }: ResultActionsPro
         }
       : { label: t('result.done'), onPress: onClose };
   const hasMistakes = request.mode !== 'retry' && violations.length > 0;
+  const hasThreeButtons = hasMistakes && isPassed;
+  const mainButton = <Button variant="accent" {...(isPassed ? proceed : retry)} />;
 
   return (
     <>
-      <Button variant="accent" {...(isPassed ? proceed : retry)} />
-      {(hasMistakes || isPassed) && (
-        <ButtonRow>
-          {hasMistakes && <Button variant="secondary" {...review} />}
-          {isPassed && <Button variant="secondary" {...retry} />}
-        </ButtonRow>
-      )}
+      {hasThreeButtons && mainButton}
+      <ButtonRow>
+        {hasMistakes && <Button variant="secondary" {...review} />}
+        {isPassed && <Button variant="secondary" {...retry} />}
+        {!hasThreeButtons && mainButton}
+      </ButtonRow>
     </>
   );
 }

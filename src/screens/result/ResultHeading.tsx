@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,15 +17,11 @@ import { ResultStars } from './ResultStars';
 export function ResultHeading({ summary, kind }: { summary: RunSummary; kind: ResultKind }) {
   const { t } = useTranslation();
   const { request, pointsLeft, timeSec, quizAsked, quizCorrect, violationFree } = summary;
-  const statistics = compact([
-    // A suspension is not a deduction, so it shows no points.
-    kind !== 'suspended' && {
-      value: `${pointsLeft}/${MAX_LICENCE_POINTS}`,
-      label: t('result.statistic.points'),
-    },
+  const statistics = [
+    { value: `${pointsLeft}/${MAX_LICENCE_POINTS}`, label: t('result.statistic.points') },
     { value: formatDuration(timeSec), label: t('result.statistic.time') },
     { value: quizAsked === 0 ? '–' : `${quizCorrect}/${quizAsked}`, label: t('result.statistic.quiz') },
-  ]);
+  ];
 
   return (
     <View style={styles.container}>

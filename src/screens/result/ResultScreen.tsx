@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '../../components/EmptyState';
 import { ScrollPage } from '../../components/ScrollPage';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { RunRequest } from '../../road/types';
@@ -7,17 +8,19 @@ import { Confetti } from './Confetti';
 import { ResultActions } from './ResultActions';
 import { ResultHeading } from './ResultHeading';
 import { getResultKind } from './resultKind';
+import { RouteProgress } from './RouteProgress';
 import { SignsMet } from './SignsMet';
 import { ViolationList } from './ViolationList';
 
 export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const { t } = useTranslation();
   const { summary } = route.params;
+  const { request, outcome, violations, signs } = summary;
   const kind = getResultKind(summary);
 
   // After the first tap of a double tap, this screen is no longer focused.
-  function startRun(request: RunRequest) {
-    if (navigation.isFocused()) navigation.replace('Drive', { request });
+  function startRun(nextRequest: RunRequest) {
+    if (navigation.isFocused()) navigation.replace('Drive', { request: nextRequest });
   }
 
   function closeResult() {
@@ -32,8 +35,18 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
         footer={<ResultActions summary={summary} onStartRun={startRun} onClose={closeResult} />}
       >
         <ResultHeading summary={summary} kind={kind} />
-        {summary.violations.length > 0 && <ViolationList summary={summary} />}
-        {summary.signs.length > 0 && <SignsMet signs={summary.signs} />}
+        {request.mode === 'level' && outcome === 'timeout' && (
+          <RouteProgress levelId={request.levelId} distanceM={summary.distanceM} />
+        )}
+        {violations.length > 0 && <ViolationList summary={summary} />}
+        {signs.length > 0 && <SignsMet signs={signs} />}
+        {outcome !== 'finished' && violations.length === 0 && signs.length === 0 && (
+          <EmptyState
+            illustration="car"
+            title={t('result.noSignsTitle')}
+            message={t('result.noSignsMessage')}
+          />
+        )}
       </ScrollPage>
       {(kind === 'threeStars' || summary.isNewRecord) && <Confetti />}
     </>

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FineCard } from '../../components/FineCard';
@@ -11,6 +12,7 @@ import type { RunSummary } from '../../drive/runSummary';
 import { useLanguage } from '../../hooks/queries/useLanguage';
 import { formatVnd } from '../../i18n/formatters';
 import { getLocalizedText } from '../../i18n/localizedContent';
+import { spacing } from '../../theme';
 import { ViolationRow } from './ViolationRow';
 
 export function ViolationList({ summary: { request, violations } }: { summary: RunSummary }) {
@@ -32,9 +34,12 @@ export function ViolationList({ summary: { request, violations } }: { summary: R
   return (
     <Section title={t('result.violationCount', { count: violations.length })}>
       {totalMaxVnd > 0 && (
-        <AppText variant="label">
-          {t('result.totalFine', { amount: formatVnd(sumBy(fineRules, 'fineMinVnd'), totalMaxVnd) })}
-        </AppText>
+        <View accessible style={styles.totalFine}>
+          <AppText variant="secondary" color="textSecondary">
+            {t('result.totalFine')}
+          </AppText>
+          <AppText variant="labelStrong">{formatVnd(sumBy(fineRules, 'fineMinVnd'), totalMaxVnd)}</AppText>
+        </View>
       )}
       <FullBleed>
         {violations.map((violation) => (
@@ -49,3 +54,7 @@ export function ViolationList({ summary: { request, violations } }: { summary: R
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  totalFine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginVertical: -spacing.sm },
+});

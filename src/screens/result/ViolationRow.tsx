@@ -1,69 +1,57 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
 import { MistakeImage } from '../../components/MistakeImage';
 import { getFineRule } from '../../content/fineRules';
 import type { ViolationSummary } from '../../drive/runSummary';
 import { useLanguage } from '../../hooks/queries/useLanguage';
 import { useMistakes } from '../../hooks/queries/useMistakes';
-import { formatFineAmount, formatLicenceSanction } from '../../i18n/formatters';
+import { formatFineAmount, formatLicenceSanction, formatShortDecreeRef } from '../../i18n/formatters';
 import { getLocalizedText } from '../../i18n/localizedContent';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { colors, spacing } from '../../theme';
+import { radius, sizes } from '../../theme';
 
 export function ViolationRow({ violation }: { violation: ViolationSummary }) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useRootNavigation();
   const snapshotPath = useMistakes().find(({ id }) => id === violation.id)?.snapshotPath ?? null;
   const fineRule = getFineRule(violation.fineRuleId);
-  const { pointsDeducted, licenceSuspensionMonths } = fineRule;
+  const title = getLocalizedText(fineRule, 'title', useLanguage());
+  const amount = formatFineAmount(fineRule, t);
+  const sanction = formatLicenceSanction(fineRule, t);
+  const hasDeduction = fineRule.pointsDeducted > 0;
 
   return (
-    <Pressable
-      role="button"
+    <ListRow
+      aria-label={[title, amount, sanction, fineRule.decreeRef].join(', ')}
+      title={title}
+      details={compact([amount, !hasDeduction && sanction, formatShortDecreeRef(fineRule.decreeRef)])}
+      leading={<MistakeImage mistake={{ ...violation, snapshotPath }} style={styles.image} />}
+      trailing={hasDeduction && <Deduction pointCount={fineRule.pointsDeducted} />}
       onPress={() => navigation.navigate('MistakeDetail', { mistakeId: violation.id })}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      <MistakeImage mistake={{ ...violation, snapshotPath }} />
-      <View style={styles.text}>
-        <AppText>{getLocalizedText(fineRule, 'title', language)}</AppText>
-        <View style={styles.sanctions}>
-          <AppText variant="secondary" color="textSecondary">
-            {formatFineAmount(fineRule, t)}
-          </AppText>
-          <AppText
-            variant="label"
-            color={pointsDeducted > 0 || licenceSuspensionMonths ? 'danger' : 'textSecondary'}
-          >
-            {pointsDeducted > 0
-              ? `−${t('common.pointCount', { count: pointsDeducted })}`
-              : formatLicenceSanction(fineRule, t)}
-          </AppText>
-        </View>
-        <AppText variant="footnote" color="textSecondary">
-          {fineRule.decreeRef}
-        </AppText>
-      </View>
-    </Pressable>
+    />
+  );
+}
+
+function Deduction({ pointCount }: { pointCount: number }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.deduction}>
+      <AppText variant="section" color="danger">
+        −{pointCount}
+      </AppText>
+      <AppText variant="caption" color="danger">
+        {t('result.pointsUnit')}
+      </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.sm,
-  },
-  pressed: { backgroundColor: colors.panel },
-  text: { flex: 1 },
-  sanctions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  image: { width: sizes.rowImage, borderRadius: radius.control },
+  deduction: { alignItems: 'center' },
 });
