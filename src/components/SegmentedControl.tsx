@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import chunk from 'lodash/chunk';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -8,65 +8,51 @@ import { Fade } from './Fade';
 
 const THUMB_INSET = 3;
 
-/** Fills the page's width, and scrolls past the page margins when its labels need more. */
+/** Fills the page's width. When the labels need more, the second half of the segments wraps to a second row. */
 export function SegmentedControl<Value extends string | number>(props: ChoiceProps<Value>) {
   const { label, values, selectedValue, getLabel, onSelect } = props;
-  const scrollViewRef = useRef<ScrollView>(null);
+  const halves = chunk(values, Math.ceil(values.length / 2));
 
-  function selectSegment(index: number) {
-    if (index > values.length / 2) scrollViewRef.current?.scrollToEnd();
-    else scrollViewRef.current?.scrollTo({ x: 0 });
-    onSelect(values[index]);
+  function renderSegment(value: Value) {
+    const isSelected = value === selectedValue;
+    return (
+      <Pressable
+        key={value}
+        role="radio"
+        aria-label={getLabel(value)}
+        aria-checked={isSelected}
+        onPress={() => onSelect(value)}
+        style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+      >
+        <Fade isVisible={isSelected} style={styles.thumb} />
+        <AppText variant="footnoteStrong" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
+          {getLabel(value)}
+        </AppText>
+      </Pressable>
+    );
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
-    >
-      <View role="radiogroup" aria-label={label} style={styles.track}>
-        {values.map((value, index) => {
-          const isSelected = value === selectedValue;
-          return (
-            <Pressable
-              key={value}
-              role="radio"
-              aria-label={getLabel(value)}
-              aria-checked={isSelected}
-              onPress={() => selectSegment(index)}
-              style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
-            >
-              <Fade isVisible={isSelected} style={styles.thumb} />
-              <AppText
-                variant="footnoteStrong"
-                color={isSelected ? 'text' : 'textSecondary'}
-                numberOfLines={1}
-              >
-                {getLabel(value)}
-              </AppText>
-            </Pressable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="radiogroup" aria-label={label} style={[styles.row, styles.track]}>
+      {halves.map((half) => (
+        <View key={half[0]} style={[styles.row, { flexGrow: half.length }]}>
+          {half.map(renderSegment)}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.page },
-  scrollContent: { flexGrow: 1, paddingHorizontal: spacing.page },
-  track: { flexGrow: 1, flexDirection: 'row', borderRadius: radius.round, backgroundColor: colors.control },
+  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap' },
+  track: { borderRadius: sizes.touchTarget / 2, backgroundColor: colors.control },
   segment: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: THUMB_INSET + spacing.xs,
     borderRadius: radius.round,
   },
   pressed: { backgroundColor: colors.divider },
