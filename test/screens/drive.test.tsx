@@ -4,6 +4,7 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { RED_LIGHT } from '../../dev/sampleMistakes';
 import { getFineRule } from '../../src/content/fineRules';
 import { getSign } from '../../src/content/signs';
+import type { Simulation } from '../../src/simulation/types';
 import { createConstantSpeedDriver, createLawfulDriver } from '../drivers/drivers';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createPedalDriver } from '../support/autopilot';
@@ -25,6 +26,17 @@ async function startRetry() {
   fireEvent.press(await screen.findByRole('button', { name: /^Running a red light/ }));
   fireEvent.press(await screen.findByRole('button', { name: /^Retry/ }));
   return waitForDrive(services, { mode: 'retry', mistakeId: mistake.id, situation: mistake.situation });
+}
+
+async function quitEndless(until: (replica: Simulation) => boolean): Promise<Simulation> {
+  const services = await renderApp();
+  fireEvent.press(screen.getByRole('button', { name: /^Endless/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+  const { driveWith, tapButton, replica } = await waitForDrive(services, { mode: 'endless' });
+  await driveWith(createLawfulDriver(), { until });
+  await tapButton('Pause');
+  fireEvent.press(screen.getByRole('button', { name: 'Quit' }));
+  return replica;
 }
 
 async function doubleTap(name: string): Promise<void> {
@@ -77,18 +89,17 @@ test('a double tap on Start starts one run', async () => {
   expectOneRunningDrive();
 });
 
-test('quitting Endless shows the new record, and a sign met opens its detail', async () => {
-  const services = await renderApp();
-  fireEvent.press(screen.getByRole('button', { name: /^Endless/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
-  const { driveWith, tapButton, replica } = await waitForDrive(services, { mode: 'endless' });
-  await driveWith(createLawfulDriver(), { until: ({ recentSignIds }) => recentSignIds.length > 0 });
-  const sign = getSign(replica.recentSignIds[0]);
+test('quitting Endless shows the new record', async () => {
+  await quitEndless(({ car }) => car.distanceM > 0);
 
-  await tapButton('Pause');
-  fireEvent.press(screen.getByRole('button', { name: 'Quit' }));
   expect(await screen.findByText('New record')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText(sign.nameVi));
+});
+
+test('a sign met opens its detail from Result', async () => {
+  const { recentSignIds } = await quitEndless((replica) => replica.recentSignIds.length > 0);
+  const sign = getSign(recentSignIds[0]);
+
+  fireEvent.press(await screen.findByText(sign.nameVi));
 
   expect(await screen.findByText(sign.responseVi)).toBeOnTheScreen();
 });
