@@ -26,6 +26,11 @@ interface DriveSessionOptions extends Omit<RunRecorderOptions, 'captureScene'> {
   onEnded(summary: RunSummary): void;
 }
 
+/** The HUD shows these without waiting for its interval. */
+function isUrgentEvent(event: SimulationEvent): boolean {
+  return 'violation' in event || event.type.startsWith('quiz') || event.type === 'runEnded';
+}
+
 /** One run, from countdown to ending: takes the driver's input, steps the simulation and routes its events. */
 export function createDriveSession(options: DriveSessionOptions) {
   const { request, services, quizHistory, hapticsOn, snapshotSize, onEnded } = options;
@@ -36,6 +41,7 @@ export function createDriveSession(options: DriveSessionOptions) {
   let countdownMs = COUNTDOWN_MS;
   let endingMs = 0;
   let hudAgeMs = 0;
+  let cardStackBottomPt = 0;
   let quizCardHeightPt = 0;
   let sceneView: View | null = null;
   let isPaused = false;
@@ -79,7 +85,7 @@ export function createDriveSession(options: DriveSessionOptions) {
   function advanceRoad(deltaMs: number): void {
     const events = advanceSimulation(simulation, deltaMs);
     events.forEach(routeEvent);
-    if (events.some((event) => 'violation' in event || event.type.startsWith('quiz'))) refreshHud();
+    if (events.some(isUrgentEvent)) refreshHud();
   }
 
   function setPaused(value: boolean): void {
@@ -96,12 +102,15 @@ export function createDriveSession(options: DriveSessionOptions) {
     hasEnded: () => summary !== null,
     /** Saves the run, as quit unless it has an outcome. Only the first call saves. */
     endRun,
-    /** The height at the bottom of the screen that the car must stay above. */
-    getCoveredHeight: () => (simulation.quiz ? quizCardHeightPt : 0),
+    getHudInsets: () => ({ topPt: cardStackBottomPt, bottomPt: simulation.quiz ? quizCardHeightPt : 0 }),
 
     /** Snapshots are taken of this view. */
     setSceneView(view: View | null): void {
       sceneView = view;
+    },
+
+    setCardStackBottom(bottomPt: number): void {
+      cardStackBottomPt = bottomPt;
     },
 
     setQuizCardHeight(heightPt: number): void {
@@ -112,6 +121,7 @@ export function createDriveSession(options: DriveSessionOptions) {
       if (isPaused) return;
       hudAgeMs += deltaMs;
       if (summary) {
+        if (summary.outcome === 'finished') advanceRoad(deltaMs);
         if (endingMs > 0 && endingMs <= deltaMs) onEnded(summary);
         endingMs -= deltaMs;
       } else if (countdownMs > 0) {

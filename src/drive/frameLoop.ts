@@ -2,13 +2,13 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import noop from 'lodash/noop';
 
 import { createScene, type Scene } from '../scene/createScene';
-import { getShiftAbove, type Viewport } from '../scene/viewport';
+import { getViewShift, type HudInsets, type Viewport } from '../scene/viewport';
 import type { Services } from '../services/types';
 import type { DriveSession } from './driveSession';
 import { createFrameRateMonitor } from './frameRateMonitor';
 import { createPictureBuffer } from './pictureBuffer';
 
-const SHIFT_TIME_CONSTANT_MS = 90;
+const SHIFT_TIME_CONSTANT_MS = 120;
 /** The UI thread can be several frames behind when the loop stops. */
 const DISPOSAL_DELAY_MS = 500;
 
@@ -54,7 +54,7 @@ export function startFrameLoop({
       if (session.isPaused() && !isFirstFrame) return;
       try {
         session.advanceFrame(deltaMs);
-        onPicture(renderer.recordFrame(deltaMs, session.getCoveredHeight()));
+        onPicture(renderer.recordFrame(deltaMs, session.getHudInsets()));
       } catch (error) {
         failLoop(error);
       }
@@ -83,9 +83,9 @@ function createFrameRenderer(scene: Scene, viewport: Viewport) {
   });
 
   return {
-    recordFrame(deltaMs: number, coveredHeightPt: number): SkPicture {
+    recordFrame(deltaMs: number, hudInsets: HudInsets): SkPicture {
       monitorFrameRate(deltaMs);
-      const targetShiftPt = getShiftAbove(viewport, coveredHeightPt);
+      const targetShiftPt = getViewShift(viewport, hudInsets);
       shiftUpPt = targetShiftPt + (shiftUpPt - targetShiftPt) * Math.exp(-deltaMs / SHIFT_TIME_CONSTANT_MS);
       // With bounds, the native recorder would build an R-tree for each frame.
       scene.draw(recorder.beginRecording(), { viewport, shiftUpPt, quality });

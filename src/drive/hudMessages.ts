@@ -11,8 +11,11 @@ const DEFAULT_NOTICE_DURATION_SEC = 5;
 const NOTICE_DURATIONS_SEC: Partial<Record<Notice['name'], number>> = { laneBlocked: 1.5, turn: 9 };
 const DEAD_END_RANGE_M = 10;
 
+type StopManeuver = 'stop' | 'park';
+
 export type Notice =
-  | { name: ControlHint | 'slow' | 'laneBlocked' | 'laneClosed' | 'turnRequired' | 'driveOn' | 'rerouted' }
+  | { name: ControlHint | 'slow' | 'laneBlocked' | 'laneClosed' | 'turnRequired' }
+  | { name: StopManeuver | 'driveOn' | 'rerouted' }
   | { name: 'timePenalty'; penaltySec: number };
 
 interface Message<Content> {
@@ -20,10 +23,11 @@ interface Message<Content> {
   endStep: number;
 }
 
-/** The violation banner and the notice above the controls. They expire in steps, so a pause keeps them. */
+/** The violation banner and the notice, of which one shows at a time. They expire in steps, so a pause keeps them. */
 export function createHudMessages(simulation: Simulation) {
   let banner: Message<Violation> | null = null;
   let notice: Message<Notice> | null = null;
+  const shownNoticeNames = new Set<Notice['name']>();
 
   function createMessage<Content>(content: Content, durationSec: number): Message<Content> {
     return { content, endStep: simulation.stepCount + toStepCount(durationSec) };
@@ -40,14 +44,23 @@ export function createHudMessages(simulation: Simulation) {
     handleEvent(event: SimulationEvent): void {
       if ('violation' in event) banner = createMessage(event.violation, BANNER_DURATION_SEC);
       const content = findNotice(event);
-      if (!content) return;
+      // One explanation a run of how to stop or park is enough.
+      if (!content || (isStopManeuver(content.name) && shownNoticeNames.has(content.name))) return;
+      shownNoticeNames.add(content.name);
       notice = createMessage(content, NOTICE_DURATIONS_SEC[content.name] ?? DEFAULT_NOTICE_DURATION_SEC);
     },
 
     readMessages() {
-      const { car } = simulation;
+      const { car, direction, quiz, outcome } = simulation;
       if (notice?.content.name === 'turn' && car.selectedTurn) notice = null;
-      return { violation: getContent(banner), notice: getContent(notice) ?? findDeadEndNotice(car) };
+      const violation = getContent(banner);
+      const visibleNotice =
+        violation || quiz || outcome ? null : (getContent(notice) ?? findDeadEndNotice(car));
+      return {
+        violation,
+        notice: visibleNotice,
+        hasStackedCards: direction !== null && (violation ?? visibleNotice) !== null,
+      };
     },
   };
 }
@@ -60,6 +73,10 @@ function findDeadEndNotice(car: Car): Notice | null {
   return findLaneEnd(car, car.lane, DEAD_END_RANGE_M) && { name: 'laneClosed' };
 }
 
+function isStopManeuver(name: string): name is StopManeuver {
+  return name === 'stop' || name === 'park';
+}
+
 function findNotice(event: SimulationEvent): Notice | null {
   switch (event.type) {
     case 'hintIssued':
@@ -70,8 +87,10 @@ function findNotice(event: SimulationEvent): Notice | null {
       return event.penaltySec > 0
         ? { name: 'timePenalty', penaltySec: event.penaltySec }
         : { name: 'rerouted' };
+    case 'directionIssued':
+      return isStopManeuver(event.direction.maneuver) ? { name: event.direction.maneuver } : null;
     case 'directionCompleted':
-      return ['stop', 'park'].includes(event.direction.maneuver) ? { name: 'driveOn' } : null;
+      return isStopManeuver(event.direction.maneuver) ? { name: 'driveOn' } : null;
     default:
       return null;
   }

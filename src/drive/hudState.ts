@@ -29,6 +29,7 @@ export function readRoadHudState(simulation: Simulation) {
     limit: { maxKmh, minKmh: limit.minKmh },
     ...readDirection(simulation),
     enlargedFaces: car.hasMoved && !quiz && !simulation.outcome ? readEnlargedFaces(car) : [],
+    hasControls: !quiz && !simulation.outcome,
     leftButton: readSteeringButton(car, 'left'),
     rightButton: readSteeringButton(car, 'right'),
     canPark: canPark(simulation),

@@ -11,7 +11,9 @@ export const FAR_DEPTH_M = VIEW_DISTANCE_M + FOLLOW_DISTANCE_M;
 /** Every viewport shows at least this many design units. */
 const MIN_VIEW_SIZE = { width: 390, height: 730 };
 const HORIZON_HEIGHT_RATIO = 0.4;
-/** On a short screen, a higher horizon would put stacked signs behind the direction card. */
+/** How far above the horizon a stack of signs reaches 3 s ahead of the car. */
+const SIGN_CLEARANCE_PT = 154;
+/** Leaves that clearance under one card on a short screen, so that a single card shifts nothing. */
 const MIN_HORIZON_PT = 284;
 const CAR_SHADOW_DEPTH_M = 8.1;
 
@@ -20,6 +22,12 @@ export interface Viewport {
   width: number;
   height: number;
   pixelRatio: number;
+}
+
+/** How much of the viewport the HUD's cards cover from the top, and its sheet from the bottom. */
+export interface HudInsets {
+  topPt: number;
+  bottomPt: number;
 }
 
 /** The visible rectangle in design units. */
@@ -51,9 +59,11 @@ export function getScreenY(heightM: number, depthM: number): number {
   return (FOCAL_LENGTH * (CAMERA_HEIGHT_M - heightM)) / depthM;
 }
 
-/** Returns the `shiftUpPt` that keeps the whole car above a bottom sheet. */
-export function getShiftAbove(viewport: Viewport, sheetHeightPt: number): number {
-  const { bottom, pointsPerUnit } = createView(viewport);
+/** Returns the `shiftUpPt` that keeps the whole car above a bottom sheet or, without one, the signs below the cards. */
+export function getViewShift(viewport: Viewport, { topPt, bottomPt }: HudInsets): number {
+  const { top, bottom, pointsPerUnit } = createView(viewport);
   const belowCarPt = (bottom - getScreenY(0, CAR_SHADOW_DEPTH_M)) * pointsPerUnit;
-  return Math.max(0, sheetHeightPt - belowCarPt);
+  if (bottomPt > belowCarPt) return bottomPt - belowCarPt;
+  const aboveSignsPt = -top * pointsPerUnit - SIGN_CLEARANCE_PT;
+  return Math.min(0, aboveSignsPt - topPt);
 }

@@ -1,6 +1,9 @@
+import negate from 'lodash/negate';
+
 import { createCitySituation } from '../../dev/sampleMistakes';
 import { ENDING_MS } from '../../src/drive/timings';
 import { createRequest } from '../../src/road/scenarios/scenario';
+import type { SituationSpec } from '../../src/road/types';
 import type { Simulation } from '../../src/simulation/types';
 import { createConstantSpeedDriver, createLawfulDriver } from '../drivers/drivers';
 import { createPedalDriver, hasQuiz } from '../support/autopilot';
@@ -102,15 +105,64 @@ test('with haptics off, a violation does not vibrate', async () => {
   expect(haptics.signalViolation).not.toHaveBeenCalled();
 });
 
+function createRetrySession(situation: SituationSpec) {
+  return createTestSession({ request: { mode: 'retry', mistakeId: 'mistake', situation } });
+}
+
 test('a car that stops before a closed lane is told to change lane', async () => {
-  const situation = { ...createCitySituation(createRequest('roadworks')), lanes: 2 };
-  const { session, driveUntil } = await createTestSession({
-    request: { mode: 'retry', mistakeId: 'mistake', situation },
+  const { session, driveUntil } = await createRetrySession({
+    ...createCitySituation(createRequest('roadworks')),
+    lanes: 2,
   });
 
   driveUntil(createConstantSpeedDriver(30), ({ car }) => car.stoppedStepCount > 60);
 
   expect(session.hud.getState().notice).toEqual({ name: 'laneClosed' });
+});
+
+const PARKING_LEVEL = { request: { mode: 'level', levelId: 7 } } as const;
+const hasParkingDirection = ({ direction }: Simulation) => direction?.maneuver === 'park';
+
+test('the first direction to park explains how to park', async () => {
+  const { session, driveUntil, advanceTime } = await createTestSession(PARKING_LEVEL);
+
+  driveUntil(createLawfulDriver(), hasParkingDirection);
+  advanceTime(200);
+
+  expect(session.hud.getState().notice).toEqual({ name: 'park' });
+});
+
+test('the second direction to park has no explanation', async () => {
+  const { session, driveUntil, advanceTime } = await createTestSession(PARKING_LEVEL);
+  const driver = createLawfulDriver();
+  driveUntil(driver, hasParkingDirection);
+  driveUntil(driver, negate(hasParkingDirection));
+
+  driveUntil(driver, hasParkingDirection);
+  advanceTime(200);
+
+  expect(session.hud.getState()).toMatchObject({ direction: { maneuver: 'park' }, notice: null });
+});
+
+test('the car rolls on after the finish', async () => {
+  const { session, driveUntil, advanceTime } = await createRetrySession(
+    createCitySituation(createRequest('openRoad')),
+  );
+  driveUntil(createLawfulDriver());
+  const finishM = session.simulation.car.distanceM;
+
+  advanceTime(1000);
+
+  expect(session.simulation.car.distanceM).toBeGreaterThan(finishM + 5);
+});
+
+test('a run that was quit no longer advances', async () => {
+  const { session, advanceTime } = await createTestSession();
+
+  session.endRun();
+  advanceTime(1000);
+
+  expect(session.simulation.stepCount).toBe(0);
 });
 
 test('running out of time ends the run once', async () => {

@@ -2,7 +2,7 @@ import {
   createView,
   FOLLOW_DISTANCE_M,
   getScreenY,
-  getShiftAbove,
+  getViewShift,
   type Viewport,
 } from '../../src/scene/viewport';
 import { DIMENSIONS } from '../../src/simulation/dimensions';
@@ -24,10 +24,18 @@ describe.each(VIEWPORTS)('$width x $height', (viewport) => {
   });
 
   test('shifts the car above a 390 pt sheet', () => {
-    expect(getSpaceBelowCar(viewport, getShiftAbove(viewport, 390))).toBeGreaterThan(390);
+    const shiftUpPt = getViewShift(viewport, { topPt: 130, bottomPt: 390 });
+
+    expect(getSpaceBelowCar(viewport, shiftUpPt)).toBeGreaterThan(390);
   });
 
-  test('does not shift for a sheet that ends below the car', () => {
-    expect(getShiftAbove(viewport, 60)).toBe(0);
+  test('shifts the horizon to 154 pt below cards that end at 240 pt', () => {
+    const { top, pointsPerUnit } = createView(viewport, getViewShift(viewport, { topPt: 240, bottomPt: 0 }));
+
+    expect(-top * pointsPerUnit).toBeCloseTo(240 + 154);
+  });
+
+  test('does not shift for a HUD that is clear of the signs and the car', () => {
+    expect(getViewShift(viewport, { topPt: 130, bottomPt: 60 })).toBeCloseTo(0);
   });
 });

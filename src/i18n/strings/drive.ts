@@ -14,6 +14,7 @@ export const drive = defineStrings({
     minSpeed: 'Tốc độ tối thiểu {{speedKmh}} km/h',
     signAhead: 'Biển phía trước',
     retryTitle: 'Lái lại tình huống',
+    ended: 'Chuyến đi kết thúc',
     control: {
       accelerator: 'Ga',
       decelerator: 'Giảm',
@@ -49,6 +50,8 @@ export const drive = defineStrings({
       laneBlocked: 'Chưa chuyển làn được.',
       laneClosed: 'Làn này bị chắn. Hãy chuyển làn.',
       turnRequired: 'Không đi thẳng được. Hãy chọn hướng rẽ.',
+      stop: 'Để dừng xe, đứng 3 giây ở làn phải.',
+      park: 'Để đỗ xe, dừng ở làn phải, bấm P.',
       driveOn: 'Xong rồi. Giữ Ga để đi tiếp.',
       rerouted: 'Bạn đã lỡ chỉ dẫn. Cứ đi tiếp nhé.',
       timePenalty: 'Bạn đã lỡ chỉ dẫn và mất {{penaltySec}} giây.',
@@ -87,6 +90,7 @@ export const drive = defineStrings({
     minSpeed: 'Minimum speed {{speedKmh}} km/h',
     signAhead: 'Sign ahead',
     retryTitle: 'Retry the situation',
+    ended: 'The drive is over',
     control: {
       accelerator: 'Faster',
       decelerator: 'Slower',
@@ -122,6 +126,8 @@ export const drive = defineStrings({
       laneBlocked: 'You cannot change lane here yet.',
       laneClosed: 'This lane is closed. Change lane.',
       turnRequired: 'No road ahead. Choose a turn.',
+      stop: 'To stop, wait 3 s in the right lane.',
+      park: 'To park, stop in the right lane.',
       driveOn: 'Done. Hold Faster to drive on.',
       rerouted: 'You missed the direction. Just drive on.',
       timePenalty: 'You missed the direction and lost {{penaltySec}} seconds.',

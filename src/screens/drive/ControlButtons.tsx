@@ -12,24 +12,33 @@ import { ManeuverIcon } from './ManeuverIcon';
 import { useHud, useHudColors, useSession } from './sessionContext';
 import { TouchButton } from './TouchButton';
 
-export const CONTROL_SIZE = 72;
+const CONTROL_SIZE = 72;
 const ARROW_SIZE = 30;
 const RING_WIDTH = 4;
 /** A screen reader cannot hold a button, so its activation holds the pedal for this long. */
 const ACTIVATION_HOLD_MS = 1000;
 
 const PEDALS = {
-  accelerator: { input: 'isAccelerating', icon: 'add', height: 88 },
-  decelerator: { input: 'isDecelerating', icon: 'remove', height: sizes.drivingControl },
-  brake: { input: 'isBraking', icon: 'hand-left', height: CONTROL_SIZE },
+  accelerator: { input: 'isAccelerating', icon: 'add', height: 88, noticeNames: ['accelerator', 'driveOn'] },
+  decelerator: {
+    input: 'isDecelerating',
+    icon: 'remove',
+    height: CONTROL_SIZE,
+    noticeNames: ['decelerator'],
+  },
+  brake: { input: 'isBraking', icon: 'hand-left', height: CONTROL_SIZE, noticeNames: ['brake'] },
 } as const;
+const ENGAGED_COLORS = { surface: colors.accent, text: colors.onAccent };
+const BRAKE_COLORS = { surface: colors.danger, text: colors.textInverse };
+/** Lit like a brake light. */
+const ENGAGED_BRAKE_COLORS = { surface: '#E61A0A', text: colors.textInverse };
 
-export function PedalButton({ name }: { name: keyof typeof PEDALS }) {
+type PedalName = keyof typeof PEDALS;
+
+export function PedalButton({ name }: { name: PedalName }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { surface, text } = useHudColors();
-  const { input, icon, height } = PEDALS[name];
-  const [fill, content] = name === 'brake' ? [colors.danger, colors.textInverse] : [surface, text];
+  const { input, height, noticeNames } = PEDALS[name];
   const pressPedal = useCallback(() => session.setPedal(input, true), [session, input]);
   const releasePedal = useCallback(() => session.setPedal(input, false), [session, input]);
 
@@ -44,15 +53,32 @@ export function PedalButton({ name }: { name: keyof typeof PEDALS }) {
       onPress={pressPedal}
       onRelease={releasePedal}
       onActivate={pulsePedal}
-      style={[styles.control, { height, backgroundColor: fill }]}
+      style={[styles.control, { height }]}
+      pressedOverlay={<PedalFace name={name} isEngaged />}
     >
-      <HintRing noticeName={name} />
-      <Icon name={icon} color={content} />
-      <HudText variant="footnoteStrong" color={content} isCentered style={styles.pedalLabel}>
-        {t(`drive.control.${name}`)}
-      </HudText>
+      <HintRing noticeNames={noticeNames} />
+      <PedalFace name={name} />
     </TouchButton>
   );
+}
+
+function PedalFace({ name, isEngaged }: { name: PedalName; isEngaged?: boolean }) {
+  const { t } = useTranslation();
+  const hudColors = useHudColors();
+  const [idleColors, engagedColors] =
+    name === 'brake' ? [BRAKE_COLORS, ENGAGED_BRAKE_COLORS] : [hudColors, ENGAGED_COLORS];
+  const { surface, text } = isEngaged ? engagedColors : idleColors;
+
+  return (
+    <View style={[styles.face, isEngaged && styles.engagedFace, { backgroundColor: surface }]}>
+      <Icon name={PEDALS[name].icon} color={text} />
+      <ControlLabel color={text}>{t(`drive.control.${name}`)}</ControlLabel>
+    </View>
+  );
+}
+
+function ControlLabel(props: { color: string; children: string }) {
+  return <HudText variant="footnoteStrong" isCentered style={styles.label} {...props} />;
 }
 
 export function SteeringButton({ side }: { side: Side }) {
@@ -70,7 +96,7 @@ export function SteeringButton({ side }: { side: Side }) {
       onPress={pressButton}
       style={[styles.control, { backgroundColor: isSelected ? colors.accent : surface }]}
     >
-      <HintRing noticeName={turn ? 'turn' : 'lane'} />
+      <HintRing noticeNames={turn ? ['turn', 'turnRequired'] : ['lane', 'laneClosed']} />
       {turn ? (
         <ManeuverIcon maneuver={turn} size={ARROW_SIZE} color={content} />
       ) : (
@@ -90,21 +116,27 @@ export function ParkButton() {
       <TouchButton
         label={t('drive.maneuver.park')}
         onPress={() => session.pressButton('park')}
-        style={styles.park}
+        style={[styles.control, styles.park]}
       >
         <ManeuverIcon maneuver="park" size={sizes.icon} color={colors.onAccent} />
-        <HudText variant="section" color={colors.onAccent}>
-          {t('drive.maneuver.park')}
-        </HudText>
+        <ControlLabel color={colors.onAccent}>{t('drive.maneuver.park')}</ControlLabel>
       </TouchButton>
     </Reveal>
   );
 }
 
 /** Outlines its parent while the notice talks about that control. */
-function HintRing({ noticeName }: { noticeName: Notice['name'] }) {
-  return useHud('notice')?.name === noticeName && <View style={styles.ring} />;
+function HintRing({ noticeNames }: { noticeNames: readonly Notice['name'][] }) {
+  const notice = useHud('notice');
+  return notice && noticeNames.includes(notice.name) && <View style={styles.ring} />;
 }
+
+const RING = {
+  position: 'absolute',
+  inset: -RING_WIDTH,
+  borderWidth: RING_WIDTH,
+  borderRadius: radius.mainCard + RING_WIDTH,
+} as const;
 
 const styles = StyleSheet.create({
   control: {
@@ -115,22 +147,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.mainCard,
   },
-  pedalLabel: { alignSelf: 'stretch' },
-  ring: {
+  face: {
     position: 'absolute',
-    inset: -RING_WIDTH,
-    borderWidth: RING_WIDTH,
-    borderRadius: radius.mainCard + RING_WIDTH,
-    borderColor: colors.accent,
-  },
-  park: {
-    ...shadows.floating,
-    height: sizes.drivingControl,
-    flexDirection: 'row',
+    inset: 0,
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.section,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
+    justifyContent: 'center',
+    borderRadius: radius.mainCard,
   },
+  engagedFace: { ...RING, borderColor: colors.page },
+  label: { alignSelf: 'stretch' },
+  ring: { ...RING, borderColor: colors.accent },
+  // Apart from the accelerator, because a stray press can be a violation.
+  park: { marginBottom: spacing.sm, backgroundColor: colors.accent },
 });

@@ -2,17 +2,16 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Reveal } from '../../components/Reveal';
 import type { HudState } from '../../drive/driveSession';
 import type { Maneuver } from '../../road/types';
 import { colors, radius, spacing } from '../../theme';
 import { Gauge } from './Gauge';
+import { HudCard } from './HudCard';
 import { HudText } from './HudText';
 import { ManeuverIcon } from './ManeuverIcon';
 import { useHud, useHudColors } from './sessionContext';
-import { useCardLayout } from './useCardLayout';
+import { useCardLayout, type CardLayout } from './useCardLayout';
 
-const ICON_SIZE = 32;
 const ROUNDABOUT_EXIT_NUMBERS: Partial<Record<Maneuver, number>> = {
   right: 1,
   straight: 2,
@@ -24,22 +23,31 @@ const ROUNDABOUT_EXIT_NUMBERS: Partial<Record<Maneuver, number>> = {
 export function DirectionCard() {
   const { t } = useTranslation();
   const direction = useHud('direction');
-  const { surface, text } = useHudColors();
-  const { cardStyles, variants } = useCardLayout();
+  const isCollapsed = useHud('hasStackedCards');
+  const { surface } = useHudColors();
+  const layout = useCardLayout({ isCollapsed });
   if (!direction) return null;
   const { maneuver, junctionKind, condition } = direction;
 
   return (
-    <Reveal accessible offsetY={-spacing.md} style={[cardStyles.card, { backgroundColor: surface }]}>
-      <View style={[cardStyles.tile, { backgroundColor: text }]}>
-        <ManeuverIcon maneuver={maneuver} junctionKind={junctionKind} size={ICON_SIZE} color={surface} />
-      </View>
-      <View style={cardStyles.text}>
-        <View style={styles.heading}>
-          <Distance />
+    <HudCard
+      layout={layout}
+      icon={
+        <ManeuverIcon
+          maneuver={maneuver}
+          junctionKind={junctionKind}
+          size={layout.iconSize}
+          color={surface}
+        />
+      }
+      accessory={!isCollapsed && <Progress />}
+    >
+      <View style={isCollapsed && styles.row}>
+        <View style={styles.row}>
+          <Distance variants={layout.variants} />
           {condition && (
             <View style={styles.condition}>
-              <HudText variant="labelStrong" color={colors.onAccent}>
+              <HudText variant="footnoteStrong" color={colors.onAccent}>
                 {'hour' in condition
                   ? t('drive.direction.hour', condition)
                   : t('drive.direction.dayOfMonth', condition)}
@@ -47,20 +55,22 @@ export function DirectionCard() {
             </View>
           )}
         </View>
-        <HudText variant={variants.title}>{describeDirection(direction, t)}</HudText>
-        <Progress />
+        <HudText variant={layout.variants.title} style={styles.instruction}>
+          {describeDirection(direction, t)}
+        </HudText>
       </View>
-    </Reveal>
+    </HudCard>
   );
 }
 
-function Distance() {
+function Distance({ variants }: Pick<CardLayout, 'variants'>) {
   const distanceM = useHud('directionDistanceM');
   const { textSecondary } = useHudColors();
-  const { variants } = useCardLayout();
+  // Inside a stretch where the signs may prohibit the maneuver, "0 m" would read as an order to do it here.
+  if (distanceM === 0) return null;
 
   return (
-    <HudText variant={variants.number} style={styles.distance}>
+    <HudText variant={variants.number} isTabular style={styles.distance}>
       {distanceM}
       <HudText variant={variants.detail} color={textSecondary}>
         {' '}
@@ -86,12 +96,14 @@ function describeDirection(
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  distance: { marginTop: -spacing.xs, marginBottom: -spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  distance: { marginVertical: -spacing.xxs, marginRight: spacing.sm },
   condition: {
-    paddingHorizontal: spacing.md,
+    marginRight: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
-  gauge: { height: 4, marginTop: spacing.xxs },
+  instruction: { flexShrink: 1 },
+  gauge: { position: 'absolute', left: radius.card, right: radius.card, bottom: 0, height: 3 },
 });

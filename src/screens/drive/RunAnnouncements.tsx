@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Reveal } from '../../components/Reveal';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getLevel } from '../../content/levels';
@@ -9,76 +9,72 @@ import { hasSuspension } from '../../drive/runSummary';
 import { useLanguage } from '../../hooks/queries/useLanguage';
 import { getLocalizedText } from '../../i18n/localizedContent';
 import { colors, radius, shadows, spacing } from '../../theme';
+import { HudCard } from './HudCard';
 import { HudText } from './HudText';
 import { useHud, useHudColors, useSession } from './sessionContext';
 import { useCardLayout } from './useCardLayout';
 
 const DISC_SIZE = 88;
-const ICON_SIZE = 30;
-const OUTCOME_ICONS = { finished: 'flag', timeout: 'time', pointsLost: 'card' } as const;
+const OUTCOME_ICONS = { finished: 'flag', timeout: 'time', pointsLost: 'close-circle' } as const;
 
-export function Countdown() {
+export function RunTitle() {
   const { t } = useTranslation();
   const language = useLanguage();
   const { request } = useSession();
   const countdown = useHud('countdown');
-  if (countdown === 0) return null;
-
+  const { surface, textSecondary } = useHudColors();
+  const layout = useCardLayout();
   const level = request.mode === 'level' ? getLevel(request.levelId) : null;
   const modeName = request.mode === 'retry' ? t('drive.retryTitle') : t(`common.mode.${request.mode}`);
+  const title = level
+    ? `${t('common.levelNumber', { levelId: level.id })} · ${getLocalizedText(level, 'title', language)}`
+    : modeName;
+  useAnnouncement(title);
+  if (countdown === 0) return null;
 
   return (
-    <>
-      <Announcement
-        icon="car-sport"
-        title={
-          level
-            ? `${t('common.levelNumber', { levelId: level.id })} · ${getLocalizedText(level, 'title', language)}`
-            : modeName
-        }
-        message={level ? getLocalizedText(level, 'theme', language) : undefined}
-      />
-      <Reveal style={styles.disc}>
-        <HudText variant="largeTitle" color={colors.onAccent} maxFontSizeMultiplier={1} style={styles.digit}>
-          {countdown}
+    <HudCard layout={layout} icon={<Icon name="car-sport" size={layout.iconSize} color={surface} />}>
+      <HudText variant={layout.variants.title}>{title}</HudText>
+      {level && (
+        <HudText variant="footnote" color={textSecondary}>
+          {getLocalizedText(level, 'theme', language)}
         </HudText>
-      </Reveal>
-    </>
+      )}
+    </HudCard>
   );
 }
 
+export function Countdown() {
+  const countdown = useHud('countdown');
+  if (countdown === 0) return null;
+
+  return (
+    <Reveal style={styles.disc}>
+      <HudText variant="largeTitle" color={colors.onAccent} maxFontSizeMultiplier={1} style={styles.digit}>
+        {countdown}
+      </HudText>
+    </Reveal>
+  );
+}
+
+/** Takes the place of the controls, where it hides neither the last violation nor its cause. */
 export function Ending() {
   const { t } = useTranslation();
   const { violations } = useSession().simulation;
   const outcome = useHud('outcome');
-  if (!outcome) return null;
-
-  return (
-    <Announcement
-      icon={OUTCOME_ICONS[outcome]}
-      title={t(`result.title.${hasSuspension(violations) ? 'suspended' : outcome}`)}
-    />
-  );
-}
-
-function Announcement({ icon, title, message }: { icon: IconName; title: string; message?: string }) {
-  const { surface, text, textSecondary } = useHudColors();
-  const { cardStyles, variants } = useCardLayout();
+  const { surface, text } = useHudColors();
+  // The banner already names a suspension.
+  const title = outcome && (hasSuspension(violations) ? t('drive.ended') : t(`result.title.${outcome}`));
   useAnnouncement(title);
+  if (!outcome) return null;
+  const [fill, content] = outcome === 'finished' ? [colors.accent, colors.onAccent] : [surface, text];
 
   return (
-    <Reveal accessible offsetY={-spacing.md} style={[cardStyles.card, { backgroundColor: surface }]}>
-      <View style={[cardStyles.tile, { backgroundColor: text }]}>
-        <Icon name={icon} size={ICON_SIZE} color={surface} />
-      </View>
-      <View style={cardStyles.text}>
-        <HudText variant="section">{title}</HudText>
-        {message !== undefined && (
-          <HudText variant={variants.detail} color={textSecondary}>
-            {message}
-          </HudText>
-        )}
-      </View>
+    <Reveal accessible offsetY={spacing.page} style={[styles.ending, { backgroundColor: fill }]}>
+      <Icon name={OUTCOME_ICONS[outcome]} color={content} />
+      <HudText variant="statistic" color={content}>
+        {title}
+      </HudText>
     </Reveal>
   );
 }
@@ -98,4 +94,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   digit: { fontSize: 48, lineHeight: 65 },
+  ending: {
+    ...shadows.floating,
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.section,
+    paddingVertical: spacing.lg,
+    borderRadius: radius.round,
+  },
 });

@@ -31,7 +31,7 @@ function Timer() {
       accessible
       role="timer"
       aria-label={t('drive.timeLeft', { time })}
-      style={[styles.timer, isLow && styles.lowTimer]}
+      style={[styles.readout, isLow && styles.lowTimer]}
     >
       <Icon name="time-outline" size={ICON_SIZE} color={color} />
       <HudText variant="bodyStrong" color={color} isTabular>
@@ -42,10 +42,16 @@ function Timer() {
 }
 
 function Odometer() {
+  const distance = formatDistance(useHud('distanceM'), useLanguage());
+  const { text } = useHudColors();
+
   return (
-    <HudText variant="bodyStrong" isTabular style={styles.odometer}>
-      {formatDistance(useHud('distanceM'), useLanguage())}
-    </HudText>
+    <View style={styles.readout}>
+      <Icon name="navigate-outline" size={ICON_SIZE} color={text} />
+      <HudText variant="bodyStrong" isTabular>
+        {distance}
+      </HudText>
+    </View>
   );
 }
 
@@ -71,7 +77,7 @@ function RouteGauge() {
 }
 
 const styles = StyleSheet.create({
-  timer: {
+  readout: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -81,7 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   lowTimer: { backgroundColor: colors.danger },
-  odometer: { flexShrink: 0 },
   route: { flex: 1, minWidth: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   gauge: { flex: 1, height: 6 },
 });

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SignImage } from '../../components/SignImage';
 import { colors, radius, shadows, spacing } from '../../theme';
-import { CONTROL_SIZE } from './ControlButtons';
 import { HudText } from './HudText';
 import { useHud, useHudColors } from './sessionContext';
 
-const MAXIMUM_SIGN_SIZE = 46;
-const MINIMUM_SIGN_SIZE = 36;
+const DIAL_SIZE = 80;
+const MAXIMUM_SIGN_SIZE = 44;
+const MINIMUM_SIGN_SIZE = 32;
+const MIN_THREE_DIGIT_KMH = 100;
 
 export function Speedometer() {
   return (
-    <View style={styles.row}>
+    <View>
       <Speed />
       <Limits />
     </View>
@@ -31,7 +32,7 @@ function Speed() {
       style={[styles.dial, { backgroundColor: isOverLimit ? colors.danger : surface }]}
     >
       <HudText
-        variant="largeTitle"
+        variant={speedKmh < MIN_THREE_DIGIT_KMH ? 'largeTitle' : 'title'}
         color={isOverLimit ? colors.textInverse : text}
         maxFontSizeMultiplier={1}
         isTabular
@@ -50,35 +51,47 @@ function Limits() {
   const { maxKmh, minKmh } = useHud('limit');
 
   return (
-    <View style={styles.limits}>
-      <SignImage
-        signId="p127"
-        variant={String(maxKmh)}
-        height={MAXIMUM_SIGN_SIZE}
-        label={t('drive.maxSpeed', { speedKmh: maxKmh })}
-      />
-      {minKmh !== null && (
+    <>
+      <View style={[styles.badge, styles.maximumBadge]}>
         <SignImage
-          signId="r306"
-          variant={String(minKmh)}
-          height={MINIMUM_SIGN_SIZE}
-          label={t('drive.minSpeed', { speedKmh: minKmh })}
+          signId="p127"
+          variant={String(maxKmh)}
+          height={MAXIMUM_SIGN_SIZE}
+          label={t('drive.maxSpeed', { speedKmh: maxKmh })}
         />
+      </View>
+      {minKmh !== null && (
+        <View style={[styles.badge, styles.minimumBadge]}>
+          <SignImage
+            signId="r306"
+            variant={String(minKmh)}
+            height={MINIMUM_SIGN_SIZE}
+            label={t('drive.minSpeed', { speedKmh: minKmh })}
+          />
+        </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   dial: {
     ...shadows.floating,
-    width: CONTROL_SIZE,
-    height: CONTROL_SIZE,
+    width: DIAL_SIZE,
+    height: DIAL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
   unit: { marginTop: -6, marginBottom: spacing.xs },
-  limits: { position: 'absolute', top: -spacing.sm, left: CONTROL_SIZE - spacing.xs, alignItems: 'flex-end' },
+  badge: {
+    ...shadows.thumb,
+    position: 'absolute',
+    padding: spacing.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+  },
+  // Both overlap the dial's edge and stay clear of three digits.
+  maximumBadge: { left: 60, top: -18 },
+  minimumBadge: { left: 71, top: 33 },
 });

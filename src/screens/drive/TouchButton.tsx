@@ -1,14 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { motion, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 // Larger than elsewhere in the app, so that it shows around a thumb.
 const PRESSED_SCALE = 0.93;
-const { pressedOpacity } = motion;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface TouchButtonProps {
@@ -21,6 +20,8 @@ interface TouchButtonProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Covers `children` while the button is held. */
+  pressedOverlay?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,11 +34,11 @@ export function TouchButton({
   isSelected,
   isDisabled = false,
   style,
+  pressedOverlay,
   children,
 }: TouchButtonProps) {
   const isPressed = useSharedValue(false);
   const pressedStyle = useAnimatedStyle(() => ({
-    opacity: isPressed.get() ? pressedOpacity : 1,
     transform: [{ scale: isPressed.get() ? PRESSED_SCALE : 1 }],
   }));
 
@@ -79,7 +80,19 @@ export function TouchButton({
         style={[style, pressedStyle]}
       >
         {children}
+        {pressedOverlay && <Overlay isVisible={isPressed}>{pressedOverlay}</Overlay>}
       </Animated.View>
     </GestureDetector>
+  );
+}
+
+/** Appears on the UI thread, without a React commit. */
+function Overlay({ isVisible, children }: { isVisible: SharedValue<boolean>; children: ReactNode }) {
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: isVisible.get() ? 1 : 0 }));
+
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, opacityStyle]}>
+      {children}
+    </Animated.View>
   );
 }

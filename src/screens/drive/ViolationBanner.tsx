@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { Reveal } from '../../components/Reveal';
 import { SignImage } from '../../components/SignImage';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getFineRule } from '../../content/fineRules';
@@ -10,29 +9,28 @@ import { useLanguage } from '../../hooks/queries/useLanguage';
 import { formatFineAmount, formatLicenceSanction } from '../../i18n/formatters';
 import { getLocalizedText } from '../../i18n/localizedContent';
 import { colors, spacing } from '../../theme';
+import { HudCard } from './HudCard';
 import { HudText } from './HudText';
 import { useHud } from './sessionContext';
 import { useCardLayout } from './useCardLayout';
 
 const SIGN_SIZE = '82%';
-const ICON_SIZE = 32;
 
 export function ViolationBanner() {
   const { t } = useTranslation();
   const language = useLanguage();
   const violation = useHud('violation');
-  const { cardStyles, variants } = useCardLayout();
+  const layout = useCardLayout();
   const title = violation && getLocalizedText(getFineRule(violation.fineRuleId), 'title', language);
   useAnnouncement(title);
   if (!violation) return null;
   const { eventKey, sign, speedKmh, limitKmh } = violation;
   const fineRule = getFineRule(violation.fineRuleId);
+  const { variants, iconSize } = layout;
   const deductsPoints = fineRule.pointsDeducted > 0;
 
   function describeViolation(): string {
-    const amount = formatFineAmount(fineRule, t);
-    if (!deductsPoints) return `${amount}\n${formatLicenceSanction(fineRule, t)}`;
-    if (limitKmh === null) return amount;
+    if (!deductsPoints || limitKmh === null) return formatFineAmount(fineRule, t);
     return t(speedKmh > limitKmh ? 'drive.violation.aboveMaximum' : 'drive.violation.belowMinimum', {
       speedKmh,
       limitKmh,
@@ -40,44 +38,61 @@ export function ViolationBanner() {
   }
 
   return (
-    <Reveal
+    <HudCard
       key={eventKey}
-      accessible
       role="alert"
-      offsetY={-spacing.md}
-      style={[cardStyles.card, styles.banner]}
-    >
-      <View style={[cardStyles.tile, styles.tile]}>
-        {sign ? (
+      layout={layout}
+      fill={colors.danger}
+      tileFill={colors.page}
+      icon={
+        sign ? (
           <SignImage signId={sign.signId} variant={sign.variant} height={SIGN_SIZE} />
         ) : (
-          <Icon name="warning" size={ICON_SIZE} color={colors.danger} />
-        )}
-      </View>
-      <View style={cardStyles.text}>
-        <HudText variant={variants.title} color={colors.textInverse}>
-          {title}
-        </HudText>
+          <Icon name="warning" size={iconSize} color={colors.danger} />
+        )
+      }
+      accessory={deductsPoints && <Deduction points={fineRule.pointsDeducted} />}
+    >
+      <HudText variant={variants.title} color={colors.textInverse}>
+        {title}
+      </HudText>
+      <View style={styles.details}>
         <HudText variant={variants.detail} color={colors.textInverse}>
           {describeViolation()}
         </HudText>
+        {!deductsPoints && (
+          <HudText variant="caption" color={colors.textInverse}>
+            {formatLicenceSanction(fineRule, t)}
+          </HudText>
+        )}
       </View>
-      {deductsPoints && (
-        <View>
-          <HudText variant={variants.number} color={colors.textInverse} isCentered>
-            −{fineRule.pointsDeducted}
-          </HudText>
-          <HudText variant="caption" color={colors.textInverse} isCentered style={styles.unit}>
-            {t('drive.violation.points')}
-          </HudText>
-        </View>
-      )}
-    </Reveal>
+    </HudCard>
+  );
+}
+
+function Deduction({ points }: { points: number }) {
+  const { t } = useTranslation();
+  const { variants } = useCardLayout();
+
+  return (
+    <View>
+      <HudText variant={variants.number} color={colors.textInverse} isCentered>
+        −{points}
+      </HudText>
+      <HudText variant="caption" color={colors.textInverse} isCentered style={styles.unit}>
+        {t('drive.violation.points')}
+      </HudText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { backgroundColor: colors.danger },
-  tile: { backgroundColor: colors.page },
-  unit: { marginTop: -spacing.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  unit: { marginTop: -spacing.xs, marginBottom: spacing.xs },
 });

@@ -1,43 +1,39 @@
-import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { radius, shadows, spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
 
-/** On a shorter screen, two regular cards would reach down to the signs. */
+/** On a shorter screen, a regular card would reach down to the signs. */
 const MIN_REGULAR_SCREEN_HEIGHT = 760;
 
-function createStyles({ tileSize, padding }: { tileSize: number; padding: number }) {
-  return StyleSheet.create({
-    card: {
-      ...shadows.floating,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: padding + spacing.xxs,
-      padding,
-      paddingRight: padding + spacing.sm,
-      borderRadius: radius.control + padding,
-    },
-    tile: {
-      width: tileSize,
-      height: tileSize,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.control,
-    },
-    text: { flex: 1 },
-  });
-}
-
-const REGULAR_LAYOUT = {
-  cardStyles: createStyles({ tileSize: 56, padding: 10 }),
-  variants: { number: 'title', title: 'bodyStrong', detail: 'secondary' },
-} as const;
-const COMPACT_LAYOUT = {
-  cardStyles: createStyles({ tileSize: 46, padding: 6 }),
-  variants: { number: 'section', title: 'labelStrong', detail: 'footnote' },
+const CARD_LAYOUTS = {
+  regular: {
+    tileSize: 56,
+    tileRadius: radius.control,
+    iconSize: 32,
+    padding: spacing.sm,
+    variants: { number: 'title', title: 'bodyStrong', detail: 'secondary' },
+  },
+  compact: {
+    tileSize: 42,
+    tileRadius: radius.control,
+    iconSize: 26,
+    padding: spacing.xs,
+    variants: { number: 'section', title: 'labelStrong', detail: 'footnote' },
+  },
+  collapsed: {
+    tileSize: 22,
+    tileRadius: spacing.sm,
+    iconSize: 16,
+    padding: spacing.xs,
+    variants: { number: 'labelStrong', title: 'label', detail: 'footnote' },
+  },
 } as const;
 
-/** Shared by the cards that stack under the status row. */
-export function useCardLayout() {
-  return useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+export type CardLayout = (typeof CARD_LAYOUTS)[keyof typeof CARD_LAYOUTS];
+
+/** A card that shares the stack with a more urgent one is collapsed to the height of one line. */
+export function useCardLayout({ isCollapsed = false } = {}): CardLayout {
+  const { height } = useSafeAreaFrame();
+  if (isCollapsed) return CARD_LAYOUTS.collapsed;
+  return height < MIN_REGULAR_SCREEN_HEIGHT ? CARD_LAYOUTS.compact : CARD_LAYOUTS.regular;
 }
