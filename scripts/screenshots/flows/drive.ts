@@ -1,6 +1,8 @@
 import { SPEEDING } from '../../../dev/sampleMistakes';
 import { getFineRule } from '../../../src/content/fineRules';
+import { getLevel } from '../../../src/content/levels';
 import { getSign, getSignsInGroup } from '../../../src/content/signs';
+import { COUNTDOWN_MS, ENDING_MS } from '../../../src/drive/timings';
 import { canPark } from '../../../src/simulation/directions';
 import { getApproachingSigns } from '../../../src/simulation/signs';
 import type { Simulation } from '../../../src/simulation/types';
@@ -10,13 +12,22 @@ import {
   createLawfulDriver,
   createSignIgnoringDriver,
 } from '../../../test/drivers/drivers';
-import { createPedalDriver, hasQuiz, hasViolation, overrideDriver } from '../../../test/support/autopilot';
+import type { Driver } from '../../../test/drivers/types';
+import {
+  createPedalDriver,
+  hasQuiz,
+  hasViolation,
+  overrideDriver,
+  type Autopilot,
+  type Touchscreen,
+} from '../../../test/support/autopilot';
 import type { Flow, PreviewDriver } from '../previewDriver';
 
 const LEVEL_IDS = { parking: 7, railway: 8, expressway: 10, night: 14 };
-/** Long enough for the HUD to show the simulation's state. */
+/** Long enough for the HUD to show the simulation's state, or for the view to follow the HUD's layout. */
 const HUD_DELAY = { durationSec: 0.3 };
 const LAYOUT_DELAY_MS = 300;
+const TIMEOUT_FRAME_MS = 100;
 const RESULT_ANIMATION_MS = 1500;
 const coastingDriver = createPedalDriver(null);
 
@@ -27,6 +38,24 @@ async function startLevel({ page, t, openPreview, pressControl }: PreviewDriver,
   return waitForDrive(page, t, { mode: 'level', levelId });
 }
 
+async function saveDrive(
+  { page, saveScreenshot }: PreviewDriver,
+  { driveWith }: Autopilot,
+  name: string,
+  driver: Driver = coastingDriver,
+) {
+  await driveWith(driver, HUD_DELAY);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await driveWith(driver, HUD_DELAY);
+  await saveScreenshot(`drive-${name}`);
+}
+
+async function saveEnding({ page, saveScreenshot }: PreviewDriver, touchscreen: Touchscreen, name: string) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await touchscreen.advanceTime(LAYOUT_DELAY_MS);
+  await saveScreenshot(`drive-${name}`);
+}
+
 async function saveResult({ page, saveScreenshot }: PreviewDriver, name: string) {
   await page.waitForTimeout(RESULT_ANIMATION_MS);
   await saveScreenshot(`result-${name}`);
@@ -34,21 +63,22 @@ async function saveResult({ page, saveScreenshot }: PreviewDriver, name: string)
 
 export const captureDrive: Flow = async (preview) => {
   const { t, saveScreenshot, pressControl } = preview;
-  const { driveWith, driveToResult, tapButton } = await startLevel(preview, 1);
+  const autopilot = await startLevel(preview, 1);
+  const { driveWith, driveToResult, tapButton, touchscreen } = autopilot;
   const driver = createLawfulDriver();
   const states: Record<string, (replica: Simulation) => boolean> = {
     hint: ({ car }) => car.hasMoved,
+    'red-light': ({ car, lights }) => car.speedKmh === 0 && lights.length > 0,
     quiz: hasQuiz,
     'quiz-correct': ({ answers }) => answers.length > 0,
+    'turn-hint': ({ direction }) => direction !== null,
     turn: ({ car }) => car.selectedTurn !== null,
   };
 
   await saveScreenshot('drive-countdown');
   for (const [name, until] of Object.entries(states)) {
     await driveWith(driver, { until });
-    await preview.page.waitForTimeout(LAYOUT_DELAY_MS);
-    await driveWith(driver, HUD_DELAY);
-    await saveScreenshot(`drive-${name}`);
+    await saveDrive(preview, autopilot, name, overrideDriver(driver, { answerSignId: null }));
   }
   // Pausing releases the pedals, which the autopilot would not notice.
   await driveWith(coastingDriver, HUD_DELAY);
@@ -57,23 +87,23 @@ export const captureDrive: Flow = async (preview) => {
   await pressControl(t('drive.pauseMenu.resume'));
   await preview.findControl(t('drive.pauseMenu.resume')).waitFor({ state: 'detached' });
   await driveWith(driver);
-  await saveScreenshot('drive-finish');
+  await saveEnding(preview, touchscreen, 'finish');
   await driveToResult(driver);
   await saveResult(preview, 'three-stars');
 };
 
 export const captureViolations: Flow = async (preview) => {
   const { t, page, saveScreenshot, pressControl, scrollToHeading } = preview;
-  const { replica, driveWith, driveToResult } = await startLevel(preview, 1);
+  const autopilot = await startLevel(preview, 1);
+  const { replica, driveWith, driveToResult } = autopilot;
   const driver = createLawfulDriver();
 
   await driveWith(createPedalDriver('accelerator'), { until: hasViolation });
-  await saveScreenshot('drive-violation');
-  await driveWith(createPedalDriver('brake'), { durationSec: 1 });
+  await saveDrive(preview, autopilot, 'violation', createPedalDriver('brake'));
   await driveWith(driver, { until: hasQuiz });
   const answerSignId = replica.quiz?.optionSignIds.find((signId) => signId !== replica.quiz?.signId);
   await driveWith(overrideDriver(driver, { answerSignId }), { durationSec: 1 });
-  await saveScreenshot('drive-quiz-wrong');
+  await saveDrive(preview, autopilot, 'quiz-wrong');
   const signIgnoringDriver = createSignIgnoringDriver();
   await driveWith(signIgnoringDriver, {
     until: ({ violations }) =>
@@ -93,36 +123,46 @@ export const captureViolations: Flow = async (preview) => {
 export const captureSituations: Flow = async (preview) => {
   const night = await startLevel(preview, LEVEL_IDS.night);
   await night.driveWith(createPedalDriver('accelerator'), { until: hasViolation });
-  await preview.saveScreenshot('drive-night-violation');
+  await saveDrive(preview, night, 'night-violation', createPedalDriver('decelerator'));
   await night.driveWith(createLawfulDriver(), { until: hasQuiz });
   await night.driveWith(coastingDriver, { durationSec: 8 });
-  await preview.page.waitForTimeout(LAYOUT_DELAY_MS);
-  await night.driveWith(coastingDriver, HUD_DELAY);
-  await preview.saveScreenshot('drive-night-quiz-timeout');
+  await saveDrive(preview, night, 'night-quiz-timeout');
 
   const parking = await startLevel(preview, LEVEL_IDS.parking);
   await parking.driveWith(createLawfulDriver(), { until: canPark });
-  await parking.driveWith(coastingDriver, HUD_DELAY);
-  await preview.saveScreenshot('drive-park');
+  await saveDrive(preview, parking, 'park');
+  await parking.driveWith(createLawfulDriver(), {
+    until: ({ direction }) => direction?.condition !== undefined,
+  });
+  await saveDrive(preview, parking, 'park-hint');
+  await parking.driveWith(createPedalDriver('accelerator'), { until: hasViolation });
+  await parking.driveWith(coastingDriver, { until: ({ car }) => getApproachingSigns(car).length > 0 });
+  await saveDrive(preview, parking, 'direction-and-violation');
 
   const expressway = await startLevel(preview, LEVEL_IDS.expressway);
   const isNearExpresswaySign = ({ car }: Simulation) =>
     car.placement.section.profile.limit.minKmh !== null &&
     getApproachingSigns(car).some(({ faces }) => getSign(faces[0].signId).code.startsWith('IE.'));
   await expressway.driveWith(createLawfulDriver(), { until: isNearExpresswaySign });
-  await expressway.driveWith(coastingDriver, { durationSec: 1.5 });
-  await preview.saveScreenshot('drive-enlarged-sign');
+  await expressway.driveWith(coastingDriver, { durationSec: 1 });
+  await saveDrive(preview, expressway, 'enlarged-sign');
 };
 
 export const captureEndings: Flow = async (preview) => {
   const railway = await startLevel(preview, LEVEL_IDS.railway);
   await railway.driveWith(createConstantSpeedDriver(50));
-  await preview.saveScreenshot('drive-suspended');
+  await saveEnding(preview, railway.touchscreen, 'suspended');
   await railway.driveToResult(coastingDriver);
   await saveResult(preview, 'suspended');
 
-  await startLevel(preview, 1);
-  await preview.page.evaluate(() => window.manualFrames.advanceFrames(4000, 100));
+  const { touchscreen } = await startLevel(preview, 1);
+  const frameCount = (COUNTDOWN_MS + (getLevel(1).timeLimitSec + 1) * 1000) / TIMEOUT_FRAME_MS;
+  await preview.page.evaluate(
+    ([count, deltaMs]) => window.manualFrames.advanceFrames(count, deltaMs),
+    [frameCount, TIMEOUT_FRAME_MS],
+  );
+  await saveEnding(preview, touchscreen, 'timeout');
+  await touchscreen.advanceTime(ENDING_MS);
   await saveResult(preview, 'timeout');
 };
 
