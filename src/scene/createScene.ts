@@ -9,7 +9,7 @@ import { createCamera, followCar } from './camera';
 import type { Frame } from './frame';
 import { type ImageLoader, loadResources, type SkiaApi } from './graphics/resources';
 import { getNearbyImageSources } from './nearbyImages';
-import { createDrawList, drawItemsBeyond, drawItemsWithin, sortFarToNear } from './props/drawList';
+import { type DrawItem, drawItemsBeyond, drawItemsWithin, sortFarToNear } from './props/drawList';
 import { BELOW_GROUND_BIAS_M } from './props/prop';
 import { predecodePeopleSheet } from './traffic/people';
 import { collectRoadUsers } from './traffic/roadUsers';
@@ -50,7 +50,7 @@ export interface Scene {
 
 function drawFrame(frame: Frame, world: World, backdrop: Backdrop): void {
   const { canvas, view } = frame;
-  const drawList = createDrawList();
+  const drawList: DrawItem[] = [];
   collectWorld(drawList, world, frame);
   collectRoadUsers(drawList, frame);
   collectFog(drawList, frame, backdrop);

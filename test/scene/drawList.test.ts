@@ -1,21 +1,18 @@
 import type { Frame } from '../../src/scene/frame';
-import {
-  addDrawItem,
-  createDrawList,
-  drawItemsBeyond,
-  drawItemsWithin,
-  sortFarToNear,
-} from '../../src/scene/props/drawList';
+import { drawItemsBeyond, drawItemsWithin, sortFarToNear } from '../../src/scene/props/drawList';
 
 const LIMIT_M = 100;
 
 /** Returns the indices in `distancesM` of the items that are drawn, in order. */
 function listDrawnIndices(drawItems: typeof drawItemsWithin, distancesM: number[]): number[] {
-  const drawList = createDrawList();
   const indices: number[] = [];
-  distancesM.forEach((depthM, index) =>
-    addDrawItem(drawList, { rightM: 0, depthM, yawRad: 0, draw: () => indices.push(index) }, depthM),
-  );
+  const drawList = distancesM.map((depthM, index) => ({
+    rightM: 0,
+    depthM,
+    yawRad: 0,
+    sortDistanceM: depthM,
+    draw: () => indices.push(index),
+  }));
   drawItems({} as Frame, sortFarToNear(drawList), LIMIT_M);
   return indices;
 }

@@ -11,7 +11,7 @@ import type { Road } from '../../src/road/types';
 import { toMps } from '../../src/road/units';
 import { type Camera, createCamera, followCar, getViewpoint } from '../../src/scene/camera';
 import type { Box } from '../../src/scene/graphics/shapes';
-import { collectProps, createDrawList } from '../../src/scene/props/drawList';
+import { collectProps, type DrawItem } from '../../src/scene/props/drawList';
 import { createSignProps } from '../../src/scene/signs/signProps';
 import { createTrafficLightProps } from '../../src/scene/signs/trafficLight';
 import { createView, type View, type Viewport } from '../../src/scene/viewport';
@@ -75,13 +75,11 @@ function listReadableMounts(simulation: Simulation, camera: Camera, options: Rea
   const hudBottomPt = getHudBottomPt(simulation, options);
   const { frame, drawnImages } = createImageFrame({ simulation, camera, view });
   const items = getNearbyPlacements(simulation.car).flatMap((placement) =>
-    getSignals(placement).flatMap(({ mount, props }) =>
-      props.flatMap((prop) => {
-        const drawList = createDrawList();
-        collectProps(drawList, [prop], getViewpoint(camera, placement.origin), frame);
-        return drawList.items.map((item) => ({ ...item, mount, sortDistanceM: prop.getSortDistance(item) }));
-      }),
-    ),
+    getSignals(placement).flatMap(({ mount, props }) => {
+      const drawList: DrawItem[] = [];
+      collectProps(drawList, props, getViewpoint(camera, placement.origin), frame);
+      return drawList.map((item) => ({ ...item, mount }));
+    }),
   );
   const nearerBoxes: Box[] = [];
   return sortBy(items, 'sortDistanceM').flatMap((item) => {

@@ -1,6 +1,6 @@
 import { createDrive } from '../../scripts/scene/drives';
 import { createCamera, getViewpoint } from '../../src/scene/camera';
-import { collectProps, createDrawList } from '../../src/scene/props/drawList';
+import { collectProps, type DrawItem } from '../../src/scene/props/drawList';
 import { createTrafficLightProps } from '../../src/scene/signs/trafficLight';
 import { createView } from '../../src/scene/viewport';
 import { findJunctionAhead } from '../../src/simulation/lookahead';
@@ -21,14 +21,14 @@ function drawLightFromLine({ lane, remainingSec }: { lane: number; remainingSec:
     camera: createCamera(simulation),
     view: VIEW,
   });
-  const drawList = createDrawList();
+  const drawList: DrawItem[] = [];
   collectProps(
     drawList,
     createTrafficLightProps(section, section.junction),
     getViewpoint(frame.camera, car.placement.origin),
     frame,
   );
-  for (const item of drawList.items) item.draw(frame, item);
+  for (const item of drawList) item.draw(frame, item);
   return drawnImages.map(({ box }) => box);
 }
 

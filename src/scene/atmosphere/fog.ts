@@ -10,7 +10,7 @@ import { createGradientPaint } from '../graphics/paints';
 import type { SkiaApi } from '../graphics/resources';
 import { drawSpriteInBox } from '../graphics/sprite';
 import { getRampRatio } from '../interpolation';
-import { addDrawItem, type DrawItem, type DrawList } from '../props/drawList';
+import type { DrawItem } from '../props/drawList';
 import { FAR_DEPTH_M, getScreenY } from '../viewport';
 import { type Backdrop, drawPanorama } from './backdrop';
 import { getHazeColor } from './palette';
@@ -58,10 +58,10 @@ export function getVisibleDistance({ camera }: Frame): number {
   return DISSOLVE.endM - phaseM;
 }
 
-export function collectFog(drawList: DrawList, frame: Frame, backdrop: Backdrop): void {
+export function collectFog(drawList: DrawItem[], frame: Frame, backdrop: Backdrop): void {
   const draw: DrawItem['draw'] = (_frame, { depthM }) => drawSlice(frame, backdrop, depthM);
   for (let depthM = getVisibleDistance(frame); depthM > HAZE.startM; depthM -= SLICE_SPACING_M) {
-    addDrawItem(drawList, { rightM: 0, depthM, yawRad: 0, draw }, depthM);
+    drawList.push({ rightM: 0, depthM, yawRad: 0, sortDistanceM: depthM, draw });
   }
 }
 

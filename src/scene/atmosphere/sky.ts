@@ -53,9 +53,10 @@ function drawRing(frame: Frame, ring: SkyObject[], headingRad: number): void {
     const turnCount = Math.floor(sector / ring.length);
     const { sprite, azimuthRad, heightAbovePanorama, scale } = ring[sector - turnCount * ring.length];
     const angleRad = azimuthRad + turnCount * FULL_TURN_RAD - headingRad;
-    if (Math.abs(angleRad) > maxAngleRad) continue;
+    const x = FOCAL_LENGTH * angleRad;
+    if (Math.abs(x) > frame.view.halfWidth + (sprite.bounds.width * scale) / 2) continue;
     const y = -PANORAMA.heightAboveHorizon - heightAbovePanorama;
-    drawSprite(frame, sprite, { x: FOCAL_LENGTH * angleRad, y, unitsPerM: scale });
+    drawSprite(frame, sprite, { x, y, unitsPerM: scale });
   }
 }
 

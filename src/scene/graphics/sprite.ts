@@ -64,15 +64,14 @@ export function unpackSprites<Manifest extends Record<string, PackedSprite | Pac
 
 /** Stretches `sprite` over `destination`, in screen coordinates. */
 export function drawSpriteInBox(frame: Frame, sprite: Sprite, destination: Box, opacity = 1): void {
-  const { sheets, opacityPaints } = frame.resources;
-  const sheet = sheets[sprite.sheetName];
+  const sheet = frame.resources.sheets[sprite.sheetName];
   if (!sheet) return;
   sheet.idleSweepCount = 0;
   // `drawImageRectOptions` ignores its mipmap argument.
   const heightPx = destination.height * frame.view.pixelsPerUnit;
   let level = sprite.smallestLevel;
   while (heightPx > level.maxHeightPx && level.larger) level = level.larger;
-  const paint = selectOpacityPaint(opacityPaints, opacity);
+  const paint = opacity === 1 ? null : selectOpacityPaint(frame.resources.opacityPaints, opacity);
   frame.canvas.drawImageRectOptions(
     sheet.image,
     level.source,

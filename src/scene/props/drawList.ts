@@ -9,27 +9,17 @@ const INDEX_BIT_COUNT = 11;
 const INDEX_MASK = 2 ** INDEX_BIT_COUNT - 1;
 
 export interface DrawItem extends Projection {
+  sortDistanceM: number;
   draw: Prop['draw'];
 }
 
-export interface DrawList {
-  items: DrawItem[];
-  /** Integers that hold a sort distance and an index in `items`: a comparator is slow without a JIT. */
-  sortKeys: number[];
-}
-
-export function createDrawList(): DrawList {
-  return { items: [], sortKeys: [] };
-}
-
-export function addDrawItem({ items, sortKeys }: DrawList, item: DrawItem, sortDistanceM: number): void {
-  const index = items.length;
-  items[index] = item;
-  sortKeys[index] = ((KEYS_PER_M * sortDistanceM) << INDEX_BIT_COUNT) | index;
-}
-
-/** Appends the visible `props` to `drawList`. Their poses and `viewpoint` share one frame of reference. */
-export function collectProps(drawList: DrawList, props: Prop[], viewpoint: Viewpoint, frame: Frame): void {
+/** Calls `visitProp` for each of the visible `props`. Their poses and `viewpoint` share one frame of reference. */
+export function visitVisibleProps(
+  props: Prop[],
+  viewpoint: Viewpoint,
+  frame: Frame,
+  visitProp: (prop: Prop, item: DrawItem) => void,
+): void {
   const { x, z, yawRad, sin, cos } = viewpoint;
   const { hasDecorations } = frame;
   const { slope } = frame.view;
@@ -43,9 +33,15 @@ export function collectProps(drawList: DrawList, props: Prop[], viewpoint: Viewp
     const rightM = offsetX * cos - offsetZ * sin;
     if ((rightM < 0 ? -rightM : rightM) > depthM * slope + radiusM * EDGE_MARGIN_RATIO) continue;
     if (!hasDecorations && prop.isDecoration) continue;
-    const item = { rightM, depthM, yawRad: pose.yawRad - yawRad, draw: prop.draw };
-    addDrawItem(drawList, item, prop.getSortDistance(item));
+    visitProp(prop, { rightM, depthM, yawRad: pose.yawRad - yawRad, sortDistanceM: depthM, draw: prop.draw });
   }
+}
+
+export function collectProps(drawList: DrawItem[], props: Prop[], viewpoint: Viewpoint, frame: Frame): void {
+  visitVisibleProps(props, viewpoint, frame, (prop, item) => {
+    item.sortDistanceM = prop.getSortDistance(item);
+    drawList.push(item);
+  });
 }
 
 interface SortedDrawList {
@@ -57,8 +53,11 @@ interface SortedDrawList {
 const keyBuffer = new Int32Array(INDEX_MASK + 1);
 
 /** The result is valid until the next call. */
-export function sortFarToNear({ items, sortKeys }: DrawList): SortedDrawList {
-  keyBuffer.set(sortKeys);
+export function sortFarToNear(items: DrawItem[]): SortedDrawList {
+  // A key holds a sort distance and an index in `items`, because a comparator is slow without a JIT.
+  for (let index = 0, count = items.length; index < count; index++) {
+    keyBuffer[index] = ((KEYS_PER_M * items[index].sortDistanceM) << INDEX_BIT_COUNT) | index;
+  }
   return { items, sortedKeys: keyBuffer.subarray(0, items.length).sort() };
 }
 

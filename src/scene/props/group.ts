@@ -1,4 +1,4 @@
-import { collectProps, createDrawList } from './drawList';
+import { visitVisibleProps } from './drawList';
 import type { Prop } from './prop';
 
 /**
@@ -19,10 +19,8 @@ export function createGroupProp(base: Prop, children: Prop[]): Prop {
         sin: -sin,
         cos,
       };
-      const drawList = createDrawList();
-      collectProps(drawList, children, viewpoint, frame);
       base.draw(frame, projection);
-      for (const item of drawList.items) item.draw(frame, item);
+      visitVisibleProps(children, viewpoint, frame, (child, item) => child.draw(frame, item));
     },
   };
 }

@@ -16,6 +16,8 @@ import type { Projection } from './prop';
 import { getDotProduct, getFaceNormal, getShade, type Vector } from './vector';
 
 const HASH_FACTOR = 131;
+// A facet that turns towards the camera within this ratio of its distance is still thinner than a pixel.
+const MIN_CULLING_RANGE_RATIO = 0.02;
 
 /** A flat-coloured polygon of a mesh. */
 export interface Facet {
@@ -140,7 +142,8 @@ function cullBackFacets(cache: MeshCache, cameraX: number, cameraZ: number): voi
     isFacetVisible[index] = isVisible;
     cache.batch = null;
   }
-  cache.culledAt = { x: cameraX, z: cameraZ, rangeM };
+  const minRangeM = MIN_CULLING_RANGE_RATIO * Math.hypot(cameraX, cameraZ);
+  cache.culledAt = { x: cameraX, z: cameraZ, rangeM: Math.max(rangeM, minRangeM) };
 }
 
 function createBatch(

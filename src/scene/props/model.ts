@@ -49,14 +49,19 @@ function createModelRenderer({ facets, planes }: Model): Prop['draw'] {
   };
 }
 
+function getMaxPartDepth({ facets, planes = [] }: Model): number {
+  return facets ? Infinity : Math.max(...planes.map(({ maxDepthM }) => maxDepthM));
+}
+
 export function createModelProp(model: Model, pose: Pose): Prop {
   const { sortBiasM = 0, isDecoration = false } = model;
   const radiusM = Math.hypot(model.widthM, model.lengthM) / 2;
+  // The fog hides a model by its sort distance, which includes the bias.
+  const fogDepthM = FAR_DEPTH_M + radiusM - (sortBiasM < BELOW_GROUND_BIAS_M ? Math.max(0, sortBiasM) : 0);
   return {
     pose,
     radiusM,
-    // The fog hides a model by its sort distance, which includes the bias.
-    maxDepthM: FAR_DEPTH_M + radiusM - (sortBiasM < BELOW_GROUND_BIAS_M ? Math.max(0, sortBiasM) : 0),
+    maxDepthM: Math.min(fogDepthM, getMaxPartDepth(model)),
     isDecoration,
     getSortDistance: createSortDistanceGetter(model),
     draw: createModelRenderer(model),

@@ -23,6 +23,8 @@ import {
 const EAVES_SHADOW_M = 0.4;
 /** The flat colours fade out over this distance inside `detailDepthM`. */
 const DETAIL_FADE_M = 10;
+/** The fog has dissolved most of a building by then. */
+const FAR_FADE = { hiddenDepthM: 166, opaqueDepthM: 148 };
 
 export interface Wall {
   side: WallSide;
@@ -79,8 +81,9 @@ function paintShadow(painter: Painter, { widthM, lengthM, heightM }: Building, p
 }
 
 function createBuildingProp(building: Building, pose: Pose): Prop {
-  const { widthM, lengthM, wallColor, roof, detailDepthM = Infinity } = building;
+  const { widthM, lengthM, wallColor, roof, detailDepthM } = building;
   const detailed = createModelProp({ widthM, lengthM, planes: createBuilding(building), sortBiasM: 2 }, pose);
+  if (detailDepthM === undefined) return detailed;
   const walls = getCuboidSides(building);
   const facets = [
     ...WALL_SIDES.map((side) => createFacet(walls[side], wallColor)),
@@ -90,9 +93,15 @@ function createBuildingProp(building: Building, pose: Pose): Prop {
   ];
   return {
     ...detailed,
+    maxDepthM: FAR_FADE.hiddenDepthM,
     draw(frame, projection) {
-      const flatOpacity = getRampRatio(detailDepthM - projection.depthM, DETAIL_FADE_M, 0);
-      if (flatOpacity < 1) detailed.draw(frame, projection);
+      const { depthM } = projection;
+      if (depthM >= detailDepthM) {
+        const opacity = getRampRatio(depthM, FAR_FADE.hiddenDepthM, FAR_FADE.opaqueDepthM);
+        return drawFacets(frame, facets, projection, opacity);
+      }
+      detailed.draw(frame, projection);
+      const flatOpacity = 1 - (detailDepthM - depthM) / DETAIL_FADE_M;
       if (flatOpacity > 0) drawFacets(frame, facets, projection, flatOpacity);
     },
   };

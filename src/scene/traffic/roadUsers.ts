@@ -8,7 +8,7 @@ import { getViewpoint } from '../camera';
 import type { Frame } from '../frame';
 import { selectOpacityPaint } from '../graphics/paints';
 import { getRampRatio, interpolatePose } from '../interpolation';
-import { collectProps, type DrawList } from '../props/drawList';
+import { collectProps, type DrawItem } from '../props/drawList';
 import { createPlaneRenderer } from '../props/planeRenderer';
 import { getCenterDistance, type Projection, type Prop } from '../props/prop';
 import { FAR_DEPTH_M, FOLLOW_DISTANCE_M } from '../viewport';
@@ -70,7 +70,7 @@ function registerRoadUser(user: RoadUser, simulation: Simulation): Prop {
   return prop;
 }
 
-export function collectRoadUsers(drawList: DrawList, frame: Frame): void {
+export function collectRoadUsers(drawList: DrawItem[], frame: Frame): void {
   const { simulation, camera } = frame;
   const ratio = getInterpolationRatio(simulation);
   const viewpoint = getViewpoint(camera, ORIGIN);

@@ -2,10 +2,13 @@
 // allocates nothing for them, and on a straight road only subtracts the camera's movement.
 import type { Viewpoint } from '../camera';
 import type { Frame } from '../frame';
-import { addDrawItem, type DrawItem, type DrawList } from '../props/drawList';
+import type { DrawItem } from '../props/drawList';
 import { EDGE_MARGIN_RATIO, type Projection, type Prop } from '../props/prop';
 import { NEAR_DEPTH_M } from '../viewport';
 import type { Frustum } from './culling';
+
+// Beyond this, a sort distance follows the depth closely enough from one search to the next.
+const EXACT_SORT_RANGE_M = 30;
 
 export interface NearbyProp extends Projection {
   minDepthM: number;
@@ -13,6 +16,8 @@ export interface NearbyProp extends Projection {
   edgeMarginM: number;
   isDecoration: boolean;
   getSortDistance: Prop['getSortDistance'];
+  /** The sort distance minus the depth; null within `EXACT_SORT_RANGE_M`. */
+  sortOffsetM: number | null;
   /** Updated in place every frame. */
   item: DrawItem;
 }
@@ -35,7 +40,9 @@ export function addPropsInFrustum(
     const { isDecoration, getSortDistance, draw } = props[index];
     const yawRad = pose.yawRad - viewpoint.yawRad;
     const minDepthM = NEAR_DEPTH_M - radiusM;
-    const item = { rightM, depthM, yawRad, draw };
+    const item = { rightM, depthM, yawRad, sortDistanceM: depthM, draw };
+    const sortDistanceM = getSortDistance(item);
+    const isFar = sortDistanceM > EXACT_SORT_RANGE_M && depthM - radiusM > EXACT_SORT_RANGE_M;
     result.push({
       rightM,
       depthM,
@@ -45,6 +52,7 @@ export function addPropsInFrustum(
       edgeMarginM,
       isDecoration,
       getSortDistance,
+      sortOffsetM: isFar ? sortDistanceM - depthM : null,
       item,
     });
   }
@@ -52,7 +60,7 @@ export function addPropsInFrustum(
 
 /** `viewpoint` is the camera relative to its pose at the search that found `props`. */
 export function collectNearbyProps(
-  drawList: DrawList,
+  drawList: DrawItem[],
   props: NearbyProp[],
   viewpoint: Viewpoint,
   frame: Frame,
@@ -70,10 +78,11 @@ export function collectNearbyProps(
     const rightM = hasTurned ? offsetX * cos - offsetZ * sin : offsetX;
     if ((rightM < 0 ? -rightM : rightM) > depthM * slope + prop.edgeMarginM) continue;
     if (!hasDecorations && prop.isDecoration) continue;
-    const { item } = prop;
+    const { item, sortOffsetM } = prop;
     item.rightM = rightM;
     item.depthM = depthM;
     item.yawRad = prop.yawRad - yawRad;
-    addDrawItem(drawList, item, prop.getSortDistance(item));
+    item.sortDistanceM = sortOffsetM === null ? prop.getSortDistance(item) : depthM + sortOffsetM;
+    drawList.push(item);
   }
 }

@@ -6,7 +6,7 @@ import type { Placement } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
 import { getViewpoint, type Viewpoint } from '../camera';
 import type { Frame } from '../frame';
-import { collectProps, type DrawList } from '../props/drawList';
+import { collectProps, type DrawItem } from '../props/drawList';
 import { advanceBuild, type Chunk, type ChunkContent, finishBuild } from './chunk';
 import { type Frustum, getGapToFrustum } from './culling';
 import { getNearbyPlacements } from './nearbyPlacements';
@@ -183,7 +183,7 @@ export function updateWorld(world: World, frame: Frame, buildBudget: number): vo
 }
 
 /** Appends the visible scenery and signs to `drawList`. */
-export function collectWorld(drawList: DrawList, world: World, frame: Frame): void {
+export function collectWorld(drawList: DrawItem[], world: World, frame: Frame): void {
   collectNearbyProps(drawList, world.nearbyProps, getViewpoint(frame.camera, world.searchPose), frame);
   for (const { viewpoint, animations } of world.visibleParts) {
     for (let index = 0; index < animations.length; index++) {

@@ -9,7 +9,7 @@ import { furnishPavement } from './pavement';
 
 const [LANTERNS, PENNANTS] = CITY_SPRITES.garlands;
 const GARLAND = { probability: 0.8, anchorHeightM: 9.6, maxDepthM: 130 };
-const MEDIAN_SHRUBS = { minMedianM: 1.4, spacingM: 6, maxDepthM: 120 };
+const MEDIAN_SHRUBS = { minMedianM: 1.4, spacingM: 6, maxDepthM: 100 };
 
 function addGarland(stretch: Stretch): void {
   const { section, index, lengthM, random } = stretch;
