@@ -3,8 +3,19 @@ import uniqBy from 'lodash/uniqBy';
 
 import { shuffleItems, type Random } from '../content/random';
 import { getSign, getSignsInGroup } from '../content/signs';
+import type { Sign } from '../content/types';
 
 export const QUIZ_OPTION_COUNT = 4;
+
+/**
+ * Each row tells a driver the same thing, and its pictures differ in a detail that nobody needs to read: one digit of
+ * small print, the make of a vehicle, or the way that a figure walks. A question offers at most one sign of a row.
+ */
+const INTERCHANGEABLE_SIGN_IDS = [
+  ['i441a', 'i441b', 'i441c'],
+  ['i423a', 'i423b'],
+  ['p111b', 'p111c'],
+];
 
 export interface SignQuizHistory {
   hasCorrectAnswer: boolean;
@@ -22,7 +33,11 @@ interface QuizOptionsRequest {
   random: Random;
 }
 
-/** Returns the shuffled ids of four signs of one group, with distinct names and `signId` among them. */
+function getOptionKey({ id }: Sign): string {
+  return INTERCHANGEABLE_SIGN_IDS.find((signIds) => signIds.includes(id))?.[0] ?? id;
+}
+
+/** Returns the shuffled ids of four signs of one group that a learner can tell apart, with `signId` among them. */
 export function createQuizOptions({
   signId,
   history,
@@ -36,6 +51,6 @@ export function createQuizOptions({
     : [];
   const candidates = getSignsInGroup(sign.group).filter(({ id }) => !excludedSignIds.includes(id));
   const rankedCandidates = sortBy(shuffleItems(random, candidates), ({ id }) => !preferredIds.includes(id));
-  const options = uniqBy([sign, ...rankedCandidates], 'shortNameVi').slice(0, QUIZ_OPTION_COUNT);
+  const options = uniqBy([sign, ...rankedCandidates], getOptionKey).slice(0, QUIZ_OPTION_COUNT);
   return shuffleItems(random, options).map(({ id }) => id);
 }

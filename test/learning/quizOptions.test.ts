@@ -51,3 +51,13 @@ test('an excluded sign is never a wrong option', () => {
 
   expect(SEEDS.flatMap((seed) => createOptions('p102', seed, history, ['p127']))).not.toContain('p127');
 });
+
+test.each([
+  ['i441a', 'i441b'],
+  ['i423a', 'i423b'],
+  ['p111c', 'p111b'],
+])('a question about %s never offers %s, which tells a driver the same', (signId, otherId) => {
+  const history = { [signId]: { hasCorrectAnswer: true, wrongChoiceIds: [otherId] } };
+
+  expect(SEEDS.flatMap((seed) => createOptions(signId, seed, history))).not.toContain(otherId);
+});
