@@ -2,12 +2,19 @@ import type { ScenarioRequest } from '../content/levelTypes';
 import { getCheckEnd } from './checks';
 import { getSectionEnd } from './placement';
 import { appendScenario, appendSituation, createProfile, createRoadFromProfile, finishRoad } from './road';
-import { START_LENGTH_M } from './scenarios/route/start';
+import { RETRY_START_M } from './scenarios/route/start';
 import { createRequest } from './scenarios/scenario';
 import type { Section } from './sectionTypes';
 import { buildSituation } from './situation';
 import { hasPostedMaximum, isDefaultLimit } from './speedLimits';
-import type { Road, Situation, SituationSpec } from './types';
+import type { Road, ScriptedVehicle, Situation, SituationSpec } from './types';
+import { toMps } from './units';
+
+// A retry has its own start and finish, so a mistake in one of these is retried on plain road.
+const BOUNDARY_SCENARIOS = ['start', 'finish'];
+const FAST_LEADER_KMH = 70;
+// What accelerating from a standstill to 100 km/h costs.
+const MOVING_OFF_DELAY_SEC = 5;
 
 function buildSpec({ request, seed, isNight, ...conditions }: SituationSpec, startM: number): Situation {
   const profile = createProfile(conditions);
@@ -15,15 +22,14 @@ function buildSpec({ request, seed, isNight, ...conditions }: SituationSpec, sta
 }
 
 function createRetryRequest(spec: SituationSpec): ScenarioRequest {
-  // A mistake on the last stretch of a run is retried on plain road, or there would be two finish lines.
-  if (spec.request.scenario === 'finish') return createRequest('openRoad');
+  if (BOUNDARY_SCENARIOS.includes(spec.request.scenario)) return createRequest('openRoad');
   const request = { ...spec.request, quiz: false };
   const hasTwoPlaces = buildSpec(spec, 0).directions.some(({ places }) => places.length > 1);
   // With the allowed place first, the driver would pass without facing the ban.
   return hasTwoPlaces && spec.offenceOffsetM !== undefined ? { ...request, variant: 'bannedFirst' } : request;
 }
 
-/** Returns true for plain road that leads to a sign, under a limit that the `start` scenario can post. */
+/** Returns true for plain road that leads to a sign, under a limit that needs no end sign. */
 function isSignApproach(section: Section): boolean {
   const { junction, landmark, signs, profile } = section;
   return (
@@ -75,12 +81,19 @@ function trimSituation(situation: Situation, startM: number): Situation {
   };
 }
 
+/** A fast leader starts further back, or the car would never make up the time that it loses in moving off. */
+function shiftFastLeader(vehicle: ScriptedVehicle): ScriptedVehicle {
+  const { lane, speedKmh, atM } = vehicle;
+  if (lane < 0 || speedKmh < FAST_LEADER_KMH) return vehicle;
+  return { ...vehicle, atM: atM - toMps(speedKmh) * MOVING_OFF_DELAY_SEC };
+}
+
 export function createRetryRoad(savedSpec: SituationSpec): Road {
   const spec = { ...savedSpec, request: createRetryRequest(savedSpec) };
-  const situation = trimSituation(buildSpec(spec, START_LENGTH_M - getSkippedLength(spec)), START_LENGTH_M);
+  const situation = trimSituation(buildSpec(spec, RETRY_START_M - getSkippedLength(spec)), RETRY_START_M);
   const road = createRoadFromProfile(situation.sections[0].profile, { isNight: spec.isNight });
-  appendScenario(road, createRequest('start', { variant: 'areaSign' }), spec.seed);
-  appendSituation(road, situation);
+  appendScenario(road, createRequest('retryStart'), spec.seed);
+  appendSituation(road, { ...situation, vehicles: situation.vehicles.map(shiftFastLeader) });
   finishRoad(road);
   return road;
 }

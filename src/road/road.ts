@@ -9,11 +9,17 @@ import type { Road, RoadConditions, Situation } from './types';
 // The camera trails the car, which starts at route distance 0.
 const BEHIND_START_M = 54;
 
-export function createProfile({ setting, lanes, speedMax, speedMin }: RoadConditions): RoadProfile {
+export function createProfile({
+  setting,
+  lanes,
+  speedMax,
+  speedMin,
+  limitSign,
+}: RoadConditions): RoadProfile {
   const crossSection = createCrossSection(setting, lanes);
   const defaultLimit = getDefaultLimit(setting, crossSection);
   const isDefault = setting !== 'expressway' && speedMax === defaultLimit.maxKmh;
-  const sign = isDefault ? defaultLimit.sign : createSpeedFace('p127', speedMax);
+  const sign = limitSign ?? (isDefault ? defaultLimit.sign : createSpeedFace('p127', speedMax));
   return { ...crossSection, setting, limit: { maxKmh: speedMax, minKmh: speedMin, sign } };
 }
 

@@ -62,6 +62,8 @@ export interface SectionExit {
   end: Pose;
   /** Where this exit has left the junction. */
   clearM: number;
+  /** Set where the arm's cross-section is not the section's. */
+  armCrossSection?: CrossSection;
 }
 
 interface JunctionArm {
@@ -77,7 +79,7 @@ export interface Junction {
   lineM: number;
   /** The middle of the whole carriageway, where the arms' axes meet. */
   center: Pose;
-  /** In clockwise order. Every arm has the section's cross-section. A fork has strips only. */
+  /** In clockwise order. Every arm has the section's width. A fork has strips only. */
   arms: JunctionArm[];
   hasTrafficLight: boolean;
   /** Painted arrows, by lane index. */

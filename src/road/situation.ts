@@ -61,10 +61,11 @@ export function buildSituation(options: SituationOptions): Situation {
     const durationSec = FIRST_QUESTION_SEC + FURTHER_QUESTION_SEC * (askedSignIds.length - 1);
     addRoad(layout, { lengthM: SIGN_OUT_OF_VIEW_M + getTravelDistance(layout, durationSec) });
   }
-  const { setting, lanes, limit } = profile;
+  const { setting, lanes } = profile;
   const { endM, sections, checks, crossings, vehicles, directions, hasTraffic } = layout;
+  const { maxKmh: speedMax, minKmh: speedMin, sign: limitSign } = sections[0].profile.limit;
   return {
-    spec: { request, setting, lanes, speedMax: limit.maxKmh, speedMin: limit.minKmh, isNight, seed },
+    spec: { request, setting, lanes, speedMax, speedMin, limitSign, isNight, seed },
     startM,
     anchorM,
     questionM,

@@ -40,12 +40,15 @@ export function hasPostedMaximum({ sign }: SpeedLimit): boolean {
   return sign.signId === 'p127' || sign.signId === 'ie452';
 }
 
+export function getMinimumFaces({ minKmh }: SpeedLimit): SignFace[] {
+  return minKmh === null ? [] : [createSpeedFace('r306', minKmh)];
+}
+
 /** Returns the speed signs that state `limit`. An area's or a zone's maximum needs none. */
 export function getLimitFaces(limit: SpeedLimit): SignFace[] {
-  const { maxKmh, minKmh } = limit;
   return [
-    ...(hasPostedMaximum(limit) ? [createSpeedFace('p127', maxKmh)] : []),
-    ...(minKmh === null ? [] : [createSpeedFace('r306', minKmh)]),
+    ...(hasPostedMaximum(limit) ? [createSpeedFace('p127', limit.maxKmh)] : []),
+    ...getMinimumFaces(limit),
   ];
 }
 

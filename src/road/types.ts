@@ -93,6 +93,8 @@ export interface RoadConditions {
   lanes: number;
   speedMax: number;
   speedMin: number | null;
+  /** The sign that imposes `speedMax`. Without it, that is the area's sign for a statutory limit, or else P.127. */
+  limitSign?: SignFace;
 }
 
 /** Everything that rebuilds one situation. A mistake stores it, so it is part of the saved data format. */

@@ -74,7 +74,6 @@ function findForwardBreach(simulation: Simulation, vehicle: TrafficVehicle, prev
   if (lane !== previous.lane && strips[0].hasSolidLaneLines) return 'crossed a solid line';
   if (closedLanes.includes(lane) && vehicle.speedKmh > 0) return 'drove in a closed lane';
   if (lane >= profile.lanes && !hasVerge(vehicle.placement.section)) return 'left the road';
-  if (vehicle.kind === 'motorbike' && profile.setting === 'expressway') return 'entered an expressway';
   const brokenCheck = simulation.checks.find((check) => breaksCheck(vehicle, previous, check));
   return brokenCheck ? `broke ${brokenCheck.kind}` : null;
 }
@@ -100,6 +99,8 @@ export function createTrafficLawCheck(simulation: Simulation): (vehicle: Traffic
       stoppedAtM,
     });
     if (isSpeeding(vehicle)) return 'exceeded its limit';
+    if (vehicle.kind === 'motorbike' && vehicle.placement.section.profile.setting === 'expressway')
+      return 'entered an expressway';
     // The car's U-turn turns oncoming traffic into traffic ahead.
     if (previous?.isOncoming !== vehicle.isOncoming) return null;
     return (vehicle.isOncoming ? findOncomingBreach : findForwardBreach)(simulation, vehicle, previous);

@@ -4,7 +4,14 @@ import { appendScenario, createRoad, getLastSituation } from '../../src/road/roa
 import { createRunRoad } from '../../src/road/runRoad';
 import { createRequest } from '../../src/road/scenarios/scenario';
 import type { Section, SignMount } from '../../src/road/sectionTypes';
-import type { Offence, Road, RoadConditions, Situation, SituationSpec } from '../../src/road/types';
+import type {
+  Direction,
+  Offence,
+  Road,
+  RoadConditions,
+  Situation,
+  SituationSpec,
+} from '../../src/road/types';
 import { listSignSpecs } from './signSpecs';
 
 export const CITY: RoadConditions = { setting: 'city', lanes: 2, speedMax: 50, speedMin: null };
@@ -71,6 +78,29 @@ export function getEnforcedSignIds(situation: Situation): string[] {
     limit.minKmh === null ? [limit.sign.signId] : [limit.sign.signId, 'r306'],
   );
   return [...limitSignIds, ...getOffences(situation).flatMap(({ sign }) => sign?.signId ?? [])];
+}
+
+/** Returns each point at which the maximum changes, with the section that leads to it. */
+export function getLimitChanges({ sections, endProfile }: Situation) {
+  return sections
+    .map((section, index) => ({
+      section,
+      from: section.profile.limit,
+      to: (sections[index + 1]?.profile ?? endProfile).limit,
+    }))
+    .filter(({ from, to }) => from.maxKmh !== to.maxKmh || from.laneMaxKmh !== to.laneMaxKmh);
+}
+
+export function isLawfulPlace({ checks }: Situation, { maneuver }: Direction, atM: number): boolean {
+  return !checks
+    .filter((check) => check.atM === atM)
+    .some(
+      (check) =>
+        (check.kind === 'junctionExit' && maneuver in check.offences) ||
+        (check.kind === 'noStopping' && maneuver === 'stop') ||
+        (check.kind === 'noParking' && maneuver === 'park') ||
+        (check.kind === 'noOvertaking' && maneuver === 'overtake'),
+    );
 }
 
 /** Returns a label for each of `situations` for which `isValid` is false, so that a failure names them. */

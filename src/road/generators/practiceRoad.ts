@@ -61,6 +61,12 @@ function pickNextSign(signIds: string[], { endProfile, spec }: Situation): strin
   return minBy(signIds, getCost) ?? signIds[0];
 }
 
+/** A sign on one arm of a junction is left out, because the driver may take another. */
+function getCertainQuestions({ askedSignIds, sections }: Situation): string[] {
+  const faces = sections.flatMap(({ signs }) => signs).flatMap((mount) => (mount.exit ? [] : mount.faces));
+  return askedSignIds.filter((askedId) => faces.some(({ signId }) => signId === askedId));
+}
+
 /** Builds about `durationMin` of driving. `signIds` is the pool, least seen first. */
 export function createPracticeRoad(
   { signIds, durationMin }: { signIds: string[]; durationMin: number },
@@ -82,7 +88,7 @@ export function createPracticeRoad(
     appendScenario(road, createSignRequest(signId, random), createSeed(random));
 
     const added = road.situations.slice(firstIndex);
-    const askedSignIds = added.flatMap((situation) => situation.askedSignIds);
+    const askedSignIds = added.flatMap(getCertainQuestions);
     batches = batches.map((batch) => difference(batch, askedSignIds)).filter((batch) => batch.length > 0);
     remainingSec -= sumBy(added, estimateDrivingSec);
   }

@@ -77,11 +77,11 @@ function createArmStrip({ path, pathLateralM }: SectionExit, crossSection: Cross
   return createStrip({ ...arc, start: offsetPose(arc.start, -pathLateralM) }, crossSection);
 }
 
-export function repeatSpeedLimit(section: Section, offsetM = REPEATED_LIMIT_OFFSET_M): void {
+function repeatSpeedLimit(section: Section): void {
   const faces = getLimitFaces(section.profile.limit);
   if (faces.length === 0) return;
   for (const exit of section.exits) {
-    const atM = Math.min(exit.clearM + offsetM, getSectionEnd(section) - 1);
+    const atM = Math.min(exit.clearM + REPEATED_LIMIT_OFFSET_M, getSectionEnd(section) - 1);
     mountSign(section, exit, { atM, faces, exit: exit.direction });
   }
 }

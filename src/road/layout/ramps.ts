@@ -1,4 +1,4 @@
-import { createCrossSection, getLaneCenter, LANE_WIDTH_M } from '../crossSection';
+import { createCrossSection, getLaneCenter, getRightEdge, LANE_WIDTH_M } from '../crossSection';
 import {
   createPath,
   createStraight,
@@ -10,17 +10,19 @@ import {
   type Path,
   toRadians,
 } from '../geometry';
-import type { CrossSection, Junction, Section, Strip } from '../sectionTypes';
-import { addRoad, createStrip, createThroughExit, getApproachLength } from './carriageway';
-import { type JunctionSection, repeatSpeedLimit } from './junction';
+import type { CrossSection, Junction, RoadProfile, Section, Strip } from '../sectionTypes';
+import { getLimitFaces } from '../speedLimits';
+import { addRoad, createStrip, getApproachLength, getExitPose } from './carriageway';
+import type { JunctionSection } from './junction';
 import { appendSection, type Layout } from './layout';
+import { mountSign, POST_SETBACK_M } from './signs';
 
 export const RAMP: CrossSection = { lanes: 1, oncomingLanes: 0, medianM: 0, shoulderM: 0 };
 const RAMP_BEND = { lengthM: 70, curvature: toRadians(24) / 70 };
 const RAMP_STRAIGHT = createStraight(90);
 const RAMP_TAPER = createStraight(90);
 export const FORK_APPROACH = createStraight(90);
-const FORK_RUN_OUT = createStraight(70);
+const FORK_RUN_OUT_M = 70;
 // Long enough for its far end to stay out of view from the ramp.
 const MAIN_CARRIAGEWAY_M = 260;
 
@@ -62,20 +64,35 @@ export function addJoiningRamp(layout: Layout, lengthM: number): void {
   layout.profile = { ...layout.profile, lanes: lanes + 1 };
 }
 
-/** Adds an exit ramp from the right lane. It widens again, so the same road follows either exit. */
-export function addFork(layout: Layout): JunctionSection {
+/** Each arm repeats the limit, far enough behind the exit's own gantry not to be hidden by it. */
+function repeatLimitOnArms(layout: Layout, section: JunctionSection): void {
+  const atM = section.junction.lineM + getApproachLength(layout);
+  const faces = getLimitFaces(section.profile.limit);
+  const [mainExit, rampExit] = section.exits;
+  mountSign(section, mainExit, { atM, faces, exit: 'straight' });
+  const lateralM = rampExit.pathLateralM + getRightEdge(RAMP) + POST_SETBACK_M;
+  section.signs.push({
+    kind: 'post',
+    atM,
+    faces,
+    exit: 'right',
+    pose: getExitPose(section, rampExit, atM, lateralM),
+  });
+}
+
+/** Adds an exit ramp from the right lane. Both arms taper to `end`, so the same road follows either exit. */
+export function addFork(layout: Layout, end: RoadProfile): JunctionSection {
   const { profile, endM: startM } = layout;
   const rampOffsetM = (profile.lanes - 1) * LANE_WIDTH_M;
-  const pathLateralM = getLaneCenter(profile.lanes - 1);
-  const shapes = [FORK_APPROACH, RAMP_BEND, RAMP_STRAIGHT, RAMP_TAPER, FORK_RUN_OUT];
+  const shapes = [FORK_APPROACH, RAMP_BEND, RAMP_STRAIGHT, RAMP_TAPER];
   const lengthM = getPathLength(shapes);
   const path = createPath(offsetPose(ORIGIN, rampOffsetM), shapes);
-  const [, bend, straight, taper, runOut] = path;
-  const mainArc = { ...createStraight(lengthM), start: ORIGIN };
+  const [, bend, straight, taper] = path;
+  const mainPath = createPath(ORIGIN, [createStraight(lengthM - RAMP_TAPER.lengthM), RAMP_TAPER]);
   const junction: Junction = {
     kind: 'fork',
     lineM: startM + FORK_APPROACH.lengthM,
-    center: offsetPose(ORIGIN, pathLateralM, FORK_APPROACH.lengthM),
+    center: offsetPose(ORIGIN, getLaneCenter(profile.lanes - 1), FORK_APPROACH.lengthM),
     arms: [],
     hasTrafficLight: false,
     laneArrows: null,
@@ -83,29 +100,37 @@ export function addFork(layout: Layout): JunctionSection {
   const section = appendSection(layout, {
     lengthM,
     junction,
+    endCrossSection: end,
     strips: [
-      createStrip(mainArc, profile),
+      createStrip(mainPath[0], profile),
+      createStrip(mainPath[1], profile, { to: end }),
       createStrip(bend, RAMP),
       createStrip(straight, RAMP),
-      createStrip(taper, profile, {
+      createStrip(taper, RAMP, {
         start: offsetPose(taper.start, -rampOffsetM),
         startOffsetM: rampOffsetM,
-        from: RAMP,
+        to: end,
       }),
-      createStrip(runOut, profile, { start: offsetPose(runOut.start, -rampOffsetM) }),
     ],
     exits: [
-      createThroughExit(mainArc, junction.lineM),
+      {
+        direction: 'straight',
+        path: mainPath,
+        pathLateralM: 0,
+        end: getPathPose(mainPath, lengthM),
+        clearM: junction.lineM,
+      },
       {
         direction: 'right',
         path,
         pathLateralM: rampOffsetM,
         end: getPathPose(path, lengthM, -rampOffsetM),
-        clearM: startM + lengthM - FORK_RUN_OUT.lengthM,
+        clearM: startM + lengthM,
       },
     ],
   }) as JunctionSection;
-  // The exit's own gantry hides any gantry that is nearer behind it.
-  repeatSpeedLimit(section, getApproachLength(layout));
+  repeatLimitOnArms(layout, section);
+  layout.profile = end;
+  addRoad(layout, { lengthM: FORK_RUN_OUT_M });
   return section;
 }

@@ -38,7 +38,7 @@ import { service } from './roadside/service';
 import { finish } from './route/finish';
 import { openRoad } from './route/openRoad';
 import { settingChange } from './route/settingChange';
-import { start } from './route/start';
+import { retryStart, start } from './route/start';
 import type { Scenario } from './scenario';
 import { builtUpEnd } from './speed/builtUpEnd';
 import { builtUpStart } from './speed/builtUpStart';
@@ -108,6 +108,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   speedLimit,
   speedZone,
   start,
+  retryStart,
   stopSign,
   stopTask,
   toll,

@@ -1,6 +1,6 @@
 import { REPEATED_LIMIT_OFFSET_M } from '../../road/layout/junction';
 import type { SignFace } from '../../road/sectionTypes';
-import { getDefaultLimit, getLaneSpeedMax } from '../../road/speedLimits';
+import { getDefaultLimit, getLaneSpeedMax, isDefaultLimit } from '../../road/speedLimits';
 import type { Car, Simulation } from '../types';
 import { getDisplayedSpeed, getFront, getOccupiedLane } from '../vehicle';
 import { recordOffence } from '../violations';
@@ -24,18 +24,17 @@ export function getSpeedMax(car: Car): number {
   return getLaneSpeedMax(car.placement.section.profile.limit, getOccupiedLane(car));
 }
 
-/** P.127 ends at a junction (QCVN 41, 26.8), so up to its repetition only the statutory limit can be broken. */
+/**
+ * P.127 ends at a junction (QCVN 41, 26.8), so up to its repetition only the arm's statutory limit can be broken.
+ * That limit is higher on a one-way arm.
+ */
 function getEnforcedLimit(car: Car): { limitKmh: number; sign: SignFace } {
   const { junction, profile } = car.placement.section;
   const { setting, limit } = profile;
-  const isLapsed =
-    junction !== null &&
-    setting !== 'expressway' &&
-    limit.sign.signId === 'p127' &&
-    getFront(car) > junction.lineM &&
-    car.distanceM < car.exit.clearM + REPEATED_LIMIT_OFFSET_M;
-  const statutory = getDefaultLimit(setting, profile);
-  return isLapsed && statutory.maxKmh > limit.maxKmh
+  const isOnArm = junction !== null && setting !== 'expressway' && getFront(car) > junction.lineM;
+  const isLapsed = limit.sign.signId === 'p127' && car.distanceM < car.exit.clearM + REPEATED_LIMIT_OFFSET_M;
+  const statutory = getDefaultLimit(setting, car.exit.armCrossSection ?? profile);
+  return isOnArm && (isLapsed || isDefaultLimit(limit)) && statutory.maxKmh > limit.maxKmh
     ? { limitKmh: statutory.maxKmh, sign: statutory.sign }
     : { limitKmh: getSpeedMax(car), sign: limit.sign };
 }

@@ -1,7 +1,7 @@
 // Whether ordinary traffic may be added at a route position.
 import type { RoutePosition } from '../../road/placement';
 import type { Section } from '../../road/sectionTypes';
-import type { Situation } from '../../road/types';
+import type { Situation, VehicleKind } from '../../road/types';
 import { findSectionAhead, getSituationsBetween } from '../lookahead';
 import { isOverCenterLine } from '../oncomingConflict';
 import { isLaneClear, isOnSameRoute } from '../proximity';
@@ -45,8 +45,9 @@ export function predictCarLane(car: Car, atM: number): number {
   return lane;
 }
 
-function admitsOncoming({ hasTraffic, vehicles, sections }: Situation): boolean {
+function admitsOncoming({ hasTraffic, vehicles, sections }: Situation, kind: VehicleKind): boolean {
   return (
+    (kind !== 'motorbike' || sections.every(({ profile }) => profile.setting !== 'expressway')) &&
     vehicles.every(({ lane }) => lane >= 0) &&
     sections.every(({ profile }) => profile.oncomingLanes > 0 && (hasTraffic || profile.lanes > 1))
   );
@@ -82,7 +83,9 @@ function canAddOncoming(simulation: Simulation, vehicle: TrafficVehicle): boolea
     !isOverCenterLine(car) &&
     hasMinSpacing(simulation, vehicle, spacingM) &&
     hasOncomingRoute(simulation, vehicle) &&
-    getSituationsBetween(road, Math.max(0, car.distanceM - LINE_CLEARANCE_M), distanceM).every(admitsOncoming)
+    getSituationsBetween(road, Math.max(0, car.distanceM - LINE_CLEARANCE_M), distanceM).every((situation) =>
+      admitsOncoming(situation, vehicle.kind),
+    )
   );
 }
 

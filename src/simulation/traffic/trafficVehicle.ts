@@ -1,5 +1,6 @@
 import { getLaneCenter, LANE_WIDTH_M } from '../../road/crossSection';
 import type { Pose } from '../../road/geometry';
+import { getSectionEnd } from '../../road/placement';
 import { DECELERATOR_MPS2 } from '../kinematics';
 import { findTrack, getTrackPose } from '../track';
 import type { TrafficVehicle } from '../types';
@@ -7,10 +8,12 @@ import { createVehicle, getFront, getRear, type VehicleOptions } from '../vehicl
 
 type TrafficVehicleOptions = VehicleOptions & Partial<Pick<TrafficVehicle, 'cruiseRatio' | 'script'>>;
 
-/** An oncoming vehicle follows the median and the road's edge through a taper. */
+/** An oncoming vehicle follows the median and the road's edge through a taper, which is the last arc of its section. */
 function getOncomingLateral(vehicle: TrafficVehicle): number {
-  const { startM, lengthM, profile: from, endCrossSection: to } = vehicle.placement.section;
-  const ratio = (vehicle.distanceM - startM) / lengthM;
+  const { section } = vehicle.placement;
+  const { profile: from, endCrossSection: to } = section;
+  const taperM = vehicle.exit.path[vehicle.exit.path.length - 1].lengthM;
+  const ratio = Math.max(0, 1 - (getSectionEnd(section) - vehicle.distanceM) / taperM);
   const medianM = from.medianM + (to.medianM - from.medianM) * ratio;
   const laneCount = from.oncomingLanes + (to.oncomingLanes - from.oncomingLanes) * ratio;
   const laneOffsetM = vehicle.targetLateralM - getLaneCenter(vehicle.lane);

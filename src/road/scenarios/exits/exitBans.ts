@@ -1,6 +1,5 @@
 import type { JunctionSection } from '../../layout/junction';
-import { TURNS } from '../../layout/junctionApproach';
-import { makeArmOneWay } from '../../layout/junctionArms';
+import { makeArmOneWay, postEndOfOneWay } from '../../layout/junctionArms';
 import type { Layout } from '../../layout/layout';
 import { createDistancePlate, createFaces, postMouthSign, postSign } from '../../layout/signs';
 import type { ExitDirection, SignFace } from '../../sectionTypes';
@@ -92,7 +91,10 @@ export function postExitBan(layout: Layout, section: JunctionSection, signId: st
   const { faces, bans, fineRuleId, standsBeyond, hasOneWayCrossStreet } = getSignRow(EXIT_BANS, signId);
   if (hasOneWayCrossStreet) {
     layout.hasTraffic = false;
-    for (const turn of TURNS) makeArmOneWay(section, turn);
+    for (const exit of section.exits.filter(({ direction }) => direction !== 'straight')) {
+      makeArmOneWay(section, exit);
+      if (!bans.includes(exit.direction)) postEndOfOneWay(section, exit);
+    }
   }
   if (standsBeyond) {
     const signM = postMouthSign(section, section.exits[0], faces);

@@ -62,7 +62,7 @@ export function signSideRoad(
   );
   // The mouth sign is raised above the announcement, where a second face would leave a small screen.
   for (const exit of exits) postMouthSign(section, exit, [faces[0]]);
-  if (isOneWay) makeArmOneWay(section, turn);
+  if (isOneWay) makeArmOneWay(section, exits[0]);
   if (!fineRuleId) return;
   banExits(layout, section, { bans: exits.map((exit) => exit.direction), sign: faces[0], fineRuleId });
 }

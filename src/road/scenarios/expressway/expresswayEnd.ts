@@ -1,11 +1,19 @@
 import { createCrossSection } from '../../crossSection';
 import { addApproach, addRoad, addTaper } from '../../layout/carriageway';
+import type { Layout } from '../../layout/layout';
 import { addEndOfMinimum, addSpeedLimit } from '../../layout/limits';
 import { addSign, createFaces, postSign } from '../../layout/signs';
 import type { Scenario } from '../scenario';
 
 const END_KMH = 80;
 const IE453A_DISTANCE_M = 500;
+
+/** Brings the limits to those of a country road. */
+export function addCountryLimits(layout: Layout): void {
+  if (layout.profile.limit.maxKmh > END_KMH) addSpeedLimit(layout, END_KMH);
+  const { minKmh } = layout.profile.limit;
+  if (minKmh !== null) addEndOfMinimum(layout, minKmh);
+}
 
 /** The expressway ends and continues as a two-lane country road. */
 export const expresswayEnd: Scenario = {
@@ -16,9 +24,7 @@ export const expresswayEnd: Scenario = {
   build(layout, { signId }) {
     const announcedEndM =
       signId === 'ie453a' ? addSign(layout, createFaces(signId)) + IE453A_DISTANCE_M : null;
-    addSpeedLimit(layout, END_KMH);
-    const { minKmh } = layout.profile.limit;
-    if (minKmh !== null) addEndOfMinimum(layout, minKmh);
+    addCountryLimits(layout);
 
     if (announcedEndM === null) addApproach(layout);
     else addRoad(layout, { lengthM: announcedEndM - layout.endM });

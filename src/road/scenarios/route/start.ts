@@ -1,31 +1,42 @@
 import { addRoad } from '../../layout/carriageway';
 import { updateLimit } from '../../layout/limits';
 import { postSign } from '../../layout/signs';
-import { createSpeedFace, getLimitFaces, isDefaultLimit } from '../../speedLimits';
+import { createSpeedFace, getLimitFaces, getMinimumFaces } from '../../speedLimits';
 import type { Scenario } from '../scenario';
 
-export const START_LENGTH_M = 48;
+/** About the shortest distance at which a post beside three lanes is wholly in view. */
+export const RETRY_START_M = 16;
 
+const DEFAULT_LENGTH_M = 48;
 const SIGN_DISTANCE_M = 30;
 
-/**
- * `value` metres of straight, with the speed signs in force. P.127 as `signId` posts a default maximum
- * too; the variant `areaSign` posts the R.420 or R.421 that imposes it.
- */
+/** `value` metres of straight, with the speed signs in force. P.127 as `signId` posts a default maximum too. */
 export const start: Scenario = {
   eventType: 'sign',
   fit: {},
   signs: {},
-  build(layout, { signId, variant, value = START_LENGTH_M }) {
+  build(layout, { signId, value = DEFAULT_LENGTH_M }) {
     if (signId === 'p127')
       updateLimit(layout, { sign: createSpeedFace(signId, layout.profile.limit.maxKmh) });
     addRoad(layout, { lengthM: value });
 
-    const { limit } = layout.profile;
-    const areaFaces = variant === 'areaSign' && isDefaultLimit(limit) ? [limit.sign] : [];
-    const faces = [...getLimitFaces(limit), ...areaFaces];
+    const faces = getLimitFaces(layout.profile.limit);
     const atM = layout.startM + SIGN_DISTANCE_M;
     if (faces.length > 0) postSign(layout, faces, { atM });
     return atM;
+  },
+};
+
+/** The sign that imposes the limit, which a speeding violation names, read before the car moves off. */
+export const retryStart: Scenario = {
+  eventType: 'sign',
+  fit: {},
+  signs: {},
+  build(layout) {
+    const { limit } = layout.profile;
+    addRoad(layout, { lengthM: RETRY_START_M });
+    // IE.452 states the minimum itself.
+    postSign(layout, [limit.sign, ...(limit.sign.signId === 'ie452' ? [] : getMinimumFaces(limit))]);
+    return layout.endM;
   },
 };
