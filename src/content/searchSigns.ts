@@ -18,6 +18,9 @@ const RANK = {
 const RANK_WEIGHT = 1000;
 /** "biển", "biển báo", "biển báo hiệu", "biển nào" and "biển số" before a code, normalized. */
 const GENERIC_PREFIX = /^bien( bao( hieu(?! l))?)?( nao| so(?= \D{0,4}\d))?( |$)/;
+const ACCENT_OR_ZERO_WIDTH = /[\u0300-\u036f\u200b-\u200f]/g;
+/** Pasted text often has the eth, whose capital looks the same as Đ. */
+const STROKED_D = /[đð]/g;
 const NORMALIZED_GROUP_NAMES: Record<SignGroup, string> = {
   prohibitory: 'cam',
   mandatory: 'hieu lenh',
@@ -49,10 +52,10 @@ interface ParsedQuery {
 /** Drops case and accents, merges the i/y spellings ("cự li", "cự ly") and makes each symbol a word. */
 function normalizeText(text: string): string {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('đ', 'd')
+    .replace(ACCENT_OR_ZERO_WIDTH, '')
+    .replace(STROKED_D, 'd')
     .replaceAll('y', 'i')
     .replace(/[^a-z0-9 \n]/g, (symbol) => ('.,-–'.includes(symbol) ? ' ' : ` ${symbol} `));
 }

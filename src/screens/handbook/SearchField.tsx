@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
@@ -16,13 +17,20 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChange, onCancel }: SearchFieldProps) {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const text = query ?? '';
+
+  function clearText() {
+    inputRef.current?.focus();
+    onChange('');
+  }
 
   return (
     <View style={styles.row}>
       <View style={[styles.field, query !== null && styles.activeField]}>
         <Icon name="search" size={sizes.smallIcon} />
         <TextInput
+          ref={inputRef}
           role="searchbox"
           aria-label={t('handbook.searchPlaceholder')}
           placeholder={t('handbook.searchPlaceholder')}
@@ -44,7 +52,7 @@ export function SearchField({ query, onChange, onCancel }: SearchFieldProps) {
             icon="close-circle"
             iconSize={sizes.smallIcon}
             label={t('handbook.clearSearch')}
-            onPress={() => onChange('')}
+            onPress={clearText}
           />
         )}
       </View>
