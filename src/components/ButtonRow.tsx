@@ -3,16 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-/** Buttons side by side, stacked when their labels do not fit on one line. */
+/** Buttons side by side, stacked when their labels do not fit on one line. A later one gets more of the spare width. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
-      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
+      {Children.toArray(children).map((button, index) => (
+        <View key={index} style={[styles.cell, { flexGrow: index + 1 }]}>
+          {button}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { maxWidth: '100%' },
 });

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   header: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
   headerUnderDivider: { paddingTop: spacing.md },
-  emptyState: { paddingHorizontal: spacing.page },
-  content: { paddingBottom: spacing.lg },
+  emptyState: { flexGrow: 1, paddingHorizontal: spacing.page },
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
 });

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   },
   tallRow: { minHeight: sizes.row },
   pressed: { backgroundColor: colors.panel },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });

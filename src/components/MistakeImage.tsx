@@ -10,7 +10,7 @@ import { colors, radius, sizes } from '../theme';
 import { SignImage } from './SignImage';
 import { getCropPositionPercent } from './snapshotCrop';
 
-const FALLBACK_SIZE = '62%';
+const FALLBACK_SIZE = '58%';
 
 interface MistakeImageProps {
   mistake: Pick<MistakeRecord, 'snapshotPath' | 'signId' | 'signVariant'>;

@@ -10,11 +10,12 @@ export function Section({ title, children }: { title: string; children: ReactNod
       <AppText role="heading" variant="section">
         {title}
       </AppText>
-      {children}
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.section, gap: spacing.sm },
+  content: { gap: spacing.md },
 });

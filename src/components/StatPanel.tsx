@@ -16,7 +16,7 @@ export function StatPanel({ statistics }: { statistics: Statistic[] }) {
           key={label}
           accessible
           aria-label={`${value} ${label}`}
-          style={[styles.cell, index > 0 && styles.dividedCell]}
+          style={index === 0 ? [styles.firstCell, { minWidth: `${100 / statistics.length}%` }] : styles.cell}
         >
           <AppText
             variant="statistic"
@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.panel,
   },
-  cell: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
-  dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+  // The cells are equally wide unless the first value, such as 379/379 at large text, needs more.
+  firstCell: { paddingHorizontal: spacing.xs },
+  cell: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.outline },
   label: { paddingHorizontal: spacing.xs },
 });

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     height: TRACK_HEIGHT,
     padding: KNOB_INSET,
     borderRadius: radius.round,
-    backgroundColor: colors.textDisabled,
+    backgroundColor: colors.toggleOff,
   },
   activeTrack: { position: 'absolute', inset: 0, borderRadius: radius.round, backgroundColor: colors.text },
   knob: {

@@ -9,6 +9,8 @@ export const colors = {
   panel: '#F7F7F7',
   divider: '#EBEBEB',
   outline: '#DDDDDD',
+  /** A control's state needs a contrast of 3 against the page. */
+  toggleOff: '#949494',
   scrim: 'rgba(0, 0, 0, 0.45)',
   lightScrim: 'rgba(60, 60, 60, 0.32)',
 

@@ -26,7 +26,6 @@ export const sizes = {
   row: 72,
   rowImage: 54,
   thumbnail: 72,
-  drivingControl: 64,
 } as const;
 
 export const shadows = {

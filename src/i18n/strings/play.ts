@@ -3,9 +3,10 @@ import { defineStrings } from '../defineStrings';
 export const play = defineStrings({
   vi: {
     nextLevel: 'Tiếp theo: màn {{levelId}} · {{title}}',
-    replayLevel: 'Lái lại: màn {{levelId}} · {{title}}',
+    replayLevel: 'Gợi ý: màn {{levelId}} · {{title}}',
     startDriving: 'Bắt đầu lái',
     continueDriving: 'Lái tiếp',
+    driveAgain: 'Lái lại',
     practiceHint: 'Ôn biển, không tính giờ',
     dueCount: '{{count}} biển đến hạn ôn hôm nay',
     endlessHint: 'Bạn lái được bao xa?',
@@ -60,6 +61,7 @@ export const play = defineStrings({
     replayLevel: 'Replay: level {{levelId}} · {{title}}',
     startDriving: 'Start driving',
     continueDriving: 'Continue',
+    driveAgain: 'Drive again',
     practiceHint: 'Revise signs, untimed',
     dueCount: '{{count}} signs due for review',
     dueCount_one: '{{count}} sign due for review',

@@ -18,7 +18,7 @@ const RULES = [
   { key: 'speed', icon: 'speedometer-outline' },
   { key: 'points', icon: 'infinite-outline' },
 ] as const;
-const MIN_COVER_HEIGHT = 160;
+const MIN_COVER_HEIGHT = 200;
 
 export function EndlessSetupScreen({ navigation }: RootScreenProps<'EndlessSetup'>) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function EndlessSetupScreen({ navigation }: RootScreenProps<'EndlessSetup
       }
     >
       <PageTitle title={t('common.mode.endless')} />
-      <Image source={ENDLESS_COVER} style={styles.cover} />
+      <Image source={ENDLESS_COVER} contentPosition="bottom" style={styles.cover} />
       <FactList
         facts={RULES.map(({ key, icon }) => ({
           icon,

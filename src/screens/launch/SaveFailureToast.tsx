@@ -28,7 +28,7 @@ export function SaveFailureToast() {
 
   if (!hasFailed) return null;
   return (
-    <Reveal role="alert" offsetY={-spacing.md} style={[styles.toast, { top: insets.top + sizes.header }]}>
+    <Reveal role="alert" offsetY={-spacing.md} style={[styles.toast, { top: insets.top }]}>
       <Icon name="alert-circle" color={colors.danger} />
       <AppText variant="label" style={styles.message}>
         {message}
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   toast: {
     ...shadows.floating,
     position: 'absolute',
+    marginTop: sizes.header + spacing.md,
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',

@@ -21,7 +21,9 @@ export function LevelsCard() {
   const navigation = useRootNavigation();
   const { clearedCount, levelCount, nextLevelId: levelId } = useLevelSummary();
   const title = getLocalizedText(getLevel(levelId), 'title', useLanguage());
-  const detail = t(clearedCount === levelCount ? 'play.replayLevel' : 'play.nextLevel', { levelId, title });
+  const isReplay = clearedCount === levelCount;
+  const nextLevelLabel = clearedCount === 0 ? t('play.startDriving') : t('play.continueDriving');
+  const detail = t(isReplay ? 'play.replayLevel' : 'play.nextLevel', { levelId, title });
   const coverHeight = Math.round(useWindowDimensions().height * COVER_WINDOW_HEIGHT_RATIO);
 
   return (
@@ -51,7 +53,7 @@ export function LevelsCard() {
         </View>
       </PressableScale>
       <Button
-        label={clearedCount === 0 ? t('play.startDriving') : t('play.continueDriving')}
+        label={isReplay ? t('play.driveAgain') : nextLevelLabel}
         onPress={() => navigation.navigate('Drive', { request: { mode: 'level', levelId } })}
         style={styles.button}
       />

@@ -69,6 +69,6 @@ function AxisLabel({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   chart: { marginTop: spacing.xs },
-  percentLabel: { ...typography.caption, color: colors.textSecondary },
+  percentLabel: { ...typography.caption, width: AXIS_WIDTH, color: colors.textSecondary },
   dateAxis: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
 });

@@ -41,7 +41,7 @@ export function GroupBars() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   bar: { flex: 1, gap: spacing.xs },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
 });

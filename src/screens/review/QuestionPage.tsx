@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
+import { Fade } from '../../components/Fade';
 import { HomeBarSpacer } from '../../components/HomeBarSpacer';
 import { IconButton } from '../../components/IconButton';
 import { PageFrame } from '../../components/PageFrame';
@@ -12,6 +14,7 @@ import { Reveal } from '../../components/Reveal';
 import { SignImage } from '../../components/SignImage';
 import { SignPanel } from '../../components/SignPanel';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsScrolled } from '../../components/useIsScrolled';
 import { getOneLineMeaning, getSign } from '../../content/signs';
 import type { ReviewQuestion } from '../../learning/reviewSession';
 import { colors, radius, spacing } from '../../theme';
@@ -33,6 +36,7 @@ export function QuestionPage(props: QuestionPageProps) {
   const { question, questionNumber, questionCount, chosenSignId, onAnswer, onNext, onClose } = props;
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
+  const { isScrolled, scrollProps } = useIsScrolled();
   const isAnswered = chosenSignId !== null;
   const progressLabel = t('review.progress', { questionNumber, questionCount });
   const nextLabel = questionNumber === questionCount ? t('review.showSummary') : t('review.next');
@@ -59,7 +63,10 @@ export function QuestionPage(props: QuestionPageProps) {
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView ref={scrollViewRef} onContentSizeChange={revealExplanation}>
+      <Fade isVisible={isScrolled}>
+        <Divider />
+      </Fade>
+      <ScrollView {...scrollProps} ref={scrollViewRef} onContentSizeChange={revealExplanation}>
         <Reveal style={styles.content}>
           <AppText role="heading" variant="statistic">
             {t(`review.prompt.${question.kind}`)}
