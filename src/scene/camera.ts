@@ -8,7 +8,7 @@ import { FOLLOW_DISTANCE_M } from './viewport';
 // across the street would stand in the houses.
 const YAW_LAG_M = 3.6;
 // The yaw must settle exactly, because planes keep their matrices while it is constant.
-const SETTLED_YAW_RAD = 1e-4;
+const SETTLED_YAW_RAD = 5e-4;
 // The camera trails a lane change, so that the car visibly moves across the screen.
 const LATERAL_LAG_SEC = 0.2;
 
