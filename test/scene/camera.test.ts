@@ -1,4 +1,5 @@
 import max from 'lodash/max';
+import memoize from 'lodash/memoize';
 
 import { createDrive, type DriveSpec } from '../../scripts/scene/drives';
 import type { Pose } from '../../src/road/geometry';
@@ -15,6 +16,8 @@ const MANEUVERS: DriveSpec[] = [
   { scenario: 'uTurn', sign: 'p124a', lanes: 2, exit: 'uturn' },
 ];
 
+const getCachedSurroundings = memoize(getSurroundings);
+
 /** Returns, for each step, the camera's pose and its distance from the asphalt. */
 function recordCamera(spec: DriveSpec): (Pose & { setbackM: number })[] {
   const { simulation, step } = createDrive(spec);
@@ -24,7 +27,7 @@ function recordCamera(spec: DriveSpec): (Pose & { setbackM: number })[] {
     const { placement } = simulation.car;
     camera = followCar(camera, simulation, STEP_SEC);
     const setbackM = getZoneDistance(
-      getSurroundings(placement).zones,
+      getCachedSurroundings(placement).zones,
       getRelativePose(placement.origin, camera.pose),
     );
     samples.push({ ...camera.pose, setbackM });

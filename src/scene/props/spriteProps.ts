@@ -3,12 +3,12 @@ import type { Frame } from '../frame';
 import { drawMirroredSpriteInBox, drawSpriteInBox, getSpriteLeft, type Sprite } from '../graphics/sprite';
 import { getRampRatio } from '../interpolation';
 import { CAMERA_HEIGHT_M, FOCAL_LENGTH } from '../viewport';
+import { getNearOpacity, MAX_HALF_FADE_M } from './nearFade';
 import { getCenterDistance, isFacingCamera, type Projection, type Prop } from './prop';
 
 // A tall sprite would fill the screen as the camera passes it, so it fades out beside the car.
 const TALL_HEIGHT_M = 3.5;
-const TALL_FADE = { hiddenDepthM: 7, opaqueDepthM: 11 };
-const LOW_FADE = { hiddenDepthM: 2, opaqueDepthM: 3 };
+const NEAR_FADE_DEPTHS_M = { tall: 10, low: 4 };
 // The fog has dissolved three quarters of a sprite at this depth.
 const DEFAULT_MAX_DEPTH_M = 162;
 const FAR_FADE_RATIO = 0.8;
@@ -38,8 +38,9 @@ function getHalfWidth({ bounds }: Sprite, scale = 1): number {
 export function createBillboard(sprite: Sprite, pose: Pose, options: SpriteOptions = {}): Prop {
   const { scale = 1, elevationM = 0, isMirrored, maxDepthM = DEFAULT_MAX_DEPTH_M, sortBiasM } = options;
   const topM = elevationM + (sprite.bounds.y + sprite.bounds.height) * scale;
-  const { hiddenDepthM, opaqueDepthM } = topM > TALL_HEIGHT_M ? TALL_FADE : LOW_FADE;
-  const fadeDepthM = maxDepthM * FAR_FADE_RATIO;
+  const nearFadeDepthM = topM > TALL_HEIGHT_M ? NEAR_FADE_DEPTHS_M.tall : NEAR_FADE_DEPTHS_M.low;
+  const opaqueDepthM = nearFadeDepthM + MAX_HALF_FADE_M;
+  const farFadeDepthM = maxDepthM * FAR_FADE_RATIO;
   const widthM = sprite.bounds.width * scale;
   const heightM = sprite.bounds.height * scale;
   const leftM = getSpriteLeft(sprite, isMirrored) * scale;
@@ -54,10 +55,10 @@ export function createBillboard(sprite: Sprite, pose: Pose, options: SpriteOptio
       ? (projection) => getCenterDistance(projection) + sortBiasM
       : getCenterDistance,
     draw(frame, { rightM, depthM }) {
-      if (depthM <= hiddenDepthM) return;
       let opacity = 1;
-      if (depthM < opaqueDepthM) opacity = getRampRatio(depthM, hiddenDepthM, opaqueDepthM);
-      else if (depthM > fadeDepthM) opacity = getRampRatio(depthM, maxDepthM, fadeDepthM);
+      if (depthM < opaqueDepthM) opacity = getNearOpacity(frame, depthM, nearFadeDepthM);
+      else if (depthM > farFadeDepthM) opacity = getRampRatio(depthM, maxDepthM, farFadeDepthM);
+      if (opacity === 0) return;
       const unitsPerM = FOCAL_LENGTH / depthM;
       destination.x = (rightM + leftM) * unitsPerM;
       destination.y = belowCameraM * unitsPerM;

@@ -11,15 +11,17 @@ import type { Projection } from '../props/prop';
 import { FOCAL_LENGTH, getScreenY, type View } from '../viewport';
 import { drawFaceStack } from './faceStack';
 import type { DrawSignalPart } from './signalProps';
-import { getReadingDepth, getSignSize, isMouthSign, layOutStack, MIN_READING_DEPTH_M } from './signLayout';
+import { getReadingDepth, getSignSize, isMouthSign, layOutStack } from './signLayout';
 
 const POST = { heightM: 2.7, minHeightRatio: 0.9, widthRatio: 0.085 };
 const MOUTH_TURN = { ratio: 0.5, maxRad: toRadians(44) };
 const BACK_SIZE_RATIO = 0.55;
 /** In sign sizes. */
 const LIFT_GAP = 0.14;
-/** A raised sign has sunk to its usual height by this depth. */
-const LIFT_END_DEPTH_M = 32;
+/** A raised sign sinks to its usual height while the nearer one passes between these depths. */
+const SINKING = { startDepthM: 16, endDepthM: 4 };
+/** Signs that are closer together have drawn apart sideways before that. */
+const MIN_SINKING_GAP_M = 30;
 /** A nearer sign is too low on the screen to hide another. */
 const MIN_HIDING_DEPTH_M = 12;
 // In sign sizes. A close viewpoint exaggerates the perspective that shows which way a sign is turned.
@@ -55,6 +57,7 @@ export function createPost(section: Section, mount: SignMount, previous?: SignMo
   const stack = layOutStack(mount.faces);
   const readingDepthM = getReadingDepth(section, mount);
   const isAtMouth = isMouthSign(section, mount);
+  const gapM = Math.max(MIN_SINKING_GAP_M, previous ? mount.atM - previous.atM : 0);
   const getFullLift = once((view: View) => (previous ? getLift(section, mount, previous, view) : 0));
 
   const drawFaces: DrawSignalPart = (frame, projection, opacity) => {
@@ -67,7 +70,7 @@ export function createPost(section: Section, mount: SignMount, previous?: SignMo
     const groundY = getScreenY(0, depthM);
     const liftRatio = Math.min(
       readingDepthM / depthM,
-      getRampRatio(depthM, LIFT_END_DEPTH_M, MIN_READING_DEPTH_M),
+      getRampRatio(depthM - gapM, SINKING.endDepthM, SINKING.startDepthM),
     );
     const centerY = getStackBottom(depthM, size) - getFullLift(view) * liftRatio - halfHeight;
     const width = size * POST.widthRatio;

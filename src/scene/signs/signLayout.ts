@@ -10,7 +10,7 @@ import { FOLLOW_DISTANCE_M, type View } from '../viewport';
 
 const LEGIBLE_SIZE_PT = 46;
 const READING_SEC = 3.5;
-export const MIN_READING_DEPTH_M = 56;
+const MIN_READING_DEPTH_M = 56;
 const GROWTH = { exponent: 0.4, maxRatio: 1.65 };
 const PLATE_SIZE_RATIO = 1.05;
 const FACE_GAP_RATIO = 0.1;

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 
-import type { Placement } from '../../road/placement';
+import { getSectionEnd, type Placement } from '../../road/placement';
 import type { SignMount } from '../../road/sectionTypes';
 import type { Frame } from '../frame';
 import type { Prop } from '../props/prop';
@@ -8,6 +8,8 @@ import { createGantry } from './gantry';
 import { createPost } from './post';
 import { createSignalProps } from './signalProps';
 import { isMouthSign } from './signLayout';
+
+const TUNNEL_RANGE_M = 100;
 
 /** Returns the last post that a driver passes on the way to `mount`. */
 function findPreviousPost({ section, previous }: Placement, mount: SignMount): SignMount | undefined {
@@ -21,6 +23,12 @@ function findPreviousPost({ section, previous }: Placement, mount: SignMount): S
   return maxBy(posts, 'atM') ?? (previous ? findPreviousPost(previous.placement, mount) : undefined);
 }
 
+/** Returns true if a driver first sees `mount` from inside a tunnel, or through one. */
+function isBehindTunnel({ section, previous }: Placement, mount: SignMount): boolean {
+  if (getSectionEnd(section) < mount.atM - TUNNEL_RANGE_M) return false;
+  return section.landmark === 'tunnel' || (previous !== null && isBehindTunnel(previous.placement, mount));
+}
+
 export function createSignProps(placement: Placement, mount: SignMount): Prop[] {
   const { section } = placement;
   // A face is drawn over the scenery, so one on a side road would show through the corner's buildings.
@@ -32,5 +40,6 @@ export function createSignProps(placement: Placement, mount: SignMount): Prop[] 
     mount.kind === 'post'
       ? createPost(section, mount, findPreviousPost(placement, mount))
       : createGantry(section, mount);
-  return createSignalProps({ ...parts, isVisible });
+  const isAmongTrees = mount.kind === 'post' && !isBehindTunnel(placement, mount);
+  return createSignalProps({ ...parts, isAmongTrees, isVisible });
 }

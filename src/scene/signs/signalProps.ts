@@ -4,14 +4,19 @@ import { type Color, toSkiaColor } from '../graphics/color';
 import { HEADLIGHT } from '../graphics/lighting';
 import type { Box } from '../graphics/shapes';
 import { getRampRatio, interpolate } from '../interpolation';
+import { getNearOpacity } from '../props/nearFade';
 import { getCenterDistance, type Projection, type Prop } from '../props/prop';
 import { FAR_DEPTH_M } from '../viewport';
 
 /** Includes the enlarged faces. */
 const RADIUS_M = 16;
-const FADE_OUT = { startDepthM: 10, endDepthM: 6 };
-/** Between these multiples of the reading depth, the faces move in front of the fog and the scenery. */
-const PROMOTION = { startRatio: 1.5, endRatio: 1.1 };
+const FADE_DEPTH_M = 8;
+/** The faces are in front of the fog and the scenery from this multiple of the reading depth. */
+const PROMOTED_READING_RATIO = 1.1;
+/** Along a straight road, only trees and shop signs can hide a face, which is recognisable from about here. */
+const STRAIGHT_ROAD = { promotedDistanceM: 108, minYawCosine: 0.98 };
+/** The promotion starts at this multiple of the distance at which it ends. */
+const PROMOTION_START_RATIO = 1.36;
 // Keeps promoted faces in order among themselves.
 const PROMOTED_DISTANCE_RATIO = 0.01;
 
@@ -22,6 +27,8 @@ export type DrawSignalPart = (frame: Frame, projection: Projection, opacity: num
 interface SignalOptions {
   pose: Pose;
   readingDepthM: number;
+  /** Roadside trees may cover the faces before they are read. */
+  isAmongTrees?: boolean;
   /** A structure that spans the road, which traffic passes in front of. */
   drawSupport?: DrawSignalPart;
   drawFaces: DrawSignalPart;
@@ -32,6 +39,7 @@ interface SignalOptions {
 export function createSignalProps({
   pose,
   readingDepthM,
+  isAmongTrees,
   drawSupport,
   drawFaces,
   isVisible,
@@ -43,14 +51,20 @@ export function createSignalProps({
     isDecoration: false,
     getSortDistance,
     draw(frame, projection) {
-      const opacity = getRampRatio(projection.depthM, FADE_OUT.endDepthM, FADE_OUT.startDepthM);
+      const opacity = getNearOpacity(frame, projection.depthM, FADE_DEPTH_M);
       if (opacity > 0 && (isVisible?.(frame) ?? true)) drawPart(frame, projection, opacity);
     },
   });
   const getPromotedDistance = (projection: Projection) => {
     const distanceM = getCenterDistance(projection);
-    const startM = Math.min(FAR_DEPTH_M, readingDepthM * PROMOTION.startRatio);
-    const ratio = getRampRatio(distanceM, startM, readingDepthM * PROMOTION.endRatio);
+    const straightRatio = isAmongTrees
+      ? getRampRatio(Math.cos(projection.yawRad), STRAIGHT_ROAD.minYawCosine, 1)
+      : 0;
+    const endM = Math.max(
+      readingDepthM * PROMOTED_READING_RATIO,
+      STRAIGHT_ROAD.promotedDistanceM * straightRatio,
+    );
+    const ratio = getRampRatio(distanceM, Math.min(FAR_DEPTH_M, endM * PROMOTION_START_RATIO), endM);
     return distanceM * interpolate(1, PROMOTED_DISTANCE_RATIO, ratio);
   };
   const faces = createPart(drawFaces, getPromotedDistance);

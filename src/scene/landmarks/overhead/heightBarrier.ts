@@ -1,7 +1,7 @@
 import { CROSSINGS_SPRITES } from '../../assets.generated';
 import type { Painter } from '../../graphics/painter';
 import { selectOpacityPaint } from '../../graphics/paints';
-import { getRampRatio } from '../../interpolation';
+import { getNearOpacity } from '../../props/nearFade';
 import type { Prop } from '../../props/prop';
 import type { LandmarkScenery } from '../../world/types';
 import { addSlabShadow } from '../parts/ground';
@@ -14,7 +14,7 @@ import { fillStripes, HAZARD_STRIPES, RED_STRIPES } from '../parts/stripes';
 const BEAM = { bottomM: 3.75, heightM: 0.45 };
 const POST = { setbackM: 0.5, widthM: 0.4, heightM: 4.45, braceM: 0.9 };
 /** The beam is lower than the camera, so it would sweep down across the car. */
-const FADE = { hiddenDepthM: 6, opaqueDepthM: 9.5 };
+const FADE_DEPTH_M = 8;
 
 function paintPortal(painter: Painter, halfWidthM: number): void {
   const { setbackM, widthM, heightM, braceM } = POST;
@@ -46,7 +46,7 @@ function fadeNearCamera(prop: Prop): Prop {
   return {
     ...prop,
     draw(frame, projection) {
-      const opacity = getRampRatio(projection.depthM, FADE.hiddenDepthM, FADE.opaqueDepthM);
+      const opacity = getNearOpacity(frame, projection.depthM, FADE_DEPTH_M);
       if (opacity === 0) return;
       if (opacity < 1) frame.canvas.saveLayer(selectOpacityPaint(frame.resources.opacityPaints, opacity));
       prop.draw(frame, projection);
