@@ -2,6 +2,7 @@ import { LANDMARK_COLORS } from '../../../src/scene/landmarks/parts/palette';
 import { type Capsule, createFigure } from '../artwork/capsules';
 import { createCaption } from '../artwork/caption';
 import { FLAG_STAR } from '../artwork/flag';
+import { createLabel } from '../artwork/label';
 import { createPerson, PERSON_FOOTPRINT } from '../artwork/person';
 import { AVIATION_ARTWORK } from '../artwork/services/aviation';
 import { CAMPING_ARTWORK } from '../artwork/services/camping';
@@ -66,5 +67,6 @@ export default {
   underpassCaption: createCaption('HẦM ĐI BỘ', { pixelsPerM: 20 }),
   campsiteCaption: createCaption('KHU CẮM TRẠI', { pixelsPerM: 20 }),
   airfieldCaption: createCaption('SÂN BAY', SMALL),
-  parkingCaption: createCaption('P', { pixelsPerM: 48 }),
+  // It is painted on the road, and passes right under the camera.
+  parkingCaption: createLabel('P', { widthM: 0.8, capHeightM: 1, color: white, pixelsPerM: 220 }),
 } satisfies SheetArtwork;

@@ -27,6 +27,8 @@ export function paintEdge(roadside: Roadside, { kerb, verge }: Pick<SettingScene
   // A ramp's edges lie on the main road, where they must stay under its markings.
   const hasRamp = strips.length > 1 && !junction?.arms.length;
   roadside.paintGround(hasRamp ? 'road' : 'lines', (painter) =>
-    fillBands(painter, roadside, kerb.length > 0 ? kerb : BARE_EDGE),
+    kerb.length > 0
+      ? painter.paintReflective(() => fillBands(painter, roadside, kerb))
+      : fillBands(painter, roadside, BARE_EDGE),
   );
 }

@@ -1,7 +1,8 @@
-import { getLeftEdge, getRightEdge } from '../../road/crossSection';
+import { getLeftEdge, getRightEdge, LANE_WIDTH_M } from '../../road/crossSection';
 import { offsetPose, type Pose } from '../../road/geometry';
 import { ROAD_SPRITES } from '../assets.generated';
 import type { Painter } from '../graphics/painter';
+import { getCenteredBox } from '../landmarks/parts/painting';
 import { createModelProp } from '../props/model';
 import { createPlane } from '../props/plane';
 import { createBillboard } from '../props/spriteProps';
@@ -11,7 +12,8 @@ import type { Site } from '../world/types';
 const COLORS = { red: '#e2382f', darkRed: '#b02a30', gold: '#ffcf3f', white: '#fffaf0', black: '#2a2d3d' };
 const PENNANT_COLORS = ['#ffcf3f', '#2fbcae', '#fffaf0', '#ff7fb0', '#3f8fe0'];
 const PILLAR = { widthM: 0.8, heightM: 9.4, setbackM: 0.8 };
-const BANNER = { bottomM: 7, heightM: 1.9, checkerM: 0.36 };
+const BANNER = { bottomM: 7, heightM: 1.8, checkerRowCount: 3 };
+const BOARD = { widthM: 5.1, overhangM: 0.2, borderM: 0.12 };
 const PENNANT_SPACING_M = 0.75;
 
 function paintPillar(painter: Painter, centerX: number): void {
@@ -38,18 +40,28 @@ function paintPennants(painter: Painter, widthM: number): void {
 }
 
 function paintBanner(painter: Painter, widthM: number): void {
-  const { bottomM, heightM, checkerM } = BANNER;
-  const x = -widthM / 2;
-  painter.fillRect({ x, y: bottomM, width: widthM, height: heightM + checkerM }, COLORS.white);
-  painter.fillRect({ x, y: bottomM, width: widthM, height: heightM }, COLORS.red);
-  painter.fillRect({ x, y: bottomM, width: widthM, height: 0.12 }, COLORS.gold);
-  for (const offsetM of getEvenPositions({ lengthM: widthM }, 2 * checkerM)) {
-    painter.fillRect(
-      { x: x + offsetM - checkerM / 2, y: bottomM + heightM, width: checkerM, height: checkerM },
-      COLORS.black,
-    );
+  const { bottomM, heightM, checkerRowCount } = BANNER;
+  const height = heightM / checkerRowCount;
+  const columnCount = Math.round(widthM / height);
+  const width = widthM / columnCount;
+  painter.fillRect(getCenteredBox(widthM, bottomM, heightM), COLORS.white);
+  for (let row = 0; row < checkerRowCount; row++) {
+    for (let column = row % 2; column < columnCount; column += 2) {
+      painter.fillRect(
+        { x: column * width - widthM / 2, y: bottomM + row * height, width, height },
+        COLORS.black,
+      );
+    }
   }
-  painter.drawDecal(ROAD_SPRITES.finishLabel, { y: bottomM + heightM * 0.45 });
+}
+
+function paintBoard(painter: Painter): void {
+  const { bottomM, heightM } = BANNER;
+  const getBox = (outsetM: number) =>
+    getCenteredBox(BOARD.widthM + 2 * outsetM, bottomM - outsetM, heightM + 2 * outsetM);
+  painter.fillRect(getBox(BOARD.overhangM), COLORS.gold);
+  painter.fillRect(getBox(BOARD.overhangM - BOARD.borderM), COLORS.red);
+  painter.drawDecal(ROAD_SPRITES.finishLabel, { y: bottomM + heightM * 0.44 });
 }
 
 export function addFinishGate(site: Site, linePose: Pose): void {
@@ -57,10 +69,14 @@ export function addFinishGate(site: Site, linePose: Pose): void {
   const leftM = profile.medianM > 0 ? -profile.medianM / 2 : getLeftEdge(profile) - PILLAR.setbackM;
   const rightM = getRightEdge(profile) + PILLAR.setbackM;
   const widthM = rightM - leftM;
+  const centerM = (leftM + rightM) / 2;
+  // On a wide road, the middle of the gate is out of view when the car reaches the line.
+  const boardM = profile.lanes > 1 ? (profile.lanes * LANE_WIDTH_M) / 2 : centerM;
   const plane = createPlane({ origin: [0, 0, 0] }, (painter) =>
     painter.paintEmissive(() => {
       paintPennants(painter, widthM);
       paintBanner(painter, widthM);
+      painter.paintTransformed({ x: boardM - centerM }, () => paintBoard(painter));
       paintPillar(painter, -widthM / 2);
       paintPillar(painter, widthM / 2);
     }),
@@ -68,7 +84,7 @@ export function addFinishGate(site: Site, linePose: Pose): void {
   site.addProp(
     createModelProp(
       { widthM: widthM + PILLAR.widthM, lengthM: 0, planes: [plane] },
-      offsetPose(linePose, (leftM + rightM) / 2),
+      offsetPose(linePose, centerM),
     ),
   );
   for (const lateralM of [leftM, rightM]) {

@@ -61,7 +61,7 @@ function paintMedian(stretch: Stretch): void {
   stretch.paintGround('road', (painter) =>
     fillBetween(painter, stretch, [getLeft, getRight], ROAD_COLORS.lawn),
   );
-  stretch.paintGround('lines', (painter) => {
+  const paintKerbs = (painter: Painter) => {
     fillBand(
       painter,
       shiftCourse(stretch, getLeft),
@@ -74,7 +74,8 @@ function paintMedian(stretch: Stretch): void {
       { fromOffsetM: -MEDIAN_KERB_M, toOffsetM: 0.03 },
       ROAD_COLORS.kerb,
     );
-  });
+  };
+  stretch.paintGround('lines', (painter) => painter.paintReflective(() => paintKerbs(painter)));
 }
 
 export function hasMedian({ strip }: Stretch): boolean {

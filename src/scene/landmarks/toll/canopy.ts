@@ -71,13 +71,19 @@ function selectLaneBoard({ lanes, setting }: RoadProfile, lateralM: number): Spr
 export function createCanopyModel(profile: RoadProfile, laneCentersM: number[]): Model {
   const { heightM, lengthM, fasciaM, overhangM } = CANOPY;
   const halfWidthM = getHalfWidth(profile) + overhangM;
+  // The middle of a divided road is out of view from the booths.
+  const captionX = profile.medianM > 0 ? getLaneCenter((profile.lanes - 1) / 2) - getAxisOffset(profile) : 0;
   const paintFront = (painter: Painter) => {
     painter.paintReflective(() => {
       paintColumns(painter, halfWidthM);
       paintArch(painter, halfWidthM);
     });
     painter.paintEmissive(() => paintFascia(painter, halfWidthM));
-    painter.drawDecal(CROSSINGS_SPRITES.tollCaption, { y: heightM + fasciaM * 0.49, scale: 0.9 });
+    painter.drawDecal(CROSSINGS_SPRITES.tollCaption, {
+      x: captionX,
+      y: heightM + fasciaM * 0.49,
+      scale: 0.9,
+    });
     painter.drawDecal(CROSSINGS_SPRITES.flag, { y: heightM + fasciaM + 0.18 });
     for (const lateralM of laneCentersM) {
       painter.drawDecal(selectLaneBoard(profile, lateralM), {
