@@ -13,6 +13,10 @@ import type { Connection } from './connection';
 import { putRow, type Row } from './rows';
 import type { Database } from './types';
 
+const DAY_ACCURACY_QUERY = `
+  SELECT ? AS startMs, count(*) AS answerCount, count(*) FILTER (WHERE correct) AS correctCount
+  FROM quizAnswers WHERE answeredAt >= ? AND answeredAt < ?`;
+
 export function createSignRepository(connection: Connection) {
   return {
     async getSignProgress(): Promise<SignProgressById> {
@@ -54,15 +58,8 @@ export function createSignRepository(connection: Connection) {
     getDailyAccuracy(days: DayRange[]): Promise<DailyAccuracy[]> {
       return connection.read((database) =>
         database.getAllAsync<DailyAccuracy>(
-          `WITH days (startMs, endMs) AS (VALUES ${days.map(() => '(?, ?)').join(', ')})
-           SELECT
-             startMs,
-             (SELECT count(*) FROM quizAnswers WHERE answeredAt >= startMs AND answeredAt < endMs) AS answerCount,
-             (SELECT count(*) FROM quizAnswers WHERE answeredAt >= startMs AND answeredAt < endMs AND correct)
-               AS correctCount
-           FROM days
-           ORDER BY startMs`,
-          days.flatMap(({ startMs, endMs }) => [startMs, endMs]),
+          `${days.map(() => DAY_ACCURACY_QUERY).join(' UNION ALL ')} ORDER BY startMs`,
+          days.flatMap(({ startMs, endMs }) => [startMs, startMs, endMs]),
         ),
       );
     },
