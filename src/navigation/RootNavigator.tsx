@@ -6,6 +6,7 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { EndlessSetupScreen } from '../screens/endless/EndlessSetupScreen';
 import { LevelsScreen } from '../screens/levels/LevelsScreen';
+import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import { MistakeDetailScreen } from '../screens/mistakeDetail/MistakeDetailScreen';
 import { RunMistakesScreen } from '../screens/mistakes/RunMistakesScreen';
 import { PracticeSetupScreen } from '../screens/practice/PracticeSetupScreen';
@@ -40,6 +41,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
         <Stack.Screen name="SignDetail" component={SignDetailScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

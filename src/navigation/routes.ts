@@ -23,6 +23,7 @@ export type RootStackParamList = {
   SignDetail: { signId: string };
   Review: undefined;
   About: undefined;
+  Licences: undefined;
 };
 
 export type RootScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<

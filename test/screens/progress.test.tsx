@@ -104,6 +104,15 @@ test('About names the sources, the date of the legal data and that no data is co
   }
 });
 
+test("About leads to a bundled library's notice and licence terms", async () => {
+  await renderApp();
+
+  await pressControls('Progress', 'About', 'Open source');
+
+  expect(screen.getByText(/^Copyright .* Shopify/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Permission is hereby granted.* this software/)).toBeOnTheScreen();
+});
+
 describe('Reset all progress', () => {
   async function passFirstConfirmation() {
     const services = await createFakeServices();

@@ -31,4 +31,8 @@ export const captureProgress: Flow = async ({
   await saveScreenshot('about');
   await page.getByText(t('common.disclaimer')).last().scrollIntoViewIfNeeded();
   await saveScreenshot('about-scrolled');
+  await pressControl(t('about.licencesTitle'));
+  await saveScreenshot('about-licences');
+  await scrollToHeading('MIT License');
+  await saveScreenshot('about-licences-scrolled');
 };

@@ -23,6 +23,8 @@ export const about = defineStrings({
       'Quy định có thể đã thay đổi sau ngày này. Văn bản chính thức có tại vanban.chinhphu.vn.',
     authorshipTitle: 'Lời giải thích do mô hình AI viết',
     authorshipDescription: 'Dựa trên các văn bản trên, chưa được luật sư thẩm định.',
+    licencesTitle: 'Mã nguồn mở',
+    licencesDescription: 'Các thư viện và phông chữ làm nên Vững Lái, kèm giấy phép nguyên văn tiếng Anh.',
   },
   en: {
     title: 'About',
@@ -46,5 +48,7 @@ export const about = defineStrings({
     dataDateDescription: 'The rules may have changed since. The official texts are at vanban.chinhphu.vn.',
     authorshipTitle: 'Explanations are model-written',
     authorshipDescription: 'An AI model wrote them from these texts. No lawyer has reviewed them.',
+    licencesTitle: 'Open source',
+    licencesDescription: 'The libraries and fonts that Vững Lái is made with, and their licences.',
   },
 });

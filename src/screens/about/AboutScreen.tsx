@@ -1,14 +1,21 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import appConfig from '../../../app.json';
 import { AppText } from '../../components/AppText';
+import { Chevron } from '../../components/Chevron';
 import { Disclaimer } from '../../components/Disclaimer';
+import { Divider } from '../../components/Divider';
 import { FactList } from '../../components/FactList';
+import { FullBleed } from '../../components/FullBleed';
+import { Icon } from '../../components/Icon';
 import { Illustration } from '../../components/Illustration';
+import { ListRow } from '../../components/ListRow';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 
 /** The last day on which the bundled fines are known to have been in force. */
 const LEGAL_DATA_DATE = '2026-11-05';
@@ -66,7 +73,23 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
           ]}
         />
       </Section>
+      <View style={styles.licences}>
+        <Divider />
+        <FullBleed>
+          <ListRow
+            title={t('about.licencesTitle')}
+            leading={<Icon name="code-slash-outline" />}
+            trailing={<Chevron />}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </FullBleed>
+        <Divider />
+      </View>
       <Disclaimer />
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  licences: { marginTop: spacing.lg },
+});

@@ -7,7 +7,7 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import { listLicences } from '../../content/licences';
 import type { RootScreenProps } from '../../navigation/routes';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radius, spacing } from '../../theme';
 
 export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
   const { t } = useTranslation();
@@ -39,5 +39,5 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
 }
 
 const styles = StyleSheet.create({
-  terms: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.panel },
+  terms: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.panel },
 });
