@@ -27,21 +27,32 @@ function getLateralShift(rear: Vehicle, front: Vehicle): number | null {
   return hasDiverged ? null : laneShift * LANE_WIDTH_M;
 }
 
-export function isOnSameRoute(first: Vehicle, second: Vehicle): boolean {
-  const shiftM =
-    first.distanceM < second.distanceM ? getLateralShift(first, second) : getLateralShift(second, first);
-  return shiftM !== null;
+/** `getLateralShift` for two vehicles in either order. */
+function getShiftBetween(vehicle: Vehicle, other: Vehicle): number | null {
+  if (vehicle.distanceM < other.distanceM) return getLateralShift(vehicle, other);
+  const shiftM = getLateralShift(other, vehicle);
+  return shiftM === null ? null : -shiftM;
 }
 
-/** A vehicle that is changing lanes claims everything between its position and its target. */
+export function isOnSameRoute(first: Vehicle, second: Vehicle): boolean {
+  return getShiftBetween(first, second) !== null;
+}
+
+/**
+ * Returns true where `vehicle`, moving sideways from `fromM` to `toM`, would share a path with `other`. A vehicle
+ * that is changing lanes claims everything between its position and its target.
+ */
+function sweepsPath(vehicle: Vehicle, fromM: number, toM: number, other: Vehicle): boolean {
+  const sweepM = (toM - fromM) / 2;
+  const otherSweepM = (other.targetLateralM - other.lateralM) / 2;
+  const separationM = Math.abs(other.lateralM + otherSweepM - (fromM + sweepM));
+  const claimM = vehicle.halfWidthM + Math.abs(sweepM) + other.halfWidthM + Math.abs(otherSweepM);
+  return separationM < claimM + SIDE_CLEARANCE_M;
+}
+
 export function isInPath(rear: Vehicle, front: Vehicle): boolean {
   const shiftM = getLateralShift(rear, front);
-  if (shiftM === null) return false;
-  const rearSweepM = (rear.targetLateralM - rear.lateralM) / 2;
-  const frontSweepM = (front.targetLateralM - front.lateralM) / 2;
-  const separationM = Math.abs(front.lateralM + frontSweepM - (rear.lateralM + rearSweepM + shiftM));
-  const claimM = rear.halfWidthM + Math.abs(rearSweepM) + front.halfWidthM + Math.abs(frontSweepM);
-  return separationM < claimM + SIDE_CLEARANCE_M;
+  return shiftM !== null && sweepsPath(rear, rear.lateralM + shiftM, rear.targetLateralM + shiftM, front);
 }
 
 export function findLeader({ car, vehicles }: Simulation, follower: Vehicle): Vehicle | null {
@@ -65,16 +76,16 @@ interface GapRequirement {
   reactionSec: number;
 }
 
-function isInSamePath(first: Vehicle, second: Vehicle): boolean {
-  return first.distanceM < second.distanceM ? isInPath(first, second) : isInPath(second, first);
-}
-
 /** A motorbike that shares a lane is in the way too, unlike the vehicle directly ahead or behind. */
 function blocksLaneChange(vehicle: Vehicle, lane: number, other: Vehicle): boolean {
-  const targetLateralM = vehicle.targetLateralM + (lane - vehicle.lane) * LANE_WIDTH_M;
+  const shiftM = getShiftBetween(vehicle, other);
+  if (shiftM === null) return false;
+  const currentM = vehicle.lateralM + shiftM;
+  const oldTargetM = vehicle.targetLateralM + shiftM;
+  const newTargetM = oldTargetM + (lane - vehicle.lane) * LANE_WIDTH_M;
   return (
-    isInSamePath({ ...vehicle, lateralM: targetLateralM, targetLateralM }, other) ||
-    (isInSamePath({ ...vehicle, targetLateralM }, other) && !isInSamePath(vehicle, other))
+    sweepsPath(vehicle, newTargetM, newTargetM, other) ||
+    (sweepsPath(vehicle, currentM, newTargetM, other) && !sweepsPath(vehicle, currentM, oldTargetM, other))
   );
 }
 

@@ -2,7 +2,7 @@ import { type Arc, getArcPose, getPathPose, ORIGIN, type Pose, toRadians } from 
 import type { Landmark } from '../landmarks';
 import type { CrossSection, Marking, Section, SectionExit, Strip } from '../sectionTypes';
 import { getDefaultLimit, isDefaultLimit } from '../speedLimits';
-import { appendSection, getSectionAt, getTravelDistance, type Layout } from './layout';
+import { appendSection, getSectionAt, getTravelDistance, type Layout, updateProfile } from './layout';
 
 const MIN_TAPER_M = 36;
 const TAPER_SEC = 2.5;
@@ -33,7 +33,7 @@ export function createStrip(arc: Arc, crossSection: CrossSection, overrides?: Pa
   };
 }
 
-export function createThroughExit(arc: Arc, clearM: number): SectionExit {
+function createThroughExit(arc: Arc, clearM: number): SectionExit {
   return { direction: 'straight', path: [arc], pathLateralM: 0, end: getArcPose(arc, arc.lengthM), clearM };
 }
 
@@ -79,9 +79,9 @@ export function addRunOut(layout: Layout): void {
 export function addTaper(layout: Layout, changes: Partial<CrossSection>): Section {
   const lengthM = Math.max(MIN_TAPER_M, getTravelDistance(layout, TAPER_SEC));
   const section = addRoad(layout, { lengthM, hasSolidCenterLine: true });
-  const profile = { ...layout.profile, ...changes };
-  const limit = isDefaultLimit(profile.limit) ? getDefaultLimit(profile.setting, profile) : profile.limit;
-  layout.profile = { ...profile, limit };
+  updateProfile(layout, changes);
+  const { setting, limit } = layout.profile;
+  if (isDefaultLimit(limit)) updateProfile(layout, { limit: getDefaultLimit(setting, layout.profile) });
   section.endCrossSection = layout.profile;
   section.strips[0].to = layout.profile;
   return section;

@@ -37,6 +37,10 @@ export function appendSection(layout: Layout, parts: SectionParts): Section {
   return section;
 }
 
+export function updateProfile(layout: Layout, changes: Partial<RoadProfile>): void {
+  layout.profile = { ...layout.profile, ...changes };
+}
+
 /** Returns the whole metres that a car covers in `durationSec` at the limit in force. */
 export function getTravelDistance(layout: Layout, durationSec: number): number {
   return Math.ceil(toMps(layout.profile.limit.maxKmh) * durationSec);

@@ -7,7 +7,7 @@ import {
   MIN_SPEED_RANGE_KMH,
 } from '../speedLimits';
 import { addTimedRoad } from './carriageway';
-import type { Layout } from './layout';
+import { type Layout, updateProfile } from './layout';
 import { addSign } from './signs';
 
 export const MAX_LIMIT_STEP_KMH = 20;
@@ -17,11 +17,11 @@ const LOWEST_LIMIT_KMH = 30;
 const ENFORCEMENT_SEC = 3;
 
 export function updateLimit(layout: Layout, changes: Partial<SpeedLimit>): void {
-  layout.profile = { ...layout.profile, limit: { ...layout.profile.limit, ...changes } };
+  updateProfile(layout, { limit: { ...layout.profile.limit, ...changes } });
 }
 
 export function restoreDefaultLimit(layout: Layout): void {
-  layout.profile = { ...layout.profile, limit: getDefaultLimit(layout.profile.setting, layout.profile) };
+  updateProfile(layout, { limit: getDefaultLimit(layout.profile.setting, layout.profile) });
 }
 
 /** Returns the maximum one step below the one in force. */

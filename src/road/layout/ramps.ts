@@ -14,7 +14,7 @@ import type { CrossSection, Junction, RoadProfile, Section, Strip } from '../sec
 import { getLimitFaces } from '../speedLimits';
 import { addRoad, createStrip, getApproachLength, getExitPose } from './carriageway';
 import type { JunctionSection } from './junction';
-import { appendSection, type Layout } from './layout';
+import { appendSection, type Layout, updateProfile } from './layout';
 import { mountSign, POST_SETBACK_M } from './signs';
 
 export const RAMP: CrossSection = { lanes: 1, oncomingLanes: 0, medianM: 0, shoulderM: 0 };
@@ -37,7 +37,7 @@ export function addEntryRamp(
   layout: Layout,
   { lanes, lengthM }: { lanes: number; lengthM: number },
 ): Section {
-  layout.profile = { ...layout.profile, setting: 'expressway' };
+  updateProfile(layout, { setting: 'expressway' });
   const path = createPath(ORIGIN, [RAMP_STRAIGHT, RAMP_BEND]);
   const rampLengthM = getPathLength(path);
   const end = getPathPose(path, rampLengthM, -lanes * LANE_WIDTH_M);
@@ -48,7 +48,7 @@ export function addEntryRamp(
     strips: [...createMergingStrips(path, main), createStrip(mainArc, main)],
     exits: [{ direction: 'straight', path, pathLateralM: 0, end, clearM: layout.endM }],
   });
-  layout.profile = { ...layout.profile, ...main, lanes: lanes + 1 };
+  updateProfile(layout, { ...main, lanes: lanes + 1 });
   const section = addRoad(layout, { lengthM });
   section.laneShift = lanes;
   return section;
@@ -61,7 +61,7 @@ export function addJoiningRamp(layout: Layout, lengthM: number): void {
   const bendStart = getArcPose({ ...RAMP_BEND, start: end }, -RAMP_BEND.lengthM);
   const path = createPath(offsetPose(bendStart, 0, -RAMP_STRAIGHT.lengthM), [RAMP_STRAIGHT, RAMP_BEND]);
   addRoad(layout, { lengthM }).strips.push(...createMergingStrips(path, layout.profile));
-  layout.profile = { ...layout.profile, lanes: lanes + 1 };
+  updateProfile(layout, { lanes: lanes + 1 });
 }
 
 /** Each arm repeats the limit, far enough behind the exit's own gantry not to be hidden by it. */
@@ -80,9 +80,11 @@ function repeatLimitOnArms(layout: Layout, section: JunctionSection): void {
   });
 }
 
-/** Adds an exit ramp from the right lane. Both arms taper to `end`, so the same road follows either exit. */
-export function addFork(layout: Layout, end: RoadProfile): JunctionSection {
+/** Adds an exit ramp from the right lane. Both arms end with `changes`, so the same road follows either exit. */
+export function addFork(layout: Layout, changes: Partial<RoadProfile>): JunctionSection {
   const { profile, endM: startM } = layout;
+  updateProfile(layout, changes);
+  const end = layout.profile;
   const rampOffsetM = (profile.lanes - 1) * LANE_WIDTH_M;
   const shapes = [FORK_APPROACH, RAMP_BEND, RAMP_STRAIGHT, RAMP_TAPER];
   const lengthM = getPathLength(shapes);
@@ -100,7 +102,7 @@ export function addFork(layout: Layout, end: RoadProfile): JunctionSection {
   const section = appendSection(layout, {
     lengthM,
     junction,
-    endCrossSection: end,
+    profile,
     strips: [
       createStrip(mainPath[0], profile),
       createStrip(mainPath[1], profile, { to: end }),
@@ -130,7 +132,6 @@ export function addFork(layout: Layout, end: RoadProfile): JunctionSection {
     ],
   }) as JunctionSection;
   repeatLimitOnArms(layout, section);
-  layout.profile = end;
   addRoad(layout, { lengthM: FORK_RUN_OUT_M });
   return section;
 }

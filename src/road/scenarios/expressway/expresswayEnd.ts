@@ -1,6 +1,6 @@
 import { createCrossSection } from '../../crossSection';
 import { addApproach, addRoad, addTaper } from '../../layout/carriageway';
-import type { Layout } from '../../layout/layout';
+import { type Layout, updateProfile } from '../../layout/layout';
 import { addEndOfMinimum, addSpeedLimit } from '../../layout/limits';
 import { addSign, createFaces, postSign } from '../../layout/signs';
 import type { Scenario } from '../scenario';
@@ -29,7 +29,7 @@ export const expresswayEnd: Scenario = {
     if (announcedEndM === null) addApproach(layout);
     else addRoad(layout, { lengthM: announcedEndM - layout.endM });
     postSign(layout, createFaces('ie453b'));
-    layout.profile = { ...layout.profile, setting: 'rural' };
+    updateProfile(layout, { setting: 'rural' });
     return addTaper(layout, createCrossSection('rural', layout.profile.lanes)).startM;
   },
 };

@@ -7,7 +7,6 @@ import type { Layout } from '../../layout/layout';
 import { addFork, FORK_APPROACH } from '../../layout/ramps';
 import { mountSign, postSign } from '../../layout/signs';
 import { getSectionEnd } from '../../placement';
-import type { RoadProfile } from '../../sectionTypes';
 import { createSpeedFace } from '../../speedLimits';
 import { getSignRow, type Scenario, type SignRow } from '../scenario';
 import { addCountryLimits } from './expresswayEnd';
@@ -57,12 +56,8 @@ const SIGNS: Record<string, ExitSign> = {
 /** IE.453b ends the expressway on both arms, or IE.452 opens the next one at the end of the ramp. */
 function addSignedFork(layout: Layout, isLeaving: boolean): JunctionSection {
   const { profile } = layout;
-  const countryRoad: RoadProfile = {
-    ...profile,
-    ...createCrossSection('rural', profile.lanes),
-    setting: 'rural',
-  };
-  const section = addFork(layout, isLeaving ? countryRoad : profile);
+  const countryRoad = { ...createCrossSection('rural', profile.lanes), setting: 'rural' } as const;
+  const section = addFork(layout, isLeaving ? countryRoad : {});
   const face = isLeaving ? { signId: 'ie453b' } : createSpeedFace('ie452', profile.limit.maxKmh);
   for (const exit of section.exits.filter(({ direction }) => isLeaving || direction === 'right')) {
     mountSign(section, exit, {

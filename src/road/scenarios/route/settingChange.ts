@@ -1,13 +1,13 @@
 import type { ScenarioRequest } from '../../../content/levelTypes';
 import { type Setting, SETTINGS } from '../../../content/types';
 import { addApproach } from '../../layout/carriageway';
-import type { Layout } from '../../layout/layout';
+import { type Layout, updateProfile } from '../../layout/layout';
 import { OFF_EXPRESSWAY, type Scenario } from '../scenario';
 
 /** Enters the setting that the request's variant names, or else `defaultSetting`. */
 export function enterSetting(layout: Layout, { variant }: ScenarioRequest, defaultSetting: Setting): void {
   const setting = SETTINGS.find((name) => name === variant) ?? defaultSetting;
-  layout.profile = { ...layout.profile, setting };
+  updateProfile(layout, { setting });
 }
 
 /** Changes between two settings that share their rules, so it needs no sign. The variant is the new setting. */

@@ -1,18 +1,29 @@
+// The long drives share one file, because V8 optimises the simulation anew in each, which takes seconds of CPU.
 import difference from 'lodash/difference';
 import times from 'lodash/times';
+import uniq from 'lodash/uniq';
 
+import { getFineRule } from '../../src/content/fineRules';
+import { LEVELS } from '../../src/content/levels';
 import { getSignsInGroup, SIGNS } from '../../src/content/signs';
-import { SIGN_GROUPS } from '../../src/content/types';
+import { MAX_LICENCE_POINTS, SIGN_GROUPS } from '../../src/content/types';
 import { createRunSimulation } from '../../src/drive/runSimulation';
 import type { RunRequest } from '../../src/road/types';
+import { getStars } from '../../src/simulation/scoring';
+import type { Simulation } from '../../src/simulation/types';
 import { auditLawfulRun, auditRandomRun } from '../drivers/auditRun';
-import { createLawfulDriver } from '../drivers/drivers';
+import { createConstantSpeedDriver, createLawfulDriver, createSignIgnoringDriver } from '../drivers/drivers';
 import { runDriver } from '../drivers/runDriver';
 import { createTrafficMonitor } from '../drivers/trafficMonitor';
 
+const SEEDS = [1, 2, 3];
 // More than any sign's situation takes, so that a run uses up its pool.
 const MINUTES_PER_SIGN = 0.6;
 const ENDLESS: RunRequest = { mode: 'endless' };
+
+const hasFine = ({ violations }: Simulation) =>
+  violations.some(({ fineRuleId }) => getFineRule(fineRuleId).fineMinVnd > 0);
+const hasLostPoints = ({ points }: Simulation) => points < MAX_LICENCE_POINTS;
 
 function countReachableObjects(root: object): number {
   const objects = new Set([root]);
@@ -21,6 +32,34 @@ function countReachableObjects(root: object): number {
   }
   return objects.size;
 }
+
+describe.each(LEVELS)('level $id', ({ id: levelId, segments }) => {
+  const limitsKmh = uniq(segments.map(({ speedMax }) => speedMax));
+
+  test.each(SEEDS)('is finished in time, with no violation and no fault of traffic, on seed %d', (seed) => {
+    expect(auditLawfulRun(createRunSimulation({ mode: 'level', levelId }, seed))).toEqual([]);
+  });
+
+  test('fines a driver who ignores signs', () => {
+    const simulation = createRunSimulation({ mode: 'level', levelId }, levelId);
+
+    runDriver(simulation, createSignIgnoringDriver(), { until: hasFine });
+
+    expect(hasFine(simulation)).toBe(true);
+  });
+
+  test.each(limitsKmh)('gives no three stars for holding %d km/h in one lane', (speedKmh) => {
+    const simulation = createRunSimulation({ mode: 'level', levelId }, 1);
+
+    runDriver(simulation, createConstantSpeedDriver(speedKmh), { until: hasLostPoints });
+
+    expect(getStars(simulation)).toBeLessThan(3);
+  });
+
+  test('has no fault of traffic and no deadlock under random input', () => {
+    expect(auditRandomRun(createRunSimulation({ mode: 'level', levelId }, levelId))).toEqual([]);
+  });
+});
 
 describe.each(SIGN_GROUPS)('Practice with the group %s', (group) => {
   const signIds = getSignsInGroup(group).map(({ id }) => id);
