@@ -139,7 +139,9 @@ export function createDriveSession(options: DriveSessionOptions) {
     },
 
     pressButton(button: DriverInput['presses'][number]): void {
-      if (!isPaused && countdownMs <= 0) simulation.input.presses.push(button);
+      if (isPaused || countdownMs > 0) return;
+      messages.handlePress();
+      simulation.input.presses.push(button);
     },
 
     chooseQuizOption(signId: string): void {

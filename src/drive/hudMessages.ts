@@ -1,21 +1,24 @@
 import type { ControlHint } from '../content/levelTypes';
 import { findExit } from '../road/placement';
 import { findJunctionAhead, findLaneEnd } from '../simulation/lookahead';
+import { findCheckNear } from '../simulation/rules/checks';
 import { getIntendedTurn } from '../simulation/steering';
 import { toStepCount } from '../simulation/timing';
 import type { Car, Simulation, SimulationEvent, Violation } from '../simulation/types';
+import { getFront } from '../simulation/vehicle';
 
 const BANNER_DURATION_SEC = 4;
-const DEFAULT_NOTICE_DURATION_SEC = 5;
-/** A blocked lane can be free a moment later; the turn hint must last until its arrow appears. */
-const NOTICE_DURATIONS_SEC: Partial<Record<Notice['name'], number>> = { laneBlocked: 1.5, turn: 9 };
+const NOTICE_DURATION_SEC = 5;
+/** A blocked lane can be free a moment later. */
+const LANE_BLOCKED_DURATION_SEC = 1.5;
 const DEAD_END_RANGE_M = 10;
+const EARLY_STOP_RANGE = { fromM: -50, toM: 0 };
 
 type StopManeuver = 'stop' | 'park';
 
 export type Notice =
   | { name: ControlHint | 'slow' | 'laneBlocked' | 'laneClosed' | 'turnRequired' }
-  | { name: StopManeuver | 'driveOn' | 'rerouted' }
+  | { name: StopManeuver | 'earlyStop' | 'driveOn' | 'rerouted' }
   | { name: 'timePenalty'; penaltySec: number };
 
 interface Message<Content> {
@@ -27,6 +30,7 @@ interface Message<Content> {
 export function createHudMessages(simulation: Simulation) {
   let banner: Message<Violation> | null = null;
   let notice: Message<Notice> | null = null;
+  let controlHint: { content: Notice; endM: number } | null = null;
   const shownNoticeNames = new Set<Notice['name']>();
 
   function createMessage<Content>(content: Content, durationSec: number): Message<Content> {
@@ -34,28 +38,48 @@ export function createHudMessages(simulation: Simulation) {
   }
 
   function getContent<Content>(message: Message<Content> | null): Content | null {
-    // A learner who has not yet found the accelerator still needs its hint.
-    return message && (simulation.stepCount < message.endStep || !simulation.car.hasMoved)
-      ? message.content
-      : null;
+    return message && simulation.stepCount < message.endStep ? message.content : null;
+  }
+
+  function showNotice(content: Notice): void {
+    // One explanation a run of how to stop or park is enough.
+    if (isStopManeuver(content.name) && shownNoticeNames.has(content.name)) return;
+    shownNoticeNames.add(content.name);
+    notice = createMessage(
+      content,
+      content.name === 'laneBlocked' ? LANE_BLOCKED_DURATION_SEC : NOTICE_DURATION_SEC,
+    );
+  }
+
+  /** A control's hint lasts until the position that needs the control, however slowly the learner drives. */
+  function getControlHint(car: Car): Notice | null {
+    return controlHint && getFront(car) < controlHint.endM && !car.selectedTurn ? controlHint.content : null;
   }
 
   return {
     handleEvent(event: SimulationEvent): void {
-      if ('violation' in event) banner = createMessage(event.violation, BANNER_DURATION_SEC);
-      const content = findNotice(event);
-      // One explanation a run of how to stop or park is enough.
-      if (!content || (isStopManeuver(content.name) && shownNoticeNames.has(content.name))) return;
-      shownNoticeNames.add(content.name);
-      notice = createMessage(content, NOTICE_DURATIONS_SEC[content.name] ?? DEFAULT_NOTICE_DURATION_SEC);
+      if ('violation' in event) {
+        banner = createMessage(event.violation, BANNER_DURATION_SEC);
+      } else if (event.type === 'hintIssued' && event.hint !== 'slow') {
+        controlHint = { content: { name: event.hint }, endM: simulation.situation.anchorM };
+      } else {
+        const content = findNotice(event);
+        if (content) showNotice(content);
+      }
+    },
+
+    /** A refusal answers only the press that caused it. */
+    handlePress(): void {
+      if (notice?.content.name === 'laneBlocked') notice = null;
     },
 
     readMessages() {
       const { car, direction, quiz, outcome } = simulation;
-      if (notice?.content.name === 'turn' && car.selectedTurn) notice = null;
       const violation = getContent(banner);
       const visibleNotice =
-        violation || quiz || outcome ? null : (getContent(notice) ?? findDeadEndNotice(car));
+        violation || quiz || outcome
+          ? null
+          : (getContent(notice) ?? findStandstillNotice(simulation) ?? getControlHint(car));
       return {
         violation,
         notice: visibleNotice,
@@ -65,9 +89,12 @@ export function createHudMessages(simulation: Simulation) {
   };
 }
 
-/** Explains why a car that has stopped by itself does not answer the accelerator. */
-function findDeadEndNotice(car: Car): Notice | null {
+/** Explains why a stop does not count, or why a car that has stopped by itself does not answer the accelerator. */
+function findStandstillNotice(simulation: Simulation): Notice | null {
+  const { car, ruleMemory } = simulation;
   if (car.stoppedStepCount === 0) return null;
+  const stopLine = findCheckNear(simulation, 'stopLine', EARLY_STOP_RANGE);
+  if (stopLine && stopLine.atM !== ruleMemory.servedLineM) return { name: 'earlyStop' };
   const section = findJunctionAhead(car, DEAD_END_RANGE_M);
   if (section && !findExit(section, 'straight') && !getIntendedTurn(car)) return { name: 'turnRequired' };
   return findLaneEnd(car, car.lane, DEAD_END_RANGE_M) && { name: 'laneClosed' };

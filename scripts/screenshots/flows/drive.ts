@@ -23,7 +23,7 @@ import {
 } from '../../../test/support/autopilot';
 import type { Flow, PreviewDriver } from '../previewDriver';
 
-const LEVEL_IDS = { parking: 7, railway: 8, expressway: 10, night: 14 };
+const LEVEL_IDS = { parking: 7, railway: 8, expressway: 10, oldQuarter: 11, night: 14 };
 /** Long enough for the HUD to show the simulation's state, or for the view to follow the HUD's layout. */
 const HUD_DELAY = { durationSec: 0.3 };
 const LAYOUT_DELAY_MS = 300;
@@ -86,6 +86,9 @@ export const captureDrive: Flow = async (preview) => {
   await saveScreenshot('drive-paused');
   await pressControl(t('drive.pauseMenu.resume'));
   await preview.findControl(t('drive.pauseMenu.resume')).waitFor({ state: 'detached' });
+  await driveWith(driver, { until: ({ car }) => getApproachingSigns(car)[0]?.faces[0].signId === 'r122' });
+  await driveWith(createPedalDriver('brake'), { until: ({ car }) => car.speedKmh === 0 });
+  await saveDrive(preview, autopilot, 'early-stop');
   await driveWith(driver);
   await saveEnding(preview, touchscreen, 'finish');
   await driveToResult(driver);
@@ -123,21 +126,30 @@ export const captureViolations: Flow = async (preview) => {
 export const captureSituations: Flow = async (preview) => {
   const night = await startLevel(preview, LEVEL_IDS.night);
   await night.driveWith(createPedalDriver('accelerator'), { until: hasViolation });
+  await night.driveWith(coastingDriver, HUD_DELAY);
   await saveDrive(preview, night, 'night-violation', createPedalDriver('decelerator'));
   await night.driveWith(createLawfulDriver(), { until: hasQuiz });
   await night.driveWith(coastingDriver, { durationSec: 8 });
   await saveDrive(preview, night, 'night-quiz-timeout');
 
   const parking = await startLevel(preview, LEVEL_IDS.parking);
+  await parking.driveWith(createLawfulDriver(), { until: ({ direction }) => direction?.maneuver === 'park' });
+  await saveDrive(preview, parking, 'park-hint');
   await parking.driveWith(createLawfulDriver(), { until: canPark });
   await saveDrive(preview, parking, 'park');
   await parking.driveWith(createLawfulDriver(), {
     until: ({ direction }) => direction?.condition !== undefined,
   });
-  await saveDrive(preview, parking, 'park-hint');
+  await saveDrive(preview, parking, 'park-condition');
   await parking.driveWith(createPedalDriver('accelerator'), { until: hasViolation });
   await parking.driveWith(coastingDriver, { until: ({ car }) => getApproachingSigns(car).length > 0 });
   await saveDrive(preview, parking, 'direction-and-violation');
+
+  const oldQuarter = await startLevel(preview, LEVEL_IDS.oldQuarter);
+  const isNearPlate = ({ car, direction }: Simulation) =>
+    direction !== null && getApproachingSigns(car).some(({ faces }) => faces.length > 1);
+  await oldQuarter.driveWith(createLawfulDriver(), { until: isNearPlate });
+  await saveDrive(preview, oldQuarter, 'direction-and-plate');
 
   const expressway = await startLevel(preview, LEVEL_IDS.expressway);
   const isNearExpresswaySign = ({ car }: Simulation) =>

@@ -14,19 +14,14 @@ import { TouchButton } from './TouchButton';
 
 const CONTROL_SIZE = 72;
 const ARROW_SIZE = 30;
-const RING_WIDTH = 4;
+const RING_WIDTH = 3;
 /** A screen reader cannot hold a button, so its activation holds the pedal for this long. */
 const ACTIVATION_HOLD_MS = 1000;
 
 const PEDALS = {
-  accelerator: { input: 'isAccelerating', icon: 'add', height: 88, noticeNames: ['accelerator', 'driveOn'] },
-  decelerator: {
-    input: 'isDecelerating',
-    icon: 'remove',
-    height: CONTROL_SIZE,
-    noticeNames: ['decelerator'],
-  },
-  brake: { input: 'isBraking', icon: 'hand-left', height: CONTROL_SIZE, noticeNames: ['brake'] },
+  accelerator: { input: 'isAccelerating', icon: 'add', height: 88 },
+  decelerator: { input: 'isDecelerating', icon: 'remove', height: CONTROL_SIZE },
+  brake: { input: 'isBraking', icon: 'hand-left', height: CONTROL_SIZE },
 } as const;
 const ENGAGED_COLORS = { surface: colors.accent, text: colors.onAccent };
 const BRAKE_COLORS = { surface: colors.danger, text: colors.textInverse };
@@ -38,7 +33,7 @@ type PedalName = keyof typeof PEDALS;
 export function PedalButton({ name }: { name: PedalName }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { input, height, noticeNames } = PEDALS[name];
+  const { input, height } = PEDALS[name];
   const pressPedal = useCallback(() => session.setPedal(input, true), [session, input]);
   const releasePedal = useCallback(() => session.setPedal(input, false), [session, input]);
 
@@ -56,7 +51,7 @@ export function PedalButton({ name }: { name: PedalName }) {
       style={[styles.control, { height }]}
       pressedOverlay={<PedalFace name={name} isEngaged />}
     >
-      <HintRing noticeNames={noticeNames} />
+      <HintRing noticeName={name} />
       <PedalFace name={name} />
     </TouchButton>
   );
@@ -96,7 +91,7 @@ export function SteeringButton({ side }: { side: Side }) {
       onPress={pressButton}
       style={[styles.control, { backgroundColor: isSelected ? colors.accent : surface }]}
     >
-      <HintRing noticeNames={turn ? ['turn', 'turnRequired'] : ['lane', 'laneClosed']} />
+      <HintRing noticeName={turn ? 'turn' : 'lane'} />
       {turn ? (
         <ManeuverIcon maneuver={turn} size={ARROW_SIZE} color={content} />
       ) : (
@@ -126,9 +121,8 @@ export function ParkButton() {
 }
 
 /** Outlines its parent while the notice talks about that control. */
-function HintRing({ noticeNames }: { noticeNames: readonly Notice['name'][] }) {
-  const notice = useHud('notice');
-  return notice && noticeNames.includes(notice.name) && <View style={styles.ring} />;
+function HintRing({ noticeName }: { noticeName: Notice['name'] }) {
+  return useHud('notice')?.name === noticeName && <View style={styles.ring} />;
 }
 
 const RING = {

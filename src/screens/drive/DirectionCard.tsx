@@ -105,5 +105,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   instruction: { flexShrink: 1 },
-  gauge: { position: 'absolute', left: radius.card, right: radius.card, bottom: 0, height: 3 },
+  gauge: {
+    position: 'absolute',
+    left: radius.card,
+    right: radius.card,
+    bottom: 0,
+    height: 3,
+    backgroundColor: 'transparent',
+  },
 });

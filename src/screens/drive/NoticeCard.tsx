@@ -16,6 +16,7 @@ const NOTICE_ICONS: Record<Notice['name'], IconName> = {
   decelerator: 'remove',
   slow: 'eye',
   brake: 'hand-left',
+  earlyStop: 'arrow-up',
   stop: 'hand-left',
   park: 'hand-left',
   lane: 'code',

@@ -61,7 +61,7 @@ export function ViolationBanner() {
           {describeViolation()}
         </HudText>
         {!deductsPoints && (
-          <HudText variant="caption" color={colors.textInverse}>
+          <HudText variant="footnoteStrong" color={colors.textInverse}>
             {formatLicenceSanction(fineRule, t)}
           </HudText>
         )}
