@@ -9,7 +9,7 @@ import type { Placement } from '../../src/road/placement';
 import type { SignMount } from '../../src/road/sectionTypes';
 import type { Road } from '../../src/road/types';
 import { toMps } from '../../src/road/units';
-import { type Camera, createCamera, followCar, getViewpoint } from '../../src/scene/camera';
+import { createCamera, followCar, getViewpoint } from '../../src/scene/camera';
 import type { Box } from '../../src/scene/graphics/shapes';
 import { collectProps, type DrawItem } from '../../src/scene/props/drawList';
 import { createSignProps } from '../../src/scene/signs/signProps';
@@ -19,7 +19,7 @@ import { getNearbyPlacements } from '../../src/scene/world/nearbyPlacements';
 import { PEDAL_KMH_PER_SEC, TURN_SPEED_KMH } from '../../src/simulation/kinematics';
 import { getSpeedMax } from '../../src/simulation/rules/speeding';
 import { createSimulation } from '../../src/simulation/simulation';
-import type { Car, Simulation } from '../../src/simulation/types';
+import type { Car } from '../../src/simulation/types';
 import { getFront, moveForward, setLane } from '../../src/simulation/vehicle';
 import { createImageFrame } from './imageCanvas';
 

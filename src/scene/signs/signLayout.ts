@@ -13,7 +13,8 @@ const READING_SEC = 3.5;
 const MIN_READING_DEPTH_M = 56;
 const GROWTH = { exponent: 0.4, maxRatio: 1.65 };
 const PLATE_SIZE_RATIO = 1.05;
-const FACE_GAP_RATIO = 0.1;
+// The white rims of two faces overlap, so that no sliver of scenery flickers between them.
+const FACE_GAP_RATIO = 0.07;
 
 /** One face, in multiples of the sign size. `bottom` is measured up from the bottom of its stack. */
 export interface FaceLayout {
