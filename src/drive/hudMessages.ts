@@ -4,7 +4,7 @@ import { findJunctionAhead, findLaneEnd } from '../simulation/lookahead';
 import { findCheckNear } from '../simulation/rules/checks';
 import { getIntendedTurn } from '../simulation/steering';
 import { toStepCount } from '../simulation/timing';
-import type { Car, Simulation, SimulationEvent, Violation } from '../simulation/types';
+import type { Simulation, SimulationEvent, Violation } from '../simulation/types';
 import { getFront } from '../simulation/vehicle';
 
 const BANNER_DURATION_SEC = 4;
@@ -52,8 +52,11 @@ export function createHudMessages(simulation: Simulation) {
   }
 
   /** A control's hint lasts until the position that needs the control, however slowly the learner drives. */
-  function getControlHint(car: Car): Notice | null {
-    return controlHint && getFront(car) < controlHint.endM && !car.selectedTurn ? controlHint.content : null;
+  function getControlHint({ car, lights }: Simulation): Notice | null {
+    if (!controlHint || getFront(car) >= controlHint.endM || car.selectedTurn) return null;
+    const { content, endM } = controlHint;
+    const isGreen = lights.some(({ lineM, color }) => lineM === endM && color === 'green');
+    return content.name === 'brake' && isGreen ? null : content;
   }
 
   return {
@@ -74,12 +77,12 @@ export function createHudMessages(simulation: Simulation) {
     },
 
     readMessages() {
-      const { car, direction, quiz, outcome } = simulation;
+      const { direction, quiz, outcome } = simulation;
       const violation = getContent(banner);
       const visibleNotice =
         violation || quiz || outcome
           ? null
-          : (getContent(notice) ?? findStandstillNotice(simulation) ?? getControlHint(car));
+          : (getContent(notice) ?? findStandstillNotice(simulation) ?? getControlHint(simulation));
       return {
         violation,
         notice: visibleNotice,

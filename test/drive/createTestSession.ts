@@ -1,5 +1,6 @@
 import { createDriveSession } from '../../src/drive/driveSession';
 import { COUNTDOWN_MS } from '../../src/drive/timings';
+import type { SituationSpec } from '../../src/road/types';
 import type { Simulation } from '../../src/simulation/types';
 import { applyControls } from '../drivers/runDriver';
 import type { Driver } from '../drivers/types';
@@ -47,6 +48,10 @@ export async function createTestSession(options: Partial<Parameters<typeof creat
     driveUntil,
     exceedSpeedLimit: () => driveUntil(createPedalDriver('accelerator'), hasViolation),
   };
+}
+
+export function createRetrySession(situation: SituationSpec) {
+  return createTestSession({ request: { mode: 'retry', mistakeId: 'mistake', situation } });
 }
 
 /** The fakes settle within microtasks. */

@@ -40,7 +40,7 @@ export function DirectionCard() {
           color={surface}
         />
       }
-      accessory={!isCollapsed && <Progress />}
+      accessory={!isCollapsed && <Progress borderRadius={layout.tileRadius + layout.padding} />}
     >
       <View style={isCollapsed && styles.row}>
         <View style={styles.row}>
@@ -80,8 +80,13 @@ function Distance({ variants }: Pick<CardLayout, 'variants'>) {
   );
 }
 
-function Progress() {
-  return <Gauge percent={useHud('directionPercent')} style={styles.gauge} />;
+/** Runs along the card's lower edge, clipped to its corners. */
+function Progress({ borderRadius }: { borderRadius: number }) {
+  return (
+    <View style={[styles.gaugeClip, { borderRadius }]}>
+      <Gauge percent={useHud('directionPercent')} style={styles.gauge} />
+    </View>
+  );
 }
 
 function describeDirection(
@@ -105,12 +110,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   instruction: { flexShrink: 1 },
-  gauge: {
-    position: 'absolute',
-    left: radius.card,
-    right: radius.card,
-    bottom: 0,
-    height: 3,
-    backgroundColor: 'transparent',
-  },
+  gaugeClip: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+  gauge: { height: 3, backgroundColor: 'transparent' },
 });
