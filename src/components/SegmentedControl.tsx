@@ -1,5 +1,5 @@
-import chunk from 'lodash/chunk';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { colors, radius, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -8,44 +8,53 @@ import { Fade } from './Fade';
 
 const THUMB_INSET = 3;
 
-/** Fills the page's width. When the labels need more, the second half of the segments wraps to a second row. */
+/** Fills the page's width, and wraps to another row when its labels need more. */
 export function SegmentedControl<Value extends string | number>(props: ChoiceProps<Value>) {
   const { label, values, selectedValue, getLabel, onSelect } = props;
-  const halves = chunk(values, Math.ceil(values.length / 2));
+  // It holds the labels and not a flag, because those of another language may fit.
+  const [wrappedLabels, setWrappedLabels] = useState<string | null>(null);
+  const labels = values.map(getLabel).join();
 
-  function renderSegment(value: Value) {
-    const isSelected = value === selectedValue;
-    return (
-      <Pressable
-        key={value}
-        role="radio"
-        aria-label={getLabel(value)}
-        aria-checked={isSelected}
-        onPress={() => onSelect(value)}
-        style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
-      >
-        <Fade isVisible={isSelected} style={styles.thumb} />
-        <AppText variant="footnoteStrong" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
-          {getLabel(value)}
-        </AppText>
-      </Pressable>
-    );
+  function detectWrap({ nativeEvent }: LayoutChangeEvent) {
+    if (nativeEvent.layout.y > 0) setWrappedLabels(labels);
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.row, styles.track]}>
-      {halves.map((half) => (
-        <View key={half[0]} style={[styles.row, { flexGrow: half.length }]}>
-          {half.map(renderSegment)}
-        </View>
-      ))}
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Pressable
+            key={value}
+            role="radio"
+            aria-label={getLabel(value)}
+            aria-checked={isSelected}
+            onLayout={detectWrap}
+            onPress={() => onSelect(value)}
+            style={({ pressed }) => [
+              styles.segment,
+              labels === wrappedLabels && styles.wrappedSegment,
+              pressed && styles.pressed,
+            ]}
+          >
+            <Fade isVisible={isSelected} style={styles.thumb} />
+            <AppText variant="footnoteStrong" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
+              {getLabel(value)}
+            </AppText>
+          </Pressable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap' },
-  track: { borderRadius: sizes.touchTarget / 2, backgroundColor: colors.control },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.control,
+  },
   segment: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
@@ -55,6 +64,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: THUMB_INSET + spacing.xs,
     borderRadius: radius.round,
   },
+  // More than a quarter, so that five segments wrap as three and two, not as four and one.
+  wrappedSegment: { minWidth: '26%' },
   pressed: { backgroundColor: colors.divider },
   thumb: {
     ...shadows.thumb,
