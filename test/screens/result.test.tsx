@@ -117,7 +117,7 @@ test('a timeout shows the distance to the finish', async () => {
   expect(screen.getByText('300 m short of the finish')).toBeOnTheScreen();
 });
 
-test('an unfinished run without a sign or a violation shows an empty state', async () => {
+test('a level that ends without a sign or a violation shows an empty state', async () => {
   await renderResult({ outcome: 'timeout', violations: [], signs: [] });
 
   expect(screen.getByText('No signs met yet')).toBeOnTheScreen();

@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderRadius: radius.card,
-    backgroundColor: colors.page,
+    borderWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerSoft,
   },
   message: { flex: 1, marginLeft: spacing.md },
 });

@@ -17,6 +17,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
   const { summary } = route.params;
   const { request, outcome, violations, signs } = summary;
   const kind = getResultKind(summary);
+  const hasHeadingIllustration = request.mode === 'practice' || request.mode === 'retry';
 
   // After the first tap of a double tap, this screen is no longer focused.
   function startRun(nextRequest: RunRequest) {
@@ -40,7 +41,7 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>) {
         )}
         {violations.length > 0 && <ViolationList summary={summary} />}
         {signs.length > 0 && <SignsMet signs={signs} />}
-        {outcome !== 'finished' && violations.length === 0 && signs.length === 0 && (
+        {!hasHeadingIllustration && violations.length === 0 && signs.length === 0 && (
           <EmptyState
             illustration="car"
             title={t('result.noSignsTitle')}
