@@ -23,7 +23,8 @@ import { collectWorld, createWorld, updateWorld, type World } from './world/worl
  * does not need it, and drops `drawVertices` under such a matrix.
  */
 const CLIP_SCALES = { gpu: 2 ** -14, cpu: 1 };
-const SWEEP_INTERVAL_SEC = 1;
+// After a sweep of the pictures, the next frame must ask for all of them again.
+const SWEEP_INTERVALS_SEC = { images: 1, pictures: 2 };
 // Longer than one frame, because the screen may skip a recorded frame.
 const PREDECODE_SEC = 0.2;
 
@@ -81,7 +82,7 @@ export async function createScene({
   let camera = createCamera(simulation);
   let backdrop = createBackdrop(simulation.car.placement.section.profile.setting, resources.isNight);
   let drawnAtSec = -Infinity;
-  let sweptAtSec = 0;
+  const sweptAtSec = { images: 0, pictures: 0 };
   let drawnQuality: DrawOptions['quality'];
   let cacheEpoch = Symbol();
 
@@ -108,10 +109,14 @@ export async function createScene({
       updateWorld(world, frame, Math.max(1, Math.round(deltaSec / STEP_SEC)));
       drawFrame(frame, world, backdrop);
 
-      if (timeSec - sweptAtSec >= SWEEP_INTERVAL_SEC) {
-        sweptAtSec = timeSec;
+      if (timeSec - sweptAtSec.images >= SWEEP_INTERVALS_SEC.images) {
+        sweptAtSec.images = timeSec;
         void resources.preloadImages(getNearbyImageSources(simulation));
-        resources.sweep();
+        resources.sweepImages();
+      }
+      if (timeSec - sweptAtSec.pictures >= SWEEP_INTERVALS_SEC.pictures) {
+        sweptAtSec.pictures = timeSec;
+        resources.sweepPictures();
         cacheEpoch = Symbol();
       }
     },

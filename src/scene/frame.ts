@@ -17,6 +17,6 @@ export interface Frame {
   hasDecorations: boolean;
   /** The factor for every entry of a perspective matrix, which positions the backend's near plane. */
   clipScale: number;
-  /** Changes with the scene, the quality and each sweep. A picture may be kept for as long as it lasts. */
+  /** Changes with the scene, the quality and each sweep of the pictures, which may be kept while it lasts. */
   cacheEpoch: symbol;
 }

@@ -26,7 +26,7 @@ export interface Artwork {
 export const PICTURE_OFFSET_M = 1024;
 
 // A picture outlasts a turn, after which much of the ground that left the view returns.
-const MAX_IDLE_SWEEP_COUNTS = { image: 3, picture: 6 };
+const MAX_IDLE_SWEEP_COUNTS = { image: 3, picture: 3 };
 
 type PaintFactory = (skia: SkiaApi, isNight: boolean) => SkPaint;
 
@@ -39,8 +39,9 @@ export interface Resources extends PainterTools {
   /** Returns null until the image has loaded. */
   getImage(source: number): SkImage | null;
   preloadImages(sources: number[]): Promise<unknown>;
-  /** Releases the pictures and images that have not been used lately. */
-  sweep(): void;
+  /** Both release what has not been used lately. */
+  sweepPictures(): void;
+  sweepImages(): void;
   dispose(): void;
 }
 
@@ -99,8 +100,8 @@ export async function loadResources(
     getPicture: pictures.get,
     getImage: (source) => images.get(source).image,
     preloadImages: (sources) => Promise.all(sources.map((source) => images.get(source).loading)),
-    sweep() {
-      pictures.sweep();
+    sweepPictures: pictures.sweep,
+    sweepImages() {
       images.sweep();
       sheetCache.sweep();
     },

@@ -91,7 +91,7 @@ interface Vertex {
   x: number;
   y: number;
   modelX: number;
-  modelY: number;
+  belowCameraM: number;
   modelZ: number;
 }
 
@@ -164,7 +164,7 @@ function createVertexLookup(vertices: Vertex[]): (corner: Vector) => Vertex {
     const hash = (modelX * HASH_FACTOR + modelY) * HASH_FACTOR + modelZ;
     const existing = vertexByHash.get(hash);
     if (existing?.modelX === modelX && existing.modelZ === modelZ) return existing;
-    const vertex = { x: 0, y: 0, modelX, modelY, modelZ };
+    const vertex = { x: 0, y: 0, modelX, belowCameraM: CAMERA_HEIGHT_M - modelY, modelZ };
     vertexByHash.set(hash, vertex);
     vertices.push(vertex);
     return vertex;
@@ -178,14 +178,14 @@ function projectVertices(
   sin: number,
   cos: number,
 ): boolean {
-  for (let index = 0; index < vertices.length; index++) {
+  for (let index = 0, count = vertices.length; index < count; index++) {
     const vertex = vertices[index];
     const { modelX, modelZ } = vertex;
     const vertexDepthM = depthM - modelX * sin + modelZ * cos;
     if (vertexDepthM < NEAR_DEPTH_M) return false;
     const unitsPerM = FOCAL_LENGTH / vertexDepthM;
     vertex.x = (rightM + modelX * cos + modelZ * sin) * unitsPerM;
-    vertex.y = (CAMERA_HEIGHT_M - vertex.modelY) * unitsPerM;
+    vertex.y = vertex.belowCameraM * unitsPerM;
   }
   return true;
 }

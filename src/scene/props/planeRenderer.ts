@@ -110,7 +110,7 @@ export function createPlaneRenderer(planes: Plane[]): Prop['draw'] {
 
     const scaledRight = FOCAL_LENGTH * clipScale * rightM;
     const scaledDepth = clipScale * depthM;
-    for (let index = 0; index < orientedPlanes.length; index++) {
+    for (let index = 0, count = orientedPlanes.length; index < count; index++) {
       const { picture, matrix, rightOffset, depthOffset } = orientedPlanes[index];
       matrix[2] = scaledRight + rightOffset;
       matrix[8] = scaledDepth + depthOffset;

@@ -1,7 +1,7 @@
 import type { Pose } from '../../road/geometry';
 import type { Frame } from '../frame';
 import { drawMirroredSpriteInBox, drawSpriteInBox, getSpriteLeft, type Sprite } from '../graphics/sprite';
-import { getRampRatio } from '../interpolation';
+import { getRampRatio, normalizeAngle } from '../interpolation';
 import { CAMERA_HEIGHT_M, FOCAL_LENGTH } from '../viewport';
 import { getNearOpacity, MAX_HALF_FADE_M } from './nearFade';
 import { getCenterDistance, isFacingCamera, type Projection, type Prop } from './prop';
@@ -91,20 +91,14 @@ interface PanelOptions extends SpriteOptions {
 export function createPanel(sprite: Sprite, pose: Pose, options: PanelOptions = {}): Prop {
   const billboard = createBillboard(sprite, pose, options);
   const { radiusM, draw: drawFlat } = billboard;
+  const { hasTwoFronts } = options;
   billboard.draw = (frame, projection) => {
     const { rightM, depthM } = projection;
-    const isReversed = !isFacingCamera(projection);
-    const isFrontVisible = !isReversed || options.hasTwoFronts;
-    if (isFrontVisible && Math.abs(Math.sin(projection.yawRad)) * radiusM < depthM * MAX_FLAT_DEPTH_RATIO) {
-      drawFlat(frame, projection);
-      return;
-    }
+    const yawRad = projection.yawRad + (hasTwoFronts && !isFacingCamera(projection) ? Math.PI : 0);
+    if (Math.abs(normalizeAngle(yawRad)) * radiusM < depthM * MAX_FLAT_DEPTH_RATIO)
+      return drawFlat(frame, projection);
     frame.canvas.save();
-    concatYaw(frame, {
-      rightM,
-      depthM,
-      yawRad: projection.yawRad + (isReversed && isFrontVisible ? Math.PI : 0),
-    });
+    concatYaw(frame, { rightM, depthM, yawRad });
     drawFlat(frame, projection);
     frame.canvas.restore();
   };

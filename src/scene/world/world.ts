@@ -19,9 +19,9 @@ const SCENERY_REACH_M = 70;
 const TERRAIN_LAYER_COUNT = GROUND_LAYERS.indexOf('terrain') + 1;
 
 /** The search for what is in view is repeated when the camera has moved or turned this far. */
-const SEARCH_INTERVAL = { distanceM: 2.5, yawRad: 0.024 };
+const SEARCH_INTERVAL = { distanceM: 4, yawRad: 0.024 };
 /** Widens the view for that search, by enough for its result to hold until the next. */
-const SEARCH_MARGIN = { distanceM: 4.2, slope: 0.03 };
+const SEARCH_MARGIN = { distanceM: 5.7, slope: 0.03 };
 /** A chunk within this margin of the view is prepared, so that no frame has to build all of it. */
 const PREPARATION_MARGIN = { distanceM: 20, slope: 0.2 };
 

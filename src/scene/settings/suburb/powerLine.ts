@@ -5,11 +5,9 @@ import { LANDMARK_COLORS } from '../../landmarks/parts/palette';
 import { createBillboard } from '../../props/spriteProps';
 import type { Roadside } from '../../world/types';
 import { addFence } from '../fence';
-import { findLot, isVergeFree, sliceRoadside } from '../lot';
 import { WIRE_HEIGHTS_M } from './dimensions';
 
 const SETBACK_M = 1;
-const TOLERANCE_M = 0.01;
 const POLE = { maxDepthM: 125 };
 const WIRE = { widthM: 0.045, sagM: 0.45, segmentCount: 6, maxDepthM: 105, sortBiasM: 7 };
 const FLAG = { reachM: 0.95, scale: 0.88, elevationM: -0.6, maxDepthM: 80, isDecoration: true };
@@ -28,16 +26,7 @@ function paintWires(painter: Painter, lengthM: number): void {
   });
 }
 
-/** Returns true if both `lot` and the next stretch of its strip have a span of full length. */
-function hasNextSpan(lot: Roadside): boolean {
-  const { stretch, lengthM } = lot;
-  if (!stretch || lengthM < stretch.lengthM - TOLERANCE_M) return false;
-  if (stretch.startM + lengthM > stretch.strip.lengthM - TOLERANCE_M) return false;
-  const nextLot = findLot(sliceRoadside(lot, lengthM, 2 * lengthM));
-  return nextLot !== null && nextLot.lengthM > lengthM - TOLERANCE_M && isVergeFree(nextLot);
-}
-
-/** Adds one span and its near pole. The last span of a line has a far pole too. */
+/** Adds one span. Both of its ends have a pole, because the next roadside may have no span. */
 export function addPowerLine(lot: Roadside): void {
   const { random, lengthM } = lot;
   const { utilityPole, loudspeakers } = SUBURB_SPRITES;
@@ -47,7 +36,7 @@ export function addPowerLine(lot: Roadside): void {
     maxDepthM: WIRE.maxDepthM,
     paint: paintWires,
   });
-  for (const alongM of hasNextSpan(lot) ? [0] : [0, lengthM])
+  for (const alongM of [0, lengthM])
     lot.addProp(createBillboard(utilityPole, lot.getPose(alongM, SETBACK_M), POLE));
   if (random() < PROBABILITIES.loudspeakers) {
     lot.addProp(createBillboard(loudspeakers, lot.getPose(0, SETBACK_M), { ...POLE, isDecoration: true }));
