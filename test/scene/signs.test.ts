@@ -10,7 +10,7 @@ import { listUnreadableSigns, measureSigns } from './signReadings';
 
 const SMALL_PHONE = { width: 360, height: 640, pixelRatio: 2 };
 const LARGE_PHONE = { width: 430, height: 932, pixelRatio: 3 };
-const SMALL_PHONE_HUD = { statusRowBottomPt: 76, directionCardBottomPt: 140 };
+const SMALL_PHONE_HUD = { statusRowBottomPt: 76, directionCardBottomPt: 130 };
 const RIGHTMOST_LANE = 3;
 
 describe.each(LEVELS)('level $id', (level) => {
@@ -29,7 +29,7 @@ describe.each(LEVELS)('level $id', (level) => {
   });
 
   test('every sign is clear of the HUD for 1.5 s on a 360 x 640 screen', () => {
-    const criteria = { hud: SMALL_PHONE_HUD, minLeadSec: 1.5 };
+    const criteria = { hud: SMALL_PHONE_HUD, minLeadSec: 3 };
 
     expect(listUnreadableSigns(getSmallPhoneReadings(), criteria)).toEqual([]);
   });
@@ -47,7 +47,7 @@ describe('a face with a reading depth of 60 m', () => {
   const [faces] = createSignalProps({
     pose: ORIGIN,
     readingDepthM: 60,
-    isAmongTrees: true,
+    isBehindClutter: true,
     drawFaces: jest.fn(),
   });
 

@@ -60,32 +60,36 @@ export function createPost(section: Section, mount: SignMount, previous?: SignMo
   const gapM = Math.max(MIN_SINKING_GAP_M, previous ? mount.atM - previous.atM : 0);
   const getFullLift = once((view: View) => (previous ? getLift(section, mount, previous, view) : 0));
 
-  const drawFaces: DrawSignalPart = (frame, projection, opacity) => {
-    const { canvas, view } = frame;
+  const getMetrics = (view: View, projection: Projection) => {
     const { rightM, depthM } = projection;
     const yawRad = getDisplayedYaw(projection, isAtMouth);
     const cos = Math.cos(yawRad);
     const size = getSignSize(view, depthM, readingDepthM) * (cos > 0 ? 1 : BACK_SIZE_RATIO);
     const halfHeight = (stack.height * size) / 2;
-    const groundY = getScreenY(0, depthM);
     const liftRatio = Math.min(
       readingDepthM / depthM,
       getRampRatio(depthM - gapM, SINKING.endDepthM, SINKING.startDepthM),
     );
     const centerY = getStackBottom(depthM, size) - getFullLift(view) * liftRatio - halfHeight;
+    return { x: (FOCAL_LENGTH * rightM) / depthM, centerY, size, halfHeight, yawRad, cos };
+  };
+
+  const drawSupport: DrawSignalPart = (frame, projection, opacity) => {
+    const { x, centerY, size } = getMetrics(frame.view, projection);
     const width = size * POST.widthRatio;
+    const height = getScreenY(0, projection.depthM) - centerY;
+    drawSpriteInBox(frame, ROAD_SPRITES.signPost, { x: x - width / 2, y: centerY, width, height }, opacity);
+  };
+
+  const drawFaces: DrawSignalPart = (frame, projection, opacity) => {
+    const { canvas, view } = frame;
+    const { x, centerY, size, halfHeight, yawRad, cos } = getMetrics(view, projection);
     canvas.save();
-    canvas.translate((FOCAL_LENGTH * rightM) / depthM, centerY);
-    drawSpriteInBox(
-      frame,
-      ROAD_SPRITES.signPost,
-      { x: -width / 2, y: 0, width, height: groundY - centerY },
-      opacity,
-    );
+    canvas.translate(x, centerY);
     canvas.concat([cos, 0, 0, 0, 1, 0, -Math.sin(yawRad) / (TURN_VIEW_DISTANCE * stack.width * size), 0, 1]);
     drawFaceStack(frame, stack, { x: 0, y: halfHeight, size, opacity, isFrontVisible: cos > 0 });
     canvas.restore();
   };
 
-  return { pose: mount.pose, readingDepthM, drawFaces };
+  return { pose: mount.pose, readingDepthM, drawSupport, drawFaces };
 }

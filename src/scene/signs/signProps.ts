@@ -40,6 +40,7 @@ export function createSignProps(placement: Placement, mount: SignMount): Prop[] 
     mount.kind === 'post'
       ? createPost(section, mount, findPreviousPost(placement, mount))
       : createGantry(section, mount);
-  const isAmongTrees = mount.kind === 'post' && !isBehindTunnel(placement, mount);
-  return createSignalProps({ ...parts, isAmongTrees, isVisible });
+  const isBehindClutter =
+    (mount.kind === 'post' || section.profile.setting === 'city') && !isBehindTunnel(placement, mount);
+  return createSignalProps({ ...parts, isBehindClutter, isVisible });
 }

@@ -13,7 +13,7 @@ const RADIUS_M = 16;
 const FADE_DEPTH_M = 8;
 /** The faces are in front of the fog and the scenery from this multiple of the reading depth. */
 const PROMOTED_READING_RATIO = 1.1;
-/** Along a straight road, only trees and shop signs can hide a face, which is recognisable from about here. */
+/** Along a straight road, only such clutter can hide a face, which is recognisable from about here. */
 const STRAIGHT_ROAD = { promotedDistanceM: 108, minYawCosine: 0.98 };
 /** The promotion starts at this multiple of the distance at which it ends. */
 const PROMOTION_START_RATIO = 1.36;
@@ -27,9 +27,9 @@ export type DrawSignalPart = (frame: Frame, projection: Projection, opacity: num
 interface SignalOptions {
   pose: Pose;
   readingDepthM: number;
-  /** Roadside trees may cover the faces before they are read. */
-  isAmongTrees?: boolean;
-  /** A structure that spans the road, which traffic passes in front of. */
+  /** Trees or garlands may cover the faces before they are read. */
+  isBehindClutter?: boolean;
+  /** A post, a mast or a gantry, which traffic and scenery may hide. */
   drawSupport?: DrawSignalPart;
   drawFaces: DrawSignalPart;
   isVisible?(frame: Frame): boolean;
@@ -39,7 +39,7 @@ interface SignalOptions {
 export function createSignalProps({
   pose,
   readingDepthM,
-  isAmongTrees,
+  isBehindClutter,
   drawSupport,
   drawFaces,
   isVisible,
@@ -57,7 +57,7 @@ export function createSignalProps({
   });
   const getPromotedDistance = (projection: Projection) => {
     const distanceM = getCenterDistance(projection);
-    const straightRatio = isAmongTrees
+    const straightRatio = isBehindClutter
       ? getRampRatio(Math.cos(projection.yawRad), STRAIGHT_ROAD.minYawCosine, 1)
       : 0;
     const endM = Math.max(
