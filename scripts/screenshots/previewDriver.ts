@@ -29,11 +29,14 @@ export function createPreviewDriver({ page, baseUrl, variant, outputDirectory }:
     return page.getByRole(role, { name: new RegExp(`^${escapeRegExp(label)}(,|$)`) }).first();
   }
 
+  const waitForAnimations = () => page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+
   return {
     page,
     language,
     t: createI18n(language).t,
     findControl,
+    waitForAnimations,
 
     /** `query` holds the parameters that dev/README.md lists. */
     async openPreview(query: string) {
@@ -56,17 +59,17 @@ export function createPreviewDriver({ page, baseUrl, variant, outputDirectory }:
     },
 
     async saveScreenshot(name: string) {
-      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await waitForAnimations();
       await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
     },
   };
 }
 
-/** Runs in the page. A browser has no system text size, so this scales the app's font wherever it is used. */
+/** Runs in the page. A browser has no system text size, so this scales every text. An icon has no line height. */
 function scaleText(textScale: number) {
   const scaledSizes = new WeakMap<Element, string>();
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="PlusJakartaSans"], input')) {
+    for (const element of document.querySelectorAll<HTMLElement>('[style*="line-height"], input')) {
       if (scaledSizes.get(element) === element.style.fontSize) continue;
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `${parseFloat(fontSize) * textScale}px`;

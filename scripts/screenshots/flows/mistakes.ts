@@ -4,7 +4,9 @@ import { waitForDrive } from '../../../test/browser/browserAutopilot';
 import { createPedalDriver, hasViolation } from '../../../test/support/autopilot';
 import type { Flow, PreviewDriver } from '../previewDriver';
 
-async function swipeRowLeft({ page, findControl }: PreviewDriver, title: string) {
+async function swipeRowLeft({ page, findControl, waitForAnimations }: PreviewDriver, title: string) {
+  // A row that has just mounted ignores a swipe.
+  await waitForAnimations();
   const row = (await findControl(title).boundingBox())!;
   await page.mouse.move(row.width - 40, row.y + row.height / 2);
   await page.mouse.down();
