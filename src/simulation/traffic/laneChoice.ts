@@ -6,6 +6,7 @@ import { findJunctionAhead, findSectionAhead, isInJunction } from '../lookahead'
 import { changeLane, isInPath, isLaneClear } from '../proximity';
 import type { Simulation, TrafficVehicle } from '../types';
 import { getFront, getLaneChangeSide, LANE_CHANGE_SEC } from '../vehicle';
+import { getSpeedForNextLimits } from './approachSpeeds';
 import { getLawfulLaneEnd, getLawfulSpeed, isOwnLane, PLANNING_RANGE_M } from './lawfulRoute';
 import { pullOver } from './pullOver';
 
@@ -50,6 +51,7 @@ function tryOptionalLane(simulation: Simulation, vehicle: TrafficVehicle, lane: 
     lane < getLaneCount(vehicle) &&
     !findJunctionAhead(vehicle, toMps(vehicle.speedKmh) * JUNCTION_APPROACH_SEC) &&
     getLawfulLaneEnd(vehicle, lane, simulation.checks) === Infinity &&
+    vehicle.speedKmh <= getSpeedForNextLimits(vehicle, lane) &&
     tryLaneChange(simulation, vehicle, lane)
   );
 }

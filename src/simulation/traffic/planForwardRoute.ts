@@ -2,40 +2,19 @@
 import { getLaneCenter } from '../../road/crossSection';
 import type { JunctionSection } from '../../road/layout/junction';
 import type { SectionExit } from '../../road/sectionTypes';
-import { toMps } from '../../road/units';
-import { getApproachSpeed, TURN_SPEED_KMH } from '../kinematics';
+import { TURN_SPEED_KMH } from '../kinematics';
 import { findJunctionAhead, isInJunction } from '../lookahead';
 import { getTurnSide } from '../steering';
 import type { Simulation, TrafficVehicle } from '../types';
-import { getFront, getLaneChangeSide, setExit } from '../vehicle';
-import { COMFORTABLE_MPS2 } from './following';
+import { getLaneChangeSide, setExit } from '../vehicle';
+import { getSpeedBefore, getSpeedForNextLimits } from './approachSpeeds';
 import { chooseLane } from './laneChoice';
-import { getLaneExits, getLawfulSpeed, PLANNING_RANGE_M } from './lawfulRoute';
+import { getLaneExits, PLANNING_RANGE_M } from './lawfulRoute';
 import { getPreferredSpeed } from './preferredSpeed';
 import { isHeavy } from './trafficMix';
 
-// The time until the next route plan, with a margin.
-const PLAN_LEAD_SEC = 0.8;
 // The tail of a long vehicle swings into the next lane unless it keeps to the inside of a turn.
 const HEAVY_TURN_OFFSET_M = { left: -0.4, right: 0.7 };
-
-/** Returns the speed from which `vehicle` slows to `speedKmh` by `atM`. */
-function getSpeedBefore(vehicle: TrafficVehicle, atM: number, speedKmh: number): number {
-  const distanceM = atM - getFront(vehicle) - toMps(vehicle.speedKmh) * PLAN_LEAD_SEC;
-  return getApproachSpeed(distanceM, COMFORTABLE_MPS2, speedKmh);
-}
-
-function getSpeedForNextLimits(vehicle: TrafficVehicle): number {
-  const horizonM = vehicle.distanceM + PLANNING_RANGE_M;
-  const { profile, next } = vehicle.placement.section;
-  let speedKmh = Infinity;
-  for (let section = next; section && section.startM < horizonM; section = section.next) {
-    if (section.profile === profile) continue;
-    const maxKmh = getLawfulSpeed(section.profile, vehicle.kind, vehicle.lane);
-    speedKmh = Math.min(speedKmh, getSpeedBefore(vehicle, section.startM, maxKmh));
-  }
-  return speedKmh;
-}
 
 /** On a single lane, a vehicle leaves the player's way, or it would lead the player to every later line. */
 function chooseExit(
@@ -79,7 +58,7 @@ export function planForwardRoute(simulation: Simulation, vehicle: TrafficVehicle
   if (isHeavy(vehicle.kind)) keepInsideOfTurn(vehicle);
   vehicle.cruiseSpeedKmh = Math.min(
     getPreferredSpeed(simulation, vehicle),
-    getSpeedForNextLimits(vehicle),
+    getSpeedForNextLimits(vehicle, vehicle.lane),
     planTurn(simulation, vehicle),
   );
 }
