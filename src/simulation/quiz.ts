@@ -31,11 +31,17 @@ export function answerQuiz(simulation: Simulation, chosenSignId: string | null):
   simulation.events.push({ type: 'quizAnswered', answer });
 }
 
+/** Includes the signs on the arms that the car did not take, which were in view from the junction. */
+function getSeenSignIds({ recentSignIds, situation }: Simulation): string[] {
+  const faces = situation.sections.flatMap(({ signs }) => signs).flatMap((mount) => mount.faces);
+  return [...recentSignIds, ...faces.map(({ signId }) => signId)];
+}
+
 function openNextQuiz(simulation: Simulation): void {
-  const { car, situation, quizHistory: history, recentSignIds, random } = simulation;
+  const { car, situation, quizHistory: history, random } = simulation;
   const signId = getFront(car) >= situation.questionM && simulation.pendingQuizSignIds.shift();
   if (!signId) return;
-  const excludedSignIds = recentSignIds.filter((recentId) => recentId !== signId);
+  const excludedSignIds = getSeenSignIds(simulation);
   const optionSignIds = createQuizOptions({ signId, history, excludedSignIds, random });
   simulation.quiz = {
     signId,

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { getSign, getSignsInGroup } from '../../src/content/signs';
 import { type Sign, SIGN_GROUPS } from '../../src/content/types';
+import { ORIGIN } from '../../src/road/geometry';
 import { addRoad } from '../../src/road/layout/carriageway';
 import { createFaces, postSign } from '../../src/road/layout/signs';
 import { stepSimulation } from '../../src/simulation/simulation';
@@ -47,3 +48,20 @@ test.each(SIGN_GROUPS)(
     expect(failingSigns.map(({ id }) => id)).toEqual([]);
   },
 );
+
+test('a sign on an arm that was not taken is no wrong option, even if it is a preferred one', () => {
+  const simulation = createTestSimulation({
+    initialSpeedKmh: 50,
+    quizHistory: { ie456b: { hasCorrectAnswer: true, wrongChoiceIds: ['ie452'] } },
+    situation: { askedSignIds: ['ie456b'], questionM: 0 },
+    build: (layout) => {
+      const { signs } = addRoad(layout, { lengthM: 1 });
+      postSign(layout, createFaces('ie456b'), { atM: 0 });
+      signs.push({ kind: 'post', atM: 1, pose: ORIGIN, faces: createFaces('ie452'), exit: 'right' });
+    },
+  });
+
+  stepSimulation(simulation);
+
+  expect(simulation.quiz?.optionSignIds).not.toContain('ie452');
+});
