@@ -13,8 +13,8 @@ import { toMps } from './units';
 // A retry has its own start and finish, so a mistake in one of these is retried on plain road.
 const BOUNDARY_SCENARIOS = ['start', 'finish'];
 const FAST_LEADER_KMH = 70;
-// What accelerating from a standstill to 100 km/h costs.
-const MOVING_OFF_DELAY_SEC = 5;
+// The time lost in accelerating from 0 to 100 km/h.
+const ACCELERATION_DELAY_SEC = 5;
 
 function buildSpec({ request, seed, isNight, ...conditions }: SituationSpec, startM: number): Situation {
   const profile = createProfile(conditions);
@@ -81,15 +81,17 @@ function trimSituation(situation: Situation, startM: number): Situation {
   };
 }
 
-/** A fast leader starts further back, or the car would never make up the time that it loses in moving off. */
+/** A fast leader starts further back, or the car would never make up the time that it loses in accelerating. */
 function shiftFastLeader(vehicle: ScriptedVehicle): ScriptedVehicle {
   const { lane, speedKmh, atM } = vehicle;
   if (lane < 0 || speedKmh < FAST_LEADER_KMH) return vehicle;
-  return { ...vehicle, atM: atM - toMps(speedKmh) * MOVING_OFF_DELAY_SEC };
+  return { ...vehicle, atM: atM - toMps(speedKmh) * ACCELERATION_DELAY_SEC };
 }
 
 export function createRetryRoad(savedSpec: SituationSpec): Road {
-  const spec = { ...savedSpec, request: createRetryRequest(savedSpec) };
+  // A spec that was saved without `limitSign` gains it by being rebuilt.
+  const { limitSign } = buildSpec(savedSpec, 0).spec;
+  const spec = { ...savedSpec, limitSign, request: createRetryRequest(savedSpec) };
   const situation = trimSituation(buildSpec(spec, RETRY_START_M - getSkippedLength(spec)), RETRY_START_M);
   const road = createRoadFromProfile(situation.sections[0].profile, { isNight: spec.isNight });
   appendScenario(road, createRequest('retryStart'), spec.seed);

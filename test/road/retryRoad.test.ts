@@ -42,13 +42,26 @@ test('shows IE.452 where that sign imposed the limit', () => {
   expect(describeMounts(...createSpecRoad(spec).situations)).toEqual(['ie452_100']);
 });
 
+test('shows P.127 instead of IE.452 once the minimum has ended', () => {
+  const limitSign = { signId: 'ie452', variant: '100' };
+  const { spec } = buildScenario('openRoad', {}, { ...EXPRESSWAY, speedMin: null, limitSign });
+
+  expect(describeMounts(...createSpecRoad(spec).situations)).toEqual(['p127_100']);
+});
+
 test('a spec saved without limitSign is retried under the sign of its area', () => {
   const spec = omit(buildScenario('openRoad').spec, 'limitSign');
 
   expect(describeMounts(...createSpecRoad(spec).situations)).toEqual(['r420']);
 });
 
-test('a red light in town is retried from 122 m, which takes 11 s from a standstill', () => {
+test("a spec of level 1's start that was saved without limitSign is retried under P.127", () => {
+  const spec = omit(createLevelRoad(getLevel(1), 1).situations[1].spec, 'limitSign');
+
+  expect(describeMounts(...createSpecRoad(spec).situations)).toEqual(['p127_50']);
+});
+
+test('a red light in town is retried from 122 m', () => {
   const light = buildScenario('trafficLight', { variant: 'red' });
 
   expect(retryOffenceAt(light, light.anchorM).flatMap(({ checks }) => checks)).toMatchObject([{ atM: 122 }]);

@@ -1,6 +1,7 @@
 import { addRoad } from '../../layout/carriageway';
 import { updateLimit } from '../../layout/limits';
 import { postSign } from '../../layout/signs';
+import type { SignFace, SpeedLimit } from '../../sectionTypes';
 import { createSpeedFace, getLimitFaces, getMinimumFaces } from '../../speedLimits';
 import type { Scenario } from '../scenario';
 
@@ -27,16 +28,20 @@ export const start: Scenario = {
   },
 };
 
+function getRetryFaces(limit: SpeedLimit): SignFace[] {
+  if (limit.sign.signId !== 'ie452') return [limit.sign, ...getMinimumFaces(limit)];
+  // IE.452 states a minimum too, so P.127 replaces it once the minimum has ended.
+  return limit.minKmh === null ? getLimitFaces(limit) : [limit.sign];
+}
+
 /** The sign that imposes the limit, which a speeding violation names, read before the car moves off. */
 export const retryStart: Scenario = {
   eventType: 'sign',
   fit: {},
   signs: {},
   build(layout) {
-    const { limit } = layout.profile;
     addRoad(layout, { lengthM: RETRY_START_M });
-    // IE.452 states the minimum itself.
-    postSign(layout, [limit.sign, ...(limit.sign.signId === 'ie452' ? [] : getMinimumFaces(limit))]);
+    postSign(layout, getRetryFaces(layout.profile.limit));
     return layout.endM;
   },
 };
