@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import type { ControlHint } from '../content/levelTypes';
 import { findExit } from '../road/placement';
 import { findJunctionAhead, findLaneEnd } from '../simulation/lookahead';
@@ -26,7 +28,7 @@ interface Message<Content> {
   endStep: number;
 }
 
-/** The violation banner and the notice, of which one shows at a time. They expire in steps, so a pause keeps them. */
+/** The violation banner and the notice. They expire in steps, so a pause keeps them. */
 export function createHudMessages(simulation: Simulation) {
   let banner: Message<Violation> | null = null;
   let notice: Message<Notice> | null = null;
@@ -79,14 +81,13 @@ export function createHudMessages(simulation: Simulation) {
     readMessages() {
       const { direction, quiz, outcome } = simulation;
       const violation = getContent(banner);
-      const visibleNotice =
-        violation || quiz || outcome
-          ? null
-          : (getContent(notice) ?? findStandstillNotice(simulation) ?? getControlHint(simulation));
+      // A hint outlasts a banner, so it can wait. A timed notice would expire unseen.
+      const hint = violation ? null : (findStandstillNotice(simulation) ?? getControlHint(simulation));
+      const visibleNotice = quiz || outcome ? null : (getContent(notice) ?? hint);
       return {
         violation,
         notice: visibleNotice,
-        hasStackedCards: direction !== null && (violation ?? visibleNotice) !== null,
+        hasStackedCards: compact([direction, violation, visibleNotice]).length > 1,
       };
     },
   };

@@ -5,7 +5,7 @@ import { createRequest } from '../../src/road/scenarios/scenario';
 import { findCheckNear } from '../../src/simulation/rules/checks';
 import type { Simulation } from '../../src/simulation/types';
 import { createConstantSpeedDriver, createLawfulDriver } from '../drivers/drivers';
-import { createPedalDriver } from '../support/autopilot';
+import { createPedalDriver, hasViolation } from '../support/autopilot';
 import { createRetrySession, createTestSession } from './createTestSession';
 
 test('a car that stops before a closed lane is told to change lane', async () => {
@@ -51,6 +51,22 @@ test('the notice of a refused lane change ends at the next press', async () => {
   advanceTime(200);
 
   expect(session.hud.getState().notice).toBeNull();
+});
+
+test('a refused lane change is reported while a violation banner shows', async () => {
+  const { session, driveUntil, advanceTime } = await createRetrySession({
+    ...createCitySituation(createRequest('openRoad', { value: 300 })),
+    lanes: 2,
+  });
+  driveUntil(createPedalDriver('accelerator'), hasViolation);
+
+  session.pressButton('right');
+  advanceTime(200);
+
+  expect(session.hud.getState()).toMatchObject({
+    violation: expect.anything(),
+    notice: { name: 'laneBlocked' },
+  });
 });
 
 test.each([
