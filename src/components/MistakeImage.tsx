@@ -14,17 +14,18 @@ const FALLBACK_SIZE = '58%';
 
 interface MistakeImageProps {
   mistake: Pick<MistakeRecord, 'snapshotPath' | 'signId' | 'signVariant'>;
+  aspectRatio?: number;
   /** Replaces the thumbnail's width and radius. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function MistakeImage({ mistake, style = styles.thumbnail }: MistakeImageProps) {
+export function MistakeImage({ mistake, aspectRatio = 1, style = styles.thumbnail }: MistakeImageProps) {
   const { t } = useTranslation();
   const snapshotUri = useSnapshotUri(mistake.snapshotPath);
-  const cropPositionPercent = getCropPositionPercent(useSafeAreaFrame());
+  const cropPositionPercent = getCropPositionPercent(useSafeAreaFrame(), aspectRatio);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, { aspectRatio }, style]}>
       {snapshotUri === null ? (
         <FallbackImage mistake={mistake} />
       ) : (
@@ -50,7 +51,6 @@ function FallbackImage({ mistake: { signId, signVariant } }: Pick<MistakeImagePr
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -89,13 +89,16 @@ test.each([
   { width: 360, height: 800 },
   { width: 390, height: 844 },
   { width: 411, height: 960 },
-])('the crop of a $width x $height snapshot holds the traffic light and the car', ({ width, height }) => {
-  // In design units from the horizon, with the car at the stop line.
-  const [lightTopY, carBottomY] = [-80, 290];
-  const { top, pointsPerUnit } = createView({ width, height, pixelRatio: 1 });
+])(
+  'the square crop of a $width x $height snapshot holds the traffic light and the car',
+  ({ width, height }) => {
+    // In design units from the horizon, with the car at the stop line.
+    const [lightTopY, carBottomY] = [-80, 290];
+    const { top, pointsPerUnit } = createView({ width, height, pixelRatio: 1 });
 
-  const cropTopPt = (getCropPositionPercent({ width, height }) / 100) * (height - width);
+    const cropTopPt = (getCropPositionPercent({ width, height }, 1) / 100) * (height - width);
 
-  expect(top + cropTopPt / pointsPerUnit).toBeLessThan(lightTopY);
-  expect(top + (cropTopPt + width) / pointsPerUnit).toBeGreaterThan(carBottomY);
-});
+    expect(top + cropTopPt / pointsPerUnit).toBeLessThan(lightTopY);
+    expect(top + (cropTopPt + width) / pointsPerUnit).toBeGreaterThan(carBottomY);
+  },
+);

@@ -8,6 +8,8 @@ import { MistakeImage } from '../../components/MistakeImage';
 import type { MistakeRecord } from '../../storage/types';
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 
+/** A taller picture would push the fine off the first screen. */
+const ASPECT_RATIO = 1.2;
 const LABEL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 /** The snapshot. Its labels take the bottom corners, where they cover neither a sign nor the car. */
@@ -17,7 +19,7 @@ export function MistakeFigure({ mistake }: { mistake: MistakeRecord }) {
 
   return (
     <View>
-      <MistakeImage mistake={mistake} style={styles.image} />
+      <MistakeImage mistake={mistake} aspectRatio={ASPECT_RATIO} style={styles.image} />
       <View accessible style={[styles.label, styles.speedLabel]}>
         <AppText {...LABEL_TEXT_PROPS} variant="labelStrong" color={limitKmh === null ? 'text' : 'danger'}>
           {speedKmh} km/h
