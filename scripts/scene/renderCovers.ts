@@ -10,7 +10,7 @@ const VIEWPORT_HEIGHT = 730;
 
 /** In design units; `top` is measured from the horizon. */
 const STREET_FRAMING = { width: 390, top: -176, height: 329 };
-const WIDE_STREET_FRAMING = { width: 488, top: -259, height: 412 };
+const WIDE_STREET_FRAMING = { width: 488, top: -226, height: 412 };
 const CAR_FRAMING = { width: 520, top: -190, height: 520 };
 
 interface Cover {
@@ -27,7 +27,7 @@ const COVERS: Record<string, Cover> = {
   '02': { level: 2, situation: 'r415', offsetM: -10 },
   '03': { level: 3, situation: 'trafficLight', offsetM: -13 },
   '04': { level: 4, situation: 'w225', offsetM: -15, framing: WIDE_STREET_FRAMING },
-  '05': { level: 5, situation: 'roundabout', offsetM: -8 },
+  '05': { level: 5, situation: 'roundabout', offsetM: -4 },
   '06': { level: 6, situation: 'w218', offsetM: -5 },
   '07': { level: 7, situation: 'i446', offsetM: -10 },
   '08': { level: 8, situation: 'gatedRailway', offsetM: -6 },
