@@ -21,6 +21,7 @@ export const colors = {
 
   danger: '#C13515',
   dangerSoft: '#FFF1EE',
+  brakeLight: '#E61A0A',
 } as const;
 
 export type ColorName = keyof typeof colors;

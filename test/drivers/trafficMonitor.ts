@@ -23,15 +23,13 @@ function isOutsideBody(user: RoadUser, other: RoadUser): boolean {
   const northM = other.pose.z - z;
   const sin = Math.sin(yawRad);
   const cos = Math.cos(yawRad);
-  const parallelShare = Math.abs(Math.cos(other.pose.yawRad - yawRad));
-  const crosswiseShare = Math.sqrt(1 - parallelShare * parallelShare);
+  const absoluteCos = Math.abs(Math.cos(other.pose.yawRad - yawRad));
+  const absoluteSin = Math.sqrt(1 - absoluteCos * absoluteCos);
   const { lengthM, widthM } = DIMENSIONS[other.kind];
   const body = DIMENSIONS[user.kind];
   return (
-    2 * Math.abs(eastM * cos - northM * sin) >=
-      body.widthM + widthM * parallelShare + lengthM * crosswiseShare ||
-    2 * Math.abs(eastM * sin + northM * cos) >=
-      body.lengthM + lengthM * parallelShare + widthM * crosswiseShare
+    2 * Math.abs(eastM * cos - northM * sin) >= body.widthM + widthM * absoluteCos + lengthM * absoluteSin ||
+    2 * Math.abs(eastM * sin + northM * cos) >= body.lengthM + lengthM * absoluteCos + widthM * absoluteSin
   );
 }
 

@@ -47,7 +47,7 @@ describe('a face with a reading depth of 60 m', () => {
   const [faces] = createSignalProps({
     pose: ORIGIN,
     readingDepthM: 60,
-    isBehindClutter: true,
+    canBeOccluded: true,
     drawFaces: jest.fn(),
   });
 

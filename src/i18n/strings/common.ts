@@ -13,6 +13,7 @@ export const common = defineStrings({
     levelNumber: 'Màn {{levelId}}',
     starCount: '{{count}} sao',
     pointCount: '{{count}} điểm',
+    pointsUnit: 'điểm',
     signCount: '{{count}} biển',
     minuteCount: '{{count}} phút',
     disclaimer:
@@ -34,6 +35,7 @@ export const common = defineStrings({
     starCount_one: '{{count}} star',
     pointCount: '{{count}} points',
     pointCount_one: '{{count}} point',
+    pointsUnit: 'points',
     signCount: '{{count}} signs',
     signCount_one: '{{count}} sign',
     minuteCount: '{{count}} min',

@@ -60,7 +60,6 @@ export const drive = defineStrings({
     violation: {
       aboveMaximum: 'Bạn đi {{speedKmh}}, tối đa {{limitKmh}} km/h',
       belowMinimum: 'Bạn đi {{speedKmh}}, tối thiểu {{limitKmh}} km/h',
-      points: 'điểm',
     },
     quiz: {
       question: 'Bạn vừa đi qua biển nào?',
@@ -129,7 +128,7 @@ export const drive = defineStrings({
       turnRequired: 'No road ahead. Choose a turn.',
       earlyStop: 'The stop line is still far off.\nMove up and stop at the line.',
       stop: 'To stop, wait 3 s in the right lane.',
-      park: 'To park, stop in the right lane.',
+      park: 'Stop in the right lane, then tap P.',
       driveOn: 'Done. Hold Faster to drive on.',
       rerouted: 'You missed the direction. Just drive on.',
       timePenalty: 'You missed the direction and lost {{penaltySec}} seconds.',
@@ -137,7 +136,6 @@ export const drive = defineStrings({
     violation: {
       aboveMaximum: '{{speedKmh}} km/h, limit {{limitKmh}}',
       belowMinimum: '{{speedKmh}} km/h, minimum {{limitKmh}}',
-      points: 'points',
     },
     quiz: {
       question: 'Which sign did you just pass?',

@@ -32,7 +32,6 @@ export const result = defineStrings({
     bestDistance: 'Kỷ lục của bạn: {{distance}}',
     violationCount: '{{count}} lỗi vi phạm',
     totalFine: 'Phạt ngoài đời:',
-    pointsUnit: 'điểm',
     pointsRecovery:
       'Mỗi lượt chơi bắt đầu lại với 12 điểm. Ngoài đời, điểm chỉ được phục hồi sau 12 tháng không bị trừ. Nếu hết điểm, bạn phải ngừng lái ít nhất 6 tháng và đạt bài kiểm tra kiến thức (Điều 58 Luật Trật tự, an toàn giao thông đường bộ).',
     distanceToFinish: 'Còn {{distance}} nữa là tới đích',
@@ -78,7 +77,6 @@ export const result = defineStrings({
     violationCount: '{{count}} violations',
     violationCount_one: '{{count}} violation',
     totalFine: 'Real-life fine:',
-    pointsUnit: 'points',
     pointsRecovery:
       'Every drive here starts with 12 points. In real life, points return only after 12 months without a deduction. With none left, you must stop driving for at least 6 months and pass a knowledge test (Article 58, Law on Road Traffic Order and Safety).',
     distanceToFinish: '{{distance}} short of the finish',

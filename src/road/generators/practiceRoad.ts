@@ -62,7 +62,7 @@ function pickNextSign(signIds: string[], { endProfile, spec }: Situation): strin
 }
 
 /** A sign on one arm of a junction is left out, because the driver may take another. */
-function getCertainQuestions({ askedSignIds, sections }: Situation): string[] {
+function getRouteIndependentSignIds({ askedSignIds, sections }: Situation): string[] {
   const faces = sections.flatMap(({ signs }) => signs).flatMap((mount) => (mount.exit ? [] : mount.faces));
   return askedSignIds.filter((askedId) => faces.some(({ signId }) => signId === askedId));
 }
@@ -88,7 +88,7 @@ export function createPracticeRoad(
     appendScenario(road, createSignRequest(signId, random), createSeed(random));
 
     const added = road.situations.slice(firstIndex);
-    const askedSignIds = added.flatMap(getCertainQuestions);
+    const askedSignIds = added.flatMap(getRouteIndependentSignIds);
     batches = batches.map((batch) => difference(batch, askedSignIds)).filter((batch) => batch.length > 0);
     remainingSec -= sumBy(added, estimateDrivingSec);
   }

@@ -84,7 +84,7 @@ function repeatLimitOnArms(layout: Layout, section: JunctionSection): void {
 export function addFork(layout: Layout, changes: Partial<RoadProfile>): JunctionSection {
   const { profile, endM: startM } = layout;
   updateProfile(layout, changes);
-  const end = layout.profile;
+  const endProfile = layout.profile;
   const rampOffsetM = (profile.lanes - 1) * LANE_WIDTH_M;
   const shapes = [FORK_APPROACH, RAMP_BEND, RAMP_STRAIGHT, RAMP_TAPER];
   const lengthM = getPathLength(shapes);
@@ -105,13 +105,13 @@ export function addFork(layout: Layout, changes: Partial<RoadProfile>): Junction
     profile,
     strips: [
       createStrip(mainPath[0], profile),
-      createStrip(mainPath[1], profile, { to: end }),
+      createStrip(mainPath[1], profile, { to: endProfile }),
       createStrip(bend, RAMP),
       createStrip(straight, RAMP),
       createStrip(taper, RAMP, {
         start: offsetPose(taper.start, -rampOffsetM),
         startOffsetM: rampOffsetM,
-        to: end,
+        to: endProfile,
       }),
     ],
     exits: [

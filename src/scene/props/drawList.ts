@@ -54,6 +54,9 @@ const keyBuffer = new Int32Array(INDEX_MASK + 1);
 
 /** The result is valid until the next call. */
 export function sortFarToNear(items: DrawItem[]): SortedDrawList {
+  if (items.length > keyBuffer.length) {
+    throw new RangeError(`items.length must be at most ${keyBuffer.length}, received ${items.length}`);
+  }
   // A key holds a sort distance and an index in `items`, because a comparator is slow without a JIT.
   for (let index = 0, count = items.length; index < count; index++) {
     keyBuffer[index] = ((KEYS_PER_M * items[index].sortDistanceM) << INDEX_BIT_COUNT) | index;

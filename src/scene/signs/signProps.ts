@@ -40,7 +40,7 @@ export function createSignProps(placement: Placement, mount: SignMount): Prop[] 
     mount.kind === 'post'
       ? createPost(section, mount, findPreviousPost(placement, mount))
       : createGantry(section, mount);
-  const isBehindClutter =
+  const canBeOccluded =
     (mount.kind === 'post' || section.profile.setting === 'city') && !isBehindTunnel(placement, mount);
-  return createSignalProps({ ...parts, isBehindClutter, isVisible });
+  return createSignalProps({ ...parts, canBeOccluded, isVisible });
 }

@@ -28,7 +28,7 @@ interface SignalOptions {
   pose: Pose;
   readingDepthM: number;
   /** Trees or garlands may cover the faces before they are read. */
-  isBehindClutter?: boolean;
+  canBeOccluded?: boolean;
   /** A post, a mast or a gantry, which traffic and scenery may hide. */
   drawSupport?: DrawSignalPart;
   drawFaces: DrawSignalPart;
@@ -39,7 +39,7 @@ interface SignalOptions {
 export function createSignalProps({
   pose,
   readingDepthM,
-  isBehindClutter,
+  canBeOccluded,
   drawSupport,
   drawFaces,
   isVisible,
@@ -57,7 +57,7 @@ export function createSignalProps({
   });
   const getPromotedDistance = (projection: Projection) => {
     const distanceM = getCenterDistance(projection);
-    const straightRatio = isBehindClutter
+    const straightRatio = canBeOccluded
       ? getRampRatio(Math.cos(projection.yawRad), STRAIGHT_ROAD.minYawCosine, 1)
       : 0;
     const endM = Math.max(

@@ -25,8 +25,7 @@ const PEDALS = {
 } as const;
 const ENGAGED_COLORS = { surface: colors.accent, text: colors.onAccent };
 const BRAKE_COLORS = { surface: colors.danger, text: colors.textInverse };
-/** Lit like a brake light. */
-const ENGAGED_BRAKE_COLORS = { surface: '#E61A0A', text: colors.textInverse };
+const ENGAGED_BRAKE_COLORS = { surface: colors.brakeLight, text: colors.textInverse };
 
 type PedalName = keyof typeof PEDALS;
 

@@ -51,7 +51,7 @@ export function ViolationBanner() {
           <Icon name="warning" size={iconSize} color={colors.danger} />
         )
       }
-      accessory={deductsPoints && <Deduction points={fineRule.pointsDeducted} />}
+      accessory={deductsPoints && <Deduction pointCount={fineRule.pointsDeducted} />}
     >
       <HudText variant={variants.title} color={colors.textInverse}>
         {title}
@@ -70,17 +70,17 @@ export function ViolationBanner() {
   );
 }
 
-function Deduction({ points }: { points: number }) {
+function Deduction({ pointCount }: { pointCount: number }) {
   const { t } = useTranslation();
   const { variants } = useCardLayout();
 
   return (
     <View>
       <HudText variant={variants.number} color={colors.textInverse} isCentered>
-        −{points}
+        −{pointCount}
       </HudText>
       <HudText variant="caption" color={colors.textInverse} isCentered style={styles.unit}>
-        {t('drive.violation.points')}
+        {t('common.pointsUnit')}
       </HudText>
     </View>
   );

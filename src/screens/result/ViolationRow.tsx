@@ -45,7 +45,7 @@ function Deduction({ pointCount }: { pointCount: number }) {
         −{pointCount}
       </AppText>
       <AppText variant="caption" color="danger">
-        {t('result.pointsUnit')}
+        {t('common.pointsUnit')}
       </AppText>
     </View>
   );
