@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-/** Buttons side by side, stacked when their labels do not fit on one line. A later one gets more of the spare width. */
+/** Buttons side by side, stacked when their labels do not fit. The last is the main one: the widest, or the top one. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
@@ -17,6 +17,6 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
   cell: { maxWidth: '100%' },
 });

@@ -39,7 +39,7 @@ describe('the list', () => {
 
   test.each([
     { filter: 'Learned', shownCode: 'P.102', hiddenCode: 'P.101' },
-    { filter: 'Unlearned', shownCode: 'P.101', hiddenCode: 'P.102' },
+    { filter: 'Not learned', shownCode: 'P.101', hiddenCode: 'P.102' },
   ])('$filter shows $shownCode and hides $hiddenCode', async ({ filter, shownCode, hiddenCode }) => {
     await openHandbook({ learnedIds: ['p102'] });
 

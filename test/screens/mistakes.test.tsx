@@ -37,7 +37,7 @@ test('a mistake marked as understood leaves the unresolved list', async () => {
 
   await pressControls('Unresolved', SPEEDING_TITLE, 'Mark as understood', 'Back');
 
-  expect(screen.getByText('Every mistake is understood')).toBeOnTheScreen();
+  expect(screen.getByText('All caught up')).toBeOnTheScreen();
 });
 
 test('a screen reader deletes a mistake through an accessibility action', async () => {

@@ -120,5 +120,5 @@ test('a timeout shows the distance to the finish', async () => {
 test('a level that ends without a sign or a violation shows an empty state', async () => {
   await renderResult({ outcome: 'timeout', violations: [], signs: [] });
 
-  expect(screen.getByText('No signs met yet')).toBeOnTheScreen();
+  expect(screen.getByText('No signs passed yet')).toBeOnTheScreen();
 });

@@ -24,7 +24,8 @@ export const about = defineStrings({
     authorshipTitle: 'Lời giải thích do mô hình AI viết',
     authorshipDescription: 'Dựa trên các văn bản trên, chưa được luật sư thẩm định.',
     licencesTitle: 'Mã nguồn mở',
-    licencesDescription: 'Các thư viện và phông chữ làm nên Vững Lái, kèm giấy phép nguyên văn tiếng Anh.',
+    licencesDescription:
+      'Các thư viện và phông chữ làm nên Vững\u00A0Lái, kèm giấy phép nguyên văn tiếng Anh.',
   },
   en: {
     title: 'About',
@@ -49,6 +50,6 @@ export const about = defineStrings({
     authorshipTitle: 'Explanations are model-written',
     authorshipDescription: 'An AI model wrote them from these texts. No lawyer has reviewed them.',
     licencesTitle: 'Open source',
-    licencesDescription: 'The libraries and fonts that Vững Lái is made with, and their licences.',
+    licencesDescription: 'The libraries and fonts that Vững\u00A0Lái is made with, and their licences.',
   },
 });

@@ -113,7 +113,7 @@ export const drive = defineStrings({
       wherePermitted: '{{maneuver}} where permitted',
       roundaboutExit: 'Roundabout, take exit {{exitNumber}}',
       forkExit: 'Take the exit on the right',
-      dayOfMonth: 'Date: {{dayOfMonth}}',
+      dayOfMonth: 'Day {{dayOfMonth}}',
       hour: 'Time: {{hour}}:00',
     },
     notice: {

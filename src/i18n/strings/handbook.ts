@@ -59,7 +59,7 @@ export const handbook = defineStrings({
       auxiliary: 'Auxiliary plate',
     },
     filterControl: 'Filter signs',
-    filter: { all: 'All', learned: 'Learned', unlearned: 'Unlearned' },
+    filter: { all: 'All', learned: 'Learned', unlearned: 'Not learned' },
     noResultTitle: 'No signs found',
     noResultMessage: 'Try a code like “P.102” or a Vietnamese name like “cam re trai”.',
     noFilteredResultMessage: 'Choose “All”, or try other words.',

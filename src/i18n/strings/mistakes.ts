@@ -40,7 +40,7 @@ export const mistakes = defineStrings({
     emptyTitle: 'No mistakes yet — go drive.',
     emptyMessage: 'Each violation is saved here with its picture and its real-life fine.',
     emptyAction: 'Drive now',
-    allUnderstoodTitle: 'Every mistake is understood',
+    allUnderstoodTitle: 'All caught up',
     allUnderstoodMessage: 'Choose “All” to look back at them.',
     emptyRunTitle: 'No mistakes left',
     emptyRunMessage: 'This run has no saved mistakes.',

@@ -62,7 +62,7 @@ export const play = defineStrings({
     startDriving: 'Start driving',
     continueDriving: 'Continue',
     driveAgain: 'Drive again',
-    practiceHint: 'Revise signs, untimed',
+    practiceHint: 'Review signs, no timer',
     dueCount: '{{count}} signs due for review',
     dueCount_one: '{{count}} sign due for review',
     endlessHint: 'How far can you go?',

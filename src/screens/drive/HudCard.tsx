@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   tile: { alignItems: 'center', justifyContent: 'center' },
-  text: { flex: 1, paddingTop: spacing.xxs, paddingBottom: spacing.xs },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });
