@@ -10,7 +10,7 @@ const VIEWPORT_HEIGHT = 730;
 
 /** In design units; `top` is measured from the horizon. */
 const STREET_FRAMING = { width: 390, top: -176, height: 329 };
-const WIDE_STREET_FRAMING = { width: 488, top: -226, height: 412 };
+const WIDE_STREET_FRAMING = { width: 488, top: -212, height: 412 };
 const CAR_FRAMING = { width: 520, top: -190, height: 520 };
 
 interface Cover {

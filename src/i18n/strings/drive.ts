@@ -43,9 +43,9 @@ export const drive = defineStrings({
     notice: {
       accelerator: 'Giữ Ga để tăng tốc.\nThả ra, xe giữ nguyên tốc độ.',
       decelerator: 'Giữ Giảm để đi chậm lại trước khi tới biển.',
-      brake: 'Đèn đỏ thì phải dừng trước vạch.\nTới gần vạch, hãy giữ Phanh.',
+      brake: 'Đèn đỏ: dừng trước vạch.\nTới gần vạch, hãy giữ Phanh.',
       lane: 'Nếu làn của bạn bị chắn phía trước,\nbấm mũi tên để chuyển làn.',
-      turn: 'Vào làn sát phía sẽ rẽ.\nGần giao lộ, bấm mũi tên rẽ.',
+      turn: 'Chuyển sang làn gần hướng rẽ.\nGần giao lộ, bấm mũi tên rẽ.',
       slow: 'Đi chậm lại và chú ý quan sát.',
       laneBlocked: 'Chưa chuyển làn được.',
       laneClosed: 'Làn này bị chắn. Hãy chuyển làn.',
@@ -113,7 +113,7 @@ export const drive = defineStrings({
       wherePermitted: '{{maneuver}} where permitted',
       roundaboutExit: 'Roundabout, take exit {{exitNumber}}',
       forkExit: 'Take the exit on the right',
-      dayOfMonth: 'Day {{dayOfMonth}}',
+      dayOfMonth: 'Date: {{dayOfMonth}}',
       hour: 'Time: {{hour}}:00',
     },
     notice: {

@@ -4,7 +4,7 @@ export const launch = defineStrings({
   vi: {
     openFailedTitle: 'Không mở được dữ liệu đã lưu',
     openFailedMessage: 'Bạn kiểm tra dung lượng máy rồi thử lại nhé.',
-    newerVersionMessage: 'Dữ liệu được lưu bằng phiên bản mới hơn. Bạn hãy cập nhật Vững Lái.',
+    newerVersionMessage: 'Dữ liệu được lưu bằng phiên bản mới hơn. Bạn hãy cập nhật Vững\u00A0Lái.',
     retry: 'Thử lại',
     crashTitle: 'Ứng dụng gặp trục trặc',
     crashMessage: 'Tiến độ đã lưu của bạn vẫn còn nguyên.',
@@ -20,7 +20,7 @@ export const launch = defineStrings({
   en: {
     openFailedTitle: 'Cannot open saved data',
     openFailedMessage: 'Check that your phone has free storage, then try again.',
-    newerVersionMessage: 'A newer version saved this data. Please update Vững Lái.',
+    newerVersionMessage: 'A newer version saved this data. Please update Vững\u00A0Lái.',
     retry: 'Retry',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your saved progress is safe.',

@@ -41,7 +41,7 @@ export const mistakes = defineStrings({
     emptyMessage: 'Each violation is saved here with its picture and its real-life fine.',
     emptyAction: 'Drive now',
     allUnderstoodTitle: 'All caught up',
-    allUnderstoodMessage: 'Choose “All” to look back at them.',
+    allUnderstoodMessage: 'Choose “All” to see past mistakes.',
     emptyRunTitle: 'No mistakes left',
     emptyRunMessage: 'This run has no saved mistakes.',
     missingTitle: 'Mistake not found',

@@ -40,7 +40,7 @@ export function DirectionCard() {
           color={surface}
         />
       }
-      accessory={!isCollapsed && <Progress borderRadius={layout.tileRadius + layout.padding} />}
+      accessory={!isCollapsed && <Progress layout={layout} />}
     >
       <View style={isCollapsed && styles.row}>
         <View style={styles.row}>
@@ -81,10 +81,10 @@ function Distance({ variants }: Pick<CardLayout, 'variants'>) {
 }
 
 /** Runs along the card's lower edge, clipped to its corners. */
-function Progress({ borderRadius }: { borderRadius: number }) {
+function Progress({ layout: { tileRadius, padding } }: { layout: CardLayout }) {
   return (
-    <View style={[styles.gaugeClip, { borderRadius }]}>
-      <Gauge percent={useHud('directionPercent')} style={styles.gauge} />
+    <View style={[styles.gaugeClip, { borderRadius: tileRadius + padding }]}>
+      <Gauge percent={useHud('directionPercent')} style={[styles.gauge, { height: padding / 2 }]} />
     </View>
   );
 }
@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
   },
   instruction: { flexShrink: 1 },
   gaugeClip: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
-  gauge: { height: 3, backgroundColor: 'transparent' },
+  gauge: { backgroundColor: 'transparent' },
 });

@@ -11,6 +11,7 @@ const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 44;
 const COLUMN_GAP = 4;
 
+/** A strip under each point stands in for `areaChart`, which draws no fill for a line with gaps. */
 export function AccuracyChart({ days }: { days: DailyAccuracy[] }) {
   const { t } = useTranslation();
   const plotWidth = useWindowDimensions().width - 2 * spacing.page - AXIS_WIDTH;
