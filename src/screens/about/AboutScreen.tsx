@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import appConfig from '../../../app.json';
 import { AppText } from '../../components/AppText';
-import { Chevron } from '../../components/Chevron';
 import { Disclaimer } from '../../components/Disclaimer';
 import { Divider } from '../../components/Divider';
 import { FactList } from '../../components/FactList';
 import { FullBleed } from '../../components/FullBleed';
-import { Icon } from '../../components/Icon';
 import { Illustration } from '../../components/Illustration';
-import { ListRow } from '../../components/ListRow';
+import { LinkRow } from '../../components/LinkRow';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -76,10 +74,9 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
       <View style={styles.licences}>
         <Divider />
         <FullBleed>
-          <ListRow
-            title={t('about.licencesTitle')}
-            leading={<Icon name="code-slash-outline" />}
-            trailing={<Chevron />}
+          <LinkRow
+            icon="code-slash-outline"
+            label={t('about.licencesTitle')}
             onPress={() => navigation.navigate('Licences')}
           />
         </FullBleed>

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chevron } from '../../components/Chevron';
 import { Divider } from '../../components/Divider';
 import { FullBleed } from '../../components/FullBleed';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { LinkRow } from '../../components/LinkRow';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useUpdateSettings } from '../../hooks/mutations/useUpdateSettings';
 import { useSettings } from '../../hooks/queries/useSettings';
@@ -45,10 +43,9 @@ export function SettingsList() {
       />
       <Divider />
       <FullBleed>
-        <ListRow
-          title={t('about.title')}
-          leading={<Icon name="information-circle-outline" />}
-          trailing={<Chevron />}
+        <LinkRow
+          icon="information-circle-outline"
+          label={t('about.title')}
           onPress={() => navigation.navigate('About')}
         />
       </FullBleed>

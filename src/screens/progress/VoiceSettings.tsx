@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chevron } from '../../components/Chevron';
 import { Chip } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
 import { FullBleed } from '../../components/FullBleed';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { LinkRow } from '../../components/LinkRow';
 import { ToggleRow } from '../../components/ToggleRow';
 import { VoiceHelpSheet } from '../../components/VoiceHelpSheet';
 import { useUpdateSettings } from '../../hooks/mutations/useUpdateSettings';
@@ -72,10 +70,9 @@ function InstallVoiceRow() {
 
   return (
     <FullBleed>
-      <ListRow
-        title={t('progress.installVoice')}
-        leading={<Icon name="download-outline" />}
-        trailing={<Chevron />}
+      <LinkRow
+        icon="download-outline"
+        label={t('progress.installVoice')}
         onPress={() => setIsHelpVisible(true)}
       />
       <VoiceHelpSheet isVisible={isHelpVisible} onDismiss={() => setIsHelpVisible(false)} />
